@@ -1,0 +1,20 @@
+"""Sample data, dated relative to today."""
+
+from sqlalchemy import select
+
+from dev.seed.logins import SUPERINTENDENT_LOGIN, SUPERVISOR_LOGIN, WORKER_LOGIN, seed_user
+from dev.seed.site import seed_site
+from flyday.auth.models import User
+from flyday.database import db
+
+
+def is_database_empty() -> bool:
+    return db.session.scalar(select(User.id).limit(1)) is None
+
+
+def seed_database() -> None:
+    worker = seed_user(WORKER_LOGIN)
+    superintendent = seed_user(SUPERINTENDENT_LOGIN)
+    supervisor = seed_user(SUPERVISOR_LOGIN)
+    seed_site(superintendent, [worker, supervisor])
+    db.session.commit()

@@ -1,0 +1,93 @@
+from pathlib import Path
+from typing import Literal
+
+from apiflask import APIFlask
+from flask_cors import CORS
+from flask_jwt_extended import JWTManager
+from flask_migrate import Migrate
+
+from flyday import health
+from flyday.absences import routes as absences_routes
+from flyday.accounts import routes as accounts_routes
+from flyday.attendance import routes as attendance_routes
+from flyday.auth import routes as auth_routes
+from flyday.backfill import routes as backfill_routes
+from flyday.billing import routes as billing_routes
+from flyday.config import Settings
+from flyday.database import db
+from flyday.dependencies import Dependencies
+from flyday.errors import ErrorResponse, format_error
+from flyday.exports import routes as exports_routes
+from flyday.imports import routes as imports_routes
+from flyday.memberships import routes as memberships_routes
+from flyday.notifications import routes as notifications_routes
+from flyday.openapi import finalize_spec
+from flyday.planner import routes as planner_routes
+from flyday.rate_limits import limiter
+from flyday.realtime import socketio
+from flyday.replies import routes as replies_routes
+from flyday.reports import routes as reports_routes
+from flyday.request_guards import validate_request
+from flyday.rosters import routes as rosters_routes
+from flyday.sharing import routes as sharing_routes
+from flyday.sites import routes as sites_routes
+from flyday.sites.sockets import register_socket_handlers
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+BLUEPRINTS = [
+    health.blueprint,
+    auth_routes.blueprint,
+    planner_routes.blueprint,
+    notifications_routes.blueprint,
+    sites_routes.blueprint,
+    rosters_routes.blueprint,
+    backfill_routes.blueprint,
+    attendance_routes.blueprint,
+    absences_routes.blueprint,
+    memberships_routes.blueprint,
+    replies_routes.blueprint,
+    sharing_routes.blueprint,
+    accounts_routes.blueprint,
+    billing_routes.blueprint,
+    imports_routes.blueprint,
+    exports_routes.blueprint,
+    reports_routes.blueprint,
+]
+
+
+def create_app(
+    settings: Settings, dependencies: Dependencies, async_mode: Literal["threading", "gevent"]
+) -> APIFlask:
+    app = APIFlask(__name__, title="Flyday API", version="0.1.0", docs_path=None)
+    app.config.update(
+        SETTINGS=settings,
+        DEPENDENCIES=dependencies,
+        SECRET_KEY=settings.secret_key,
+        SQLALCHEMY_DATABASE_URI=settings.database_url,
+        SQLALCHEMY_ENGINE_OPTIONS={"pool_pre_ping": True, "hide_parameters": True},
+        RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
+        OPENAPI_VERSION="3.1.0",
+        AUTO_SERVERS=False,
+        HTTP_ERROR_SCHEMA=ErrorResponse.model_json_schema(),
+        VALIDATION_ERROR_SCHEMA=ErrorResponse.model_json_schema(),
+    )
+    app.error_processor(format_error)
+    app.spec_processor(finalize_spec)
+    app.before_request(validate_request)
+
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    JWTManager(app)
+    CORS(app, origins=[settings.web_app_url], expose_headers=["Content-Disposition"], max_age=7200)
+    limiter.init_app(app)
+    # React Native sends the API's own address as Origin. Sockets authenticate by token and never
+    # by cookie, so accepting every origin is safe.
+    socketio.init_app(
+        app, async_mode=async_mode, message_queue=settings.redis_url, cors_allowed_origins="*"
+    )
+    register_socket_handlers()
+
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    return app

@@ -1,0 +1,60 @@
+from collections.abc import Callable
+from datetime import datetime
+from typing import Annotated, Any, ClassVar
+from uuid import UUID, uuid4
+
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import DateTime, MetaData, Text, event, func, select
+from sqlalchemy.orm import DeclarativeBase, Session, mapped_column
+
+from flyday.clock import get_current_time
+
+UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
+
+COMMIT_CALLBACKS_KEY = "commit_callbacks"
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[type, Any]] = {
+        datetime: DateTime(timezone=True),
+        str: Text,
+    }
+
+
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def acquire_transaction_lock(lock_name: str) -> None:
+    """Block until this transaction holds the advisory lock lock_name; its end releases it."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Call callback when the transaction commits, and never if it rolls back.
+
+    callback must not use the session.
+    """
+    db.session.info.setdefault(COMMIT_CALLBACKS_KEY, []).append(callback)
+
+
+@event.listens_for(Session, "after_commit")
+def run_commit_callbacks(session: Session) -> None:
+    if not session.in_nested_transaction():
+        for callback in session.info.pop(COMMIT_CALLBACKS_KEY, []):
+            callback()
+
+
+@event.listens_for(Session, "after_rollback")
+def discard_commit_callbacks(session: Session) -> None:
+    if not session.in_nested_transaction():
+        session.info.pop(COMMIT_CALLBACKS_KEY, None)

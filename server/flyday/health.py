@@ -1,0 +1,20 @@
+from typing import Literal
+
+from apiflask import APIBlueprint
+from sqlalchemy import select
+
+from flyday.database import db
+from flyday.schemas import ApiModel
+
+blueprint = APIBlueprint("health", __name__)
+
+
+class HealthResponse(ApiModel):
+    status: Literal["ok"]
+
+
+@blueprint.get("/health")
+@blueprint.output(HealthResponse)
+def get_health() -> HealthResponse:
+    db.session.execute(select(1))
+    return HealthResponse(status="ok")

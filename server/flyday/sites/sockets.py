@@ -1,0 +1,61 @@
+"""Socket.IO connections. A socket authenticates for one site and joins that site's room."""
+
+from typing import cast
+from uuid import UUID
+
+from flask import request
+from flask_socketio import join_room
+from pydantic import ValidationError
+from sqlalchemy import delete
+
+from flyday.auth.models import SocketConnection
+from flyday.auth.sessions import authenticate_token
+from flyday.database import db
+from flyday.realtime import get_site_room, socketio
+from flyday.schemas import ApiModel
+from flyday.sites.access import find_site_access
+
+
+class SocketCredentials(ApiModel):
+    token: str
+    site_id: UUID
+
+
+def get_socket_id() -> str:
+    # Flask-SocketIO documents request.sid, which Flask's Request type does not declare.
+    return cast(str, getattr(request, "sid", None))
+
+
+def connect_socket(auth: object = None) -> bool:
+    try:
+        credentials = SocketCredentials.model_validate(auth)
+    except ValidationError:
+        return False
+    session = authenticate_token(credentials.token)
+    if session is None:
+        return False
+    access = find_site_access(credentials.site_id, session.user)
+    if access is None or access.access_level == "worker":
+        return False
+
+    db.session.add(
+        SocketConnection(
+            socket_id=get_socket_id(),
+            session_id=session.id,
+            user_id=session.user_id,
+            site_id=credentials.site_id,
+        )
+    )
+    db.session.commit()
+    join_room(get_site_room(credentials.site_id))
+    return True
+
+
+def disconnect_socket(_reason: str) -> None:
+    db.session.execute(delete(SocketConnection).filter_by(socket_id=get_socket_id()))
+    db.session.commit()
+
+
+def register_socket_handlers() -> None:
+    socketio.on_event("connect", connect_socket)
+    socketio.on_event("disconnect", disconnect_socket)
