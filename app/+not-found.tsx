@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useAuthStore } from '@/store/useAuthStore';
+
+export default function NotFoundRoute(): ReactNode {
+  const homePath = useAuthStore((state) => (state.session ? '/' : '/sign-in'));
+  return (
+    <Screen header={<ScreenHeader overline="Flyday" title="Page not found" />}>
+      <EmptyState
+        icon="map-marker-question-outline"
+        title="There's nothing here"
+        message="The link may be old or mistyped."
+      >
+        <Button label="Go to Flyday" onPress={() => router.replace(homePath)} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { clsx } from 'clsx';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { type Destination, DESTINATIONS, type Side } from '@/constants/navigation';
+
+export function CapsuleTabBar({ side, activePath }: { side: Side; activePath: string }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const tabs: Destination[] = [
+    ...DESTINATIONS[side].filter((destination) => destination.tabLabel),
+    { path: `/${side}/more`, label: 'More', tabLabel: 'More', icon: 'dots-horizontal' },
+  ];
+  return (
+    <View
+      role="navigation"
+      className="items-center bg-background px-4 pt-1.5"
+      style={{ paddingBottom: Math.max(insets.bottom, 12) }}
+    >
+      <View className="w-full max-w-[520px] rounded-full bg-tab-edge p-px pb-1">
+        <View role="tablist" className="flex-row rounded-full bg-surface p-1">
+          {tabs.map(({ path, tabLabel, icon }) => {
+            const isActive = path === activePath;
+            const color = isActive ? 'on-primary' : 'secondary';
+            return (
+              <Touchable
+                key={path}
+                role="tab"
+                aria-selected={isActive}
+                className={clsx(
+                  'min-h-[50px] items-center justify-center rounded-full',
+                  isActive ? 'flex-[1.25] bg-primary' : 'flex-1 bg-surface',
+                )}
+                onPress={() => router.navigate(path)}
+              >
+                <Icon name={icon} color={color} />
+                <AppText
+                  variant="micro"
+                  weight="semibold"
+                  color={color}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.15}
+                >
+                  {tabLabel}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { SideScreen, type SideScreenProps } from '@/components/navigation/SideScreen';
+import { Banner } from '@/components/ui/Banner';
+import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { invalidateSiteQueries } from '@/services/api/queryClient';
+
+interface RosterScreenProps extends Omit<SideScreenProps, 'overline'> {
+  /** Defaults to the site's name. */
+  overline?: string;
+}
+
+export function RosterScreen({ overline, ...screenProps }: RosterScreenProps): ReactNode {
+  const site = useCurrentSite();
+  const isOnline = useIsOnline();
+  return (
+    <SideScreen
+      onRefresh={invalidateSiteQueries}
+      {...screenProps}
+      side="roster"
+      overline={overline ?? site.name}
+      banner={
+        !isOnline && (
+          <Banner tone="warning" icon="cloud-off-outline" message="Offline – roster is read-only" />
+        )
+      }
+    />
+  );
+}

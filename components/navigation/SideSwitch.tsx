@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { type Side, SIDE_HOME_PATHS, SIDE_OPTIONS } from '@/constants/navigation';
+import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
+
+export function SideSwitch({ side }: { side: Side }): ReactNode {
+  function openSide(selectedSide: Side): void {
+    if (selectedSide !== side) router.dismissTo(SIDE_HOME_PATHS[selectedSide]);
+  }
+  return (
+    <SegmentedControl
+      label="Side"
+      optionRole="tab"
+      options={SIDE_OPTIONS}
+      value={side}
+      onChange={openSide}
+    />
+  );
+}
+
+/** The switch in a tab screen's header. On a wide screen the sidebar has it instead. */
+export function HeaderSideSwitch({ side }: { side: Side }): ReactNode {
+  return useIsWideLayout() ? null : <SideSwitch side={side} />;
+}

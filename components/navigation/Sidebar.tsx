@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { clsx } from 'clsx';
+import { router, usePathname } from 'expo-router';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SideSwitch } from '@/components/navigation/SideSwitch';
+import { AppText } from '@/components/ui/AppText';
+import { BrandMark } from '@/components/ui/BrandMark';
+import { Icon } from '@/components/ui/Icon';
+import { ThemeScope } from '@/components/ui/ThemeScope';
+import { Touchable } from '@/components/ui/Touchable';
+import { DESTINATIONS } from '@/constants/navigation';
+import { useCurrentSide } from '@/hooks/ui/useCurrentSide';
+
+export function Sidebar(): ReactNode {
+  const side = useCurrentSide();
+  const pathname = usePathname();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      role="navigation"
+      className="w-[216px] bg-hero"
+      style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+    >
+      <View className="flex-row items-center gap-3 p-5">
+        <BrandMark size={32} />
+        <AppText variant="title" color="on-hero">
+          Flyday
+        </AppText>
+      </View>
+      <ThemeScope themeName="dark" className="px-5 pb-4">
+        <SideSwitch side={side} />
+      </ThemeScope>
+      <ScrollView>
+        {DESTINATIONS[side].map(({ path, label, icon }) => {
+          const isActive = `${pathname}/`.startsWith(`${path}/`);
+          const color = isActive ? 'on-hero' : 'hero-secondary';
+          return (
+            <Touchable
+              key={path}
+              aria-current={isActive ? 'page' : undefined}
+              className={clsx(
+                'min-h-11 flex-row items-center gap-2.5 border-l-4 px-4',
+                isActive ? 'border-accent bg-hero-muted' : 'border-transparent',
+              )}
+              onPress={() => router.navigate(path)}
+            >
+              <Icon name={icon} size={20} color={color} />
+              <AppText weight={isActive ? 'semibold' : 'regular'} color={color} className="flex-1">
+                {label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Touchable } from '@/components/ui/Touchable';
+import type { ColorToken } from '@/constants/theme';
+
+export interface Counter {
+  label: string;
+  value: number | string;
+  color?: ColorToken;
+  isSelected?: boolean;
+  /** Makes the counter a filter. */
+  onPress?: () => void;
+}
+
+function CounterCell({
+  counter,
+  hasDivider,
+}: {
+  counter: Counter;
+  hasDivider: boolean;
+}): ReactNode {
+  const { label, value, color, isSelected = false, onPress } = counter;
+  const className = clsx('flex-1 items-center px-0.5 py-2.5', isSelected && 'bg-muted');
+  const content = (
+    <>
+      {hasDivider && <View className="absolute bottom-2.5 left-0 top-2.5 w-px bg-border" />}
+      <AppText variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </AppText>
+      <AppText variant="micro" color="secondary" className="text-center">
+        {label}
+      </AppText>
+      {isSelected && <View className="absolute bottom-0 left-0 right-0 h-1 bg-primary" />}
+    </>
+  );
+  if (!onPress) return <View className={className}>{content}</View>;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={`${value} ${label}`}
+      className={className}
+      onPress={onPress}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+export function CounterRow({ counters }: { counters: Counter[] }): ReactNode {
+  return (
+    <Card className="flex-row">
+      {counters.map((counter, index) => (
+        <CounterCell key={counter.label} counter={counter} hasDivider={index > 0} />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import type { IconName } from '@/types/icons';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  /** The buttons for the next action. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
+  return (
+    <View className="w-full max-w-[360px] items-center gap-2 self-center px-4 py-10">
+      <View className="mb-2 h-[72px] w-[72px] items-center justify-center border-b-4 border-accent bg-hero">
+        <Icon name={icon} size={34} color="accent" />
+      </View>
+      <AppText role="heading" aria-level={2} variant="heading" className="text-center">
+        {title}
+      </AppText>
+      <AppText color="secondary" className="text-center">
+        {message}
+      </AppText>
+      {children ? <View className="gap-2 self-stretch pt-3">{children}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import type { ColorToken } from '@/constants/theme';
+import type { IconName } from '@/types/icons';
+
+const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 px-3.5 py-2.5';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  color?: ColorToken;
+  leading?: ReactNode;
+  /** Replaces the chevron. It must not be a control if the row has onPress. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  disabled?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  color,
+  leading,
+  trailing,
+  onPress,
+  disabled,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {icon ? <Icon name={icon} color={color} /> : leading}
+      <View className="flex-1">
+        <AppText weight="semibold" color={color} numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="secondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing ?? (onPress && <Icon name="chevron-right" />)}
+    </>
+  );
+  if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;
+  return (
+    <Touchable className={ROW_CLASS_NAME} onPress={onPress} disabled={disabled}>
+      {content}
+    </Touchable>
+  );
+}

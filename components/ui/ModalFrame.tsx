@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { clsx } from 'clsx';
+import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ThemeScope } from '@/components/ui/ThemeScope';
+import { usePreferredThemeName } from '@/hooks/ui/useTheme';
+
+interface ModalFrameProps {
+  label: string;
+  isCentered: boolean;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** A modal over a scrim. The scrim, Escape and Android's back button call onDismiss. */
+export function ModalFrame({ label, isCentered, onDismiss, children }: ModalFrameProps): ReactNode {
+  const themeName = usePreferredThemeName();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onDismiss}
+    >
+      {/* On the web a modal renders outside the root view and its colour variables. */}
+      <ThemeScope themeName={themeName} className="flex-1 bg-scrim">
+        <KeyboardAvoidingView behavior="padding" className="flex-1">
+          <View
+            className={clsx(
+              'flex-1 items-center',
+              isCentered ? 'justify-center px-6 pb-6' : 'justify-end',
+            )}
+            style={{ paddingTop: insets.top + 24 }}
+          >
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              className="absolute inset-0 cursor-default"
+              onPress={onDismiss}
+            />
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+      </ThemeScope>
+    </Modal>
+  );
+}

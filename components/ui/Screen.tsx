@@ -1,0 +1,79 @@
+import { createContext, type ReactNode, use } from 'react';
+import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
+
+/** The centred column that a header, scrolling content and a footer share. */
+export const CONTENT_COLUMN_STYLE: ViewStyle = {
+  width: '100%',
+  maxWidth: 672,
+  alignSelf: 'center',
+  paddingHorizontal: 16,
+};
+
+/** True above a visible tab bar, which clears the home indicator itself. */
+export const HasTabBarContext = createContext(false);
+
+export interface ScreenProps {
+  header: ReactNode;
+  /** Stays above the keyboard and under the content. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  /** Leaves scrolling, padding and width to the child, such as a FlashList or the grid. */
+  hasOwnScroll?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of every screen: safe areas, keyboard avoidance, scrolling and pull to refresh. */
+export function Screen({
+  header,
+  footer,
+  onRefresh,
+  hasOwnScroll,
+  children,
+}: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const bottomInset = use(HasTabBarContext) ? 0 : insets.bottom;
+  const refreshControl = usePullToRefresh(onRefresh);
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
+      <View
+        role="main"
+        className="flex-1"
+        style={{
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          paddingBottom: footer ? 0 : bottomInset,
+        }}
+      >
+        {header}
+        {hasOwnScroll ? (
+          <View className="flex-1">{children}</View>
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            className="flex-1"
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+          >
+            <View className="gap-3 pb-4" style={CONTENT_COLUMN_STYLE}>
+              {children}
+            </View>
+          </ScrollView>
+        )}
+        {footer ? (
+          <View
+            className="border-t border-border bg-surface"
+            style={{ paddingBottom: bottomInset }}
+          >
+            <View className="gap-2 py-3" style={CONTENT_COLUMN_STYLE}>
+              {footer}
+            </View>
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

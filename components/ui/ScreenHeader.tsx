@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { CONTENT_COLUMN_STYLE } from '@/components/ui/Screen';
+
+export interface ScreenHeaderProps {
+  overline: ReactNode;
+  title: string;
+  /** Adds a back button, which opens this path if the screen was opened by a deep link. */
+  backPath?: string;
+  trailing?: ReactNode;
+  isFullWidth?: boolean;
+  /** Banners and controls that stay under the title while the content scrolls. */
+  children?: ReactNode;
+}
+
+export function navigateBack(fallbackPath: string): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallbackPath);
+}
+
+export function ScreenHeader({
+  overline,
+  title,
+  backPath,
+  trailing,
+  isFullWidth,
+  children,
+}: ScreenHeaderProps): ReactNode {
+  return (
+    <View className="gap-3 px-4 py-3" style={isFullWidth ? undefined : CONTENT_COLUMN_STYLE}>
+      <View className="min-h-[46px] flex-row items-center gap-2">
+        {backPath ? (
+          <IconButton
+            icon="chevron-left"
+            label="Back"
+            className="-ml-2 -mr-1"
+            onPress={() => navigateBack(backPath)}
+          />
+        ) : null}
+        <View className="flex-1">
+          {typeof overline === 'string' ? (
+            <AppText variant="overline" color="secondary" numberOfLines={1}>
+              {overline}
+            </AppText>
+          ) : (
+            overline
+          )}
+          <AppText role="heading" variant="title" numberOfLines={2}>
+            {title}
+          </AppText>
+        </View>
+        {trailing}
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,146 @@
+import type { IconName } from '@/types/icons';
+
+export type Side = 'planner' | 'roster';
+
+export interface Destination {
+  path: string;
+  label: string;
+  icon: IconName;
+  /** Set for a destination in the phone's tab bar. The others are listed under More. */
+  tabLabel?: string;
+  description?: string;
+}
+
+export const SIDE_HOME_PATHS: Record<Side, string> = {
+  planner: '/planner/calendar',
+  roster: '/roster/grid',
+};
+
+export const SIDE_OPTIONS: { value: Side; label: string }[] = [
+  { value: 'planner', label: 'Planner' },
+  { value: 'roster', label: 'Roster' },
+];
+
+const ACCOUNT_DESTINATIONS: Destination[] = [
+  {
+    path: '/notifications',
+    label: 'Notifications',
+    icon: 'bell-outline',
+    description: 'Roster changes, leave and gaps',
+  },
+  {
+    path: '/settings',
+    label: 'Settings',
+    icon: 'cog-outline',
+    description: 'Account, theme and your data',
+  },
+];
+
+export const DESTINATIONS: Record<Side, Destination[]> = {
+  planner: [
+    {
+      path: '/planner/calendar',
+      label: 'Calendar',
+      tabLabel: 'Calendar',
+      icon: 'calendar-month-outline',
+    },
+    { path: '/planner/pay', label: 'Pay', tabLabel: 'Pay', icon: 'chart-bar' },
+    {
+      path: '/planner/tickets',
+      label: 'Tickets',
+      tabLabel: 'Tickets',
+      icon: 'card-account-details-outline',
+    },
+    { path: '/planner/wellness', label: 'Wellness', tabLabel: 'Wellness', icon: 'heart-pulse' },
+    {
+      path: '/planner/swing',
+      label: 'My swing',
+      icon: 'calendar-sync-outline',
+      description: 'Change or correct your pattern',
+    },
+    {
+      path: '/planner/share',
+      label: 'Share',
+      icon: 'share-variant-outline',
+      description: 'Let people at home see your swing',
+    },
+    {
+      path: '/planner/my-crew',
+      label: 'My crew',
+      icon: 'account-group-outline',
+      description: 'Your site roster, shifts and leave',
+    },
+    {
+      path: '/planner/leave-planner',
+      label: 'Leave planner',
+      icon: 'beach',
+      description: 'Get the most days at home',
+    },
+    {
+      path: '/planner/home-together',
+      label: 'Home together',
+      icon: 'home-heart',
+      description: 'Days you and someone else are both home',
+    },
+    ...ACCOUNT_DESTINATIONS,
+  ],
+  roster: [
+    { path: '/roster/grid', label: 'Roster grid', tabLabel: 'Grid', icon: 'grid' },
+    {
+      path: '/roster/attendance',
+      label: 'Attendance',
+      tabLabel: 'Today',
+      icon: 'account-check-outline',
+    },
+    {
+      path: '/roster/crew',
+      label: 'Sites and crews',
+      tabLabel: 'Crew',
+      icon: 'account-group-outline',
+    },
+    { path: '/roster/leave', label: 'Leave', tabLabel: 'Leave', icon: 'beach' },
+    {
+      path: '/roster/crew-tickets',
+      label: 'Crew tickets',
+      icon: 'card-account-details-outline',
+      description: 'Who holds what, and until when',
+    },
+    {
+      path: '/roster/fly-list',
+      label: 'Fly list',
+      icon: 'airplane',
+      description: 'Who flies in and out',
+    },
+    {
+      path: '/roster/absence-report',
+      label: 'Absence report',
+      icon: 'chart-box-outline',
+      description: 'No-shows, sickness and cover',
+    },
+    {
+      path: '/roster/versions',
+      label: 'Versions',
+      icon: 'history',
+      description: 'Open and compare published rosters',
+    },
+    {
+      path: '/roster/audit',
+      label: 'Audit',
+      icon: 'text-box-outline',
+      description: 'Who changed what',
+    },
+    {
+      path: '/roster/import-export',
+      label: 'Import / export',
+      icon: 'swap-vertical',
+      description: 'Excel and CSV',
+    },
+    {
+      path: '/roster/site-settings',
+      label: 'Site settings',
+      icon: 'office-building-cog-outline',
+      description: 'Limits, messages and plan',
+    },
+    ...ACCOUNT_DESTINATIONS,
+  ],
+};

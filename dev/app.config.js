@@ -1,0 +1,12 @@
+const { name, slug, version, scheme, platforms, userInterfaceStyle, web } =
+  require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  version,
+  scheme,
+  platforms,
+  userInterfaceStyle,
+  web: { ...web, favicon: '../assets/favicon.png' },
+};

@@ -1,0 +1,36 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { CalendarDate } from '@/types/calendar';
+
+const MS_PER_DAY = 86_400_000;
+
+// Date.parse reads YYYY-MM-DD as UTC, where no day is shortened by daylight saving.
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
+}
+
+/** Negative when endDate is before startDate. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
+}
+
+/** Includes both startDate and endDate. */
+export function listDates(startDate: CalendarDate, endDate: CalendarDate): CalendarDate[] {
+  const length = countDaysBetween(startDate, endDate) + 1;
+  return Array.from({ length }, (_, dayIndex) => addDays(startDate, dayIndex));
+}
+
+/** Monday is 0 and Sunday is 6. */
+export function getWeekdayIndex(date: CalendarDate): number {
+  return (new Date(date).getUTCDay() + 6) % 7;
+}
+
+/** Returns the start of date in the device's time zone, for date-fns and native pickers. */
+export function toLocalDate(date: CalendarDate): Date {
+  return parseISO(date);
+}
+
+export function toCalendarDate(localDate: Date): CalendarDate {
+  return lightFormat(localDate, 'yyyy-MM-dd');
+}

@@ -1,0 +1,7 @@
+import { apiQueries } from '@/services/api/client';
+import type { ApiQuery } from '@/types/schemas';
+import type { SiteList } from '@/types/sites';
+
+export function useSitesQuery(): ApiQuery<SiteList> {
+  return apiQueries.useQuery('get', '/sites');
+}

@@ -1,0 +1,31 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import { API_URL } from '@/config/serverUrl';
+
+/** Feeds TanStack Query's online and focus managers. Returns a function that stops it. */
+export function startConnectivityMonitor(): () => void {
+  // By default NetInfo probes a third-party host.
+  NetInfo.configure({
+    reachabilityUrl: `${API_URL}/health`,
+    reachabilityTest: async (response) => response.ok,
+    useNativeReachability: false,
+  });
+  const removeNetworkListener = NetInfo.addEventListener((state) => {
+    // Both flags are null until they are known.
+    onlineManager.setOnline(state.isConnected !== false && state.isInternetReachable !== false);
+  });
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    focusManager.setFocused(appState === 'active');
+  });
+  return () => {
+    removeNetworkListener();
+    appStateSubscription.remove();
+  };
+}
+
+/** Probes the API now. While online, NetInfo otherwise probes once a minute. */
+export function recheckConnectivity(): void {
+  if (onlineManager.isOnline()) void NetInfo.refresh();
+}

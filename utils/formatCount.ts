@@ -1,0 +1,6 @@
+const countFormat = new Intl.NumberFormat('en-AU');
+
+/** Returns "1 day" or "2,000 days". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${countFormat.format(count)} ${count === 1 ? singular : plural}`;
+}
