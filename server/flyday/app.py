@@ -5,6 +5,9 @@ from apiflask import APIFlask
 from flask_cors import CORS
 from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from werkzeug.middleware.proxy_fix import ProxyFix
 
 from flyday import health
 from flyday.absences import routes as absences_routes
@@ -17,6 +20,7 @@ from flyday.config import Settings
 from flyday.database import db
 from flyday.dependencies import Dependencies
 from flyday.errors import ErrorResponse, format_error
+from flyday.exception_handlers import handle_database_outage, handle_unexpected_exception
 from flyday.exports import routes as exports_routes
 from flyday.imports import routes as imports_routes
 from flyday.memberships import routes as memberships_routes
@@ -28,7 +32,9 @@ from flyday.realtime import socketio
 from flyday.replies import routes as replies_routes
 from flyday.reports import routes as reports_routes
 from flyday.request_guards import validate_request
+from flyday.request_log import log_request, start_request_timer
 from flyday.rosters import routes as rosters_routes
+from flyday.security_headers import add_security_headers
 from flyday.sharing import routes as sharing_routes
 from flyday.sites import routes as sites_routes
 from flyday.sites.sockets import register_socket_handlers
@@ -56,6 +62,17 @@ BLUEPRINTS = [
 ]
 
 
+def register_request_hooks(app: APIFlask) -> None:
+    app.before_request(start_request_timer)
+    app.before_request(validate_request)
+    app.after_request(log_request)
+    app.after_request(add_security_headers)
+    app.error_processor(format_error)
+    app.register_error_handler(OperationalError, handle_database_outage)
+    app.register_error_handler(PoolTimeoutError, handle_database_outage)
+    app.register_error_handler(Exception, handle_unexpected_exception)
+
+
 def create_app(
     settings: Settings, dependencies: Dependencies, async_mode: Literal["threading", "gevent"]
 ) -> APIFlask:
@@ -72,9 +89,8 @@ def create_app(
         HTTP_ERROR_SCHEMA=ErrorResponse.model_json_schema(),
         VALIDATION_ERROR_SCHEMA=ErrorResponse.model_json_schema(),
     )
-    app.error_processor(format_error)
     app.spec_processor(finalize_spec)
-    app.before_request(validate_request)
+    register_request_hooks(app)
 
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
@@ -87,6 +103,10 @@ def create_app(
         app, async_mode=async_mode, message_queue=settings.redis_url, cors_allowed_origins="*"
     )
     register_socket_handlers()
+    # Flask documents this assignment as the way to add middleware.
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+    )
 
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
