@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { UserScope } from '@/components/auth/UserScope';
 import { Sidebar } from '@/components/navigation/Sidebar';
+import { PlannerGate } from '@/components/sync/PlannerGate';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 import { useAuthStore } from '@/store/useAuthStore';
 
@@ -14,14 +15,16 @@ export default function SignedInLayout(): ReactNode {
   if (!user) return null;
   return (
     <UserScope key={user.id} user={user}>
-      <GestureHandlerRootView>
-        <View className="flex-1 flex-row">
-          {isWide && <Sidebar />}
-          <View className="flex-1">
-            <Stack screenOptions={{ headerShown: false }} />
+      <PlannerGate>
+        <GestureHandlerRootView>
+          <View className="flex-1 flex-row">
+            {isWide && <Sidebar />}
+            <View className="flex-1">
+              <Stack screenOptions={{ headerShown: false }} />
+            </View>
           </View>
-        </View>
-      </GestureHandlerRootView>
+        </GestureHandlerRootView>
+      </PlannerGate>
     </UserScope>
   );
 }

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 
 import { SideScreen, type SideScreenProps } from '@/components/navigation/SideScreen';
-import { Banner } from '@/components/ui/Banner';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { SyncBanners } from '@/components/sync/SyncBanners';
+import { syncPlanner } from '@/store/usePlannerStore';
 
-export function PlannerScreen(props: SideScreenProps): ReactNode {
-  const isOnline = useIsOnline();
+/** A planner screen with the sync banners. Pull to refresh syncs, and also calls onRefresh. */
+export function PlannerScreen({ onRefresh, ...screenProps }: SideScreenProps): ReactNode {
   return (
     <SideScreen
-      {...props}
+      {...screenProps}
       side="planner"
-      banner={!isOnline && <Banner tone="warning" icon="cloud-off-outline" message="Offline" />}
+      banner={<SyncBanners />}
+      onRefresh={() => Promise.all([syncPlanner(), onRefresh?.()])}
     />
   );
 }
