@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -26,6 +27,11 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sign_in_failures_email"), "sign_in_failures", ["email"], unique=False)
     op.create_table(
+        "sync_epochs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sync_epochs")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -34,6 +40,63 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "capped_mutations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("requested_updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_capped_mutations_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint(
+            "user_id", "kind", "key", "requested_updated_at", name=op.f("pk_capped_mutations")
+        ),
+    )
+    op.create_table(
+        "plan_subscriptions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_plan_subscriptions_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_plan_subscriptions")),
+    )
+    op.create_table(
+        "planner_records",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column(
+            "data", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_planner_records_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "kind", "key", name=op.f("pk_planner_records")),
+        sa.UniqueConstraint(
+            "user_id", "revision", name=op.f("uq_planner_records_user_id_revision")
+        ),
+    )
+    op.create_index(op.f("ix_planner_records_kind"), "planner_records", ["kind"], unique=False)
+    op.create_table(
+        "share_settings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_public", sa.Boolean(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_share_settings_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_share_settings")),
+        sa.UniqueConstraint("token", name=op.f("uq_share_settings_token")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_share_settings_user_id")),
     )
     op.create_table(
         "sites",
@@ -107,6 +170,87 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_crew_members_user_id"), "crew_members", ["user_id"], unique=False)
     op.create_table(
+        "headcount_minimums",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("role", sa.Text(), nullable=True),
+        sa.Column("shift_type", sa.Text(), nullable=True),
+        sa.Column("count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["site_id"],
+            ["sites.id"],
+            name=op.f("fk_headcount_minimums_site_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_headcount_minimums")),
+    )
+    op.create_index(
+        op.f("ix_headcount_minimums_site_id"), "headcount_minimums", ["site_id"], unique=False
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=True),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["site_id"], ["sites.id"], name=op.f("fk_notifications_site_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_site_id"), "notifications", ["site_id"], unique=False)
+    op.create_index(op.f("ix_notifications_user_id"), "notifications", ["user_id"], unique=False)
+    op.create_table(
+        "roster_end_reminders",
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("quarter_start", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["site_id"],
+            ["sites.id"],
+            name=op.f("fk_roster_end_reminders_site_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("site_id", "quarter_start", name=op.f("pk_roster_end_reminders")),
+    )
+    op.create_table(
+        "roster_versions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("quarter_start", sa.Date(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("published_by_name", sa.Text(), nullable=True),
+        sa.Column("changed_cell_count", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["site_id"], ["sites.id"], name=op.f("fk_roster_versions_site_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_roster_versions")),
+        sa.UniqueConstraint(
+            "site_id",
+            "quarter_start",
+            "number",
+            name=op.f("uq_roster_versions_site_id_quarter_start_number"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_roster_versions_site_id_quarter_start"),
+        "roster_versions",
+        ["site_id", "quarter_start"],
+        unique=True,
+        postgresql_where=sa.text("status = 'draft'"),
+    )
+    op.create_table(
         "socket_connections",
         sa.Column("socket_id", sa.Text(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -138,12 +282,193 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_socket_connections_site_id"), "socket_connections", ["site_id"], unique=False
     )
+    op.create_table(
+        "ticket_types",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_key", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["site_id"], ["sites.id"], name=op.f("fk_ticket_types_site_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ticket_types")),
+        sa.UniqueConstraint("site_id", "name_key", name=op.f("uq_ticket_types_site_id_name_key")),
+    )
+    op.create_table(
+        "audit_events",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_audit_events_actor_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["crew_members.id"],
+            name=op.f("fk_audit_events_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id"], ["sites.id"], name=op.f("fk_audit_events_site_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_events")),
+    )
+    op.create_index(op.f("ix_audit_events_actor_id"), "audit_events", ["actor_id"], unique=False)
+    op.create_index(op.f("ix_audit_events_member_id"), "audit_events", ["member_id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_events_site_id_id"), "audit_events", ["site_id", "id"], unique=False
+    )
+    op.create_table(
+        "crew_tickets",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("ticket_type_id", sa.Uuid(), nullable=False),
+        sa.Column("expiry_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["crew_members.id"],
+            name=op.f("fk_crew_tickets_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["ticket_type_id"],
+            ["ticket_types.id"],
+            name=op.f("fk_crew_tickets_ticket_type_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", "ticket_type_id", name=op.f("pk_crew_tickets")),
+    )
+    op.create_index(
+        op.f("ix_crew_tickets_ticket_type_id"), "crew_tickets", ["ticket_type_id"], unique=False
+    )
+    op.create_table(
+        "invitations",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["crew_members.id"],
+            name=op.f("fk_invitations_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_invitations")),
+    )
+    op.create_index(op.f("ix_invitations_member_id"), "invitations", ["member_id"], unique=False)
+    op.create_table(
+        "required_tickets",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("ticket_type_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["crew_members.id"],
+            name=op.f("fk_required_tickets_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["ticket_type_id"],
+            ["ticket_types.id"],
+            name=op.f("fk_required_tickets_ticket_type_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", "ticket_type_id", name=op.f("pk_required_tickets")),
+    )
+    op.create_index(
+        op.f("ix_required_tickets_ticket_type_id"),
+        "required_tickets",
+        ["ticket_type_id"],
+        unique=False,
+    )
+    op.create_table(
+        "roster_overrides",
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("day_code", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["crew_members.id"],
+            name=op.f("fk_roster_overrides_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id"], ["sites.id"], name=op.f("fk_roster_overrides_site_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("source_id", "date", name=op.f("pk_roster_overrides")),
+    )
+    op.create_index(
+        op.f("ix_roster_overrides_member_id"), "roster_overrides", ["member_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_roster_overrides_site_id_date"),
+        "roster_overrides",
+        ["site_id", "date"],
+        unique=False,
+    )
+    op.create_table(
+        "roster_rows",
+        sa.Column("version_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("day_codes", sa.Text(), nullable=False),
+        sa.Column("anchor_date", sa.Date(), nullable=True),
+        sa.Column("cycle_day_codes", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), server_default="", nullable=False),
+        sa.Column("role", sa.Text(), server_default="", nullable=False),
+        sa.Column("crew_name", sa.Text(), server_default="", nullable=False),
+        sa.Column("overridden_day_codes", sa.Text(), server_default="", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["crew_members.id"],
+            name=op.f("fk_roster_rows_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["version_id"],
+            ["roster_versions.id"],
+            name=op.f("fk_roster_rows_version_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("version_id", "member_id", name=op.f("pk_roster_rows")),
+    )
+    op.create_index(op.f("ix_roster_rows_member_id"), "roster_rows", ["member_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_roster_rows_member_id"), table_name="roster_rows")
+    op.drop_table("roster_rows")
+    op.drop_index(op.f("ix_roster_overrides_site_id_date"), table_name="roster_overrides")
+    op.drop_index(op.f("ix_roster_overrides_member_id"), table_name="roster_overrides")
+    op.drop_table("roster_overrides")
+    op.drop_index(op.f("ix_required_tickets_ticket_type_id"), table_name="required_tickets")
+    op.drop_table("required_tickets")
+    op.drop_index(op.f("ix_invitations_member_id"), table_name="invitations")
+    op.drop_table("invitations")
+    op.drop_index(op.f("ix_crew_tickets_ticket_type_id"), table_name="crew_tickets")
+    op.drop_table("crew_tickets")
+    op.drop_index(op.f("ix_audit_events_site_id_id"), table_name="audit_events")
+    op.drop_index(op.f("ix_audit_events_member_id"), table_name="audit_events")
+    op.drop_index(op.f("ix_audit_events_actor_id"), table_name="audit_events")
+    op.drop_table("audit_events")
+    op.drop_table("ticket_types")
     op.drop_index(op.f("ix_socket_connections_site_id"), table_name="socket_connections")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_index(
+        op.f("ix_roster_versions_site_id_quarter_start"),
+        table_name="roster_versions",
+        postgresql_where=sa.text("status = 'draft'"),
+    )
+    op.drop_table("roster_versions")
+    op.drop_table("roster_end_reminders")
+    op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_site_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_headcount_minimums_site_id"), table_name="headcount_minimums")
+    op.drop_table("headcount_minimums")
     op.drop_index(op.f("ix_crew_members_user_id"), table_name="crew_members")
     op.drop_index(
         op.f("ix_crew_members_site_id_phone"),
@@ -157,7 +482,13 @@ def downgrade() -> None:
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_sites_owner_user_id"), table_name="sites")
     op.drop_table("sites")
+    op.drop_table("share_settings")
+    op.drop_index(op.f("ix_planner_records_kind"), table_name="planner_records")
+    op.drop_table("planner_records")
+    op.drop_table("plan_subscriptions")
+    op.drop_table("capped_mutations")
     op.drop_table("users")
+    op.drop_table("sync_epochs")
     op.drop_index(op.f("ix_sign_in_failures_email"), table_name="sign_in_failures")
     op.drop_table("sign_in_failures")
     op.drop_table("sign_in_codes")

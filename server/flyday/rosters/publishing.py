@@ -1,0 +1,89 @@
+from datetime import date, datetime
+
+from sqlalchemy import delete, select
+
+from flyday.audit.recording import record_audit_event
+from flyday.database import db
+from flyday.errors import ApiError
+from flyday.formatting import format_count
+from flyday.realtime import emit_site_event
+from flyday.rosters.day_codes import build_empty_quarter
+from flyday.rosters.diff import RowChange, count_changed_cells, list_row_changes
+from flyday.rosters.drafts import open_draft, save_rows
+from flyday.rosters.member_changes import notify_changed_members
+from flyday.rosters.models import RosterRow, RosterVersion
+from flyday.rosters.overrides import apply_overrides
+from flyday.rosters.quarters import format_quarter
+from flyday.rosters.rows import MemberRow, QuarterRoster, load_quarter_roster
+from flyday.rosters.signals import roster_published
+from flyday.sites.access import SiteAccess
+from flyday.sites.models import CrewMember
+
+
+def snapshot_rows(draft: RosterVersion, rows: list[MemberRow]) -> None:
+    """Store exactly rows in draft, with the names and overrides that the grid shows."""
+    archived_member_ids = select(CrewMember.id).where(
+        CrewMember.site_id == draft.site_id, CrewMember.archived_at.is_not(None)
+    )
+    db.session.execute(
+        delete(RosterRow).where(
+            RosterRow.version_id == draft.id, RosterRow.member_id.in_(archived_member_ids)
+        )
+    )
+    save_rows(
+        draft,
+        {row.member_id: row.planned_day_codes for row in rows},
+        name=[row.name for row in rows],
+        role=[row.role for row in rows],
+        crew_name=[row.crew_name for row in rows],
+        overridden_day_codes=[row.day_codes for row in rows],
+    )
+
+
+def list_effective_changes(roster: QuarterRoster) -> list[RowChange]:
+    """Return how publishing changes the effective roster, which already has the overrides."""
+    planned = dict.fromkeys(
+        (row.member_id for row in roster.rows), build_empty_quarter(roster.quarter_start)
+    )
+    planned |= {row.member_id: row.planned_day_codes for row in roster.published_rows}
+    effective = apply_overrides(planned, roster.overrides)
+    return [
+        RowChange(row.member_id, row.name, effective[row.member_id], row.day_codes)
+        for row in roster.rows
+        if effective[row.member_id] != row.day_codes
+    ]
+
+
+def publish_version(
+    access: SiteAccess, quarter_start: date, revision: int, published_at: datetime
+) -> RosterVersion:
+    """Publish the quarter's draft if it is still at revision. The caller holds the site lock."""
+    site, user = access.site, access.user
+    roster = load_quarter_roster(access, quarter_start)
+    if not roster.has_draft:
+        raise ApiError(409, "no_draft", "That draft has already been published or discarded.")
+    if roster.revision != revision:
+        message = "The draft has changed since you opened it. Check the changes and publish again."
+        raise ApiError(409, "draft_changed", message)
+    changed_cell_count = count_changed_cells(list_row_changes(roster.published_rows, roster.rows))
+    if roster.published_version is None and changed_cell_count == 0:
+        raise ApiError(409, "empty_roster", "Roster at least one day before you publish.")
+
+    version = open_draft(site.id, quarter_start)
+    snapshot_rows(version, roster.rows)
+    version.status = "published"
+    version.published_at = published_at
+    version.published_by_name = user.display_name
+    version.changed_cell_count = changed_cell_count
+
+    text = (
+        f"{user.display_name} published version {version.number} for "
+        f"{format_quarter(quarter_start)} ({format_count(changed_cell_count, 'cell')} changed)"
+    )
+    record_audit_event(site.id, "publish", text, actor_id=user.id)
+    emit_site_event("roster:published", site.id, quarter_start=quarter_start)
+    effective_changes = list_effective_changes(roster)
+    notify_changed_members(site, quarter_start, effective_changes)
+    member_ids = {row.member_id for row in effective_changes}
+    roster_published.send(site, quarter_start=quarter_start, member_ids=member_ids)
+    return version

@@ -1,0 +1,102 @@
+"""Loads the rows of a published version and of a quarter's grid."""
+
+from dataclasses import dataclass
+from datetime import date
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from flyday.database import db
+from flyday.rosters.day_codes import build_empty_quarter
+from flyday.rosters.models import RosterRow, RosterVersion
+from flyday.rosters.overrides import OverridesByMember, apply_overrides, read_overrides
+from flyday.rosters.quarters import get_quarter_end
+from flyday.rosters.versions import (
+    find_published_version,
+    find_working_version,
+    match_members,
+    read_planned_day_codes,
+)
+from flyday.sites.access import SiteAccess
+from flyday.sites.models import CrewMember
+
+
+class MemberRow(NamedTuple):
+    member_id: UUID
+    name: str
+    role: str
+    crew_name: str
+    planned_day_codes: str
+    # planned_day_codes with the overrides on top.
+    day_codes: str
+
+
+@dataclass(frozen=True)
+class QuarterRoster:
+    """The part of a quarter's grid that one user can see."""
+
+    quarter_start: date
+    working_version: RosterVersion | None
+    published_version: RosterVersion | None
+    rows: list[MemberRow]
+    published_rows: list[MemberRow]
+    overrides: OverridesByMember
+
+    @property
+    def has_draft(self) -> bool:
+        """An unpublished quarter is draft 1 even before its first edit stores it."""
+        return self.published_version is None or self.working_version is not self.published_version
+
+    @property
+    def revision(self) -> int:
+        return self.working_version.revision if self.working_version else 0
+
+
+def read_published_rows(access: SiteAccess, version: RosterVersion) -> list[MemberRow]:
+    """Return the visible rows as they were published, sorted by crew and name."""
+    rows = db.session.execute(
+        select(
+            RosterRow.member_id,
+            RosterRow.name,
+            RosterRow.role,
+            RosterRow.crew_name,
+            RosterRow.day_codes,
+            RosterRow.overridden_day_codes,
+        )
+        .where(
+            RosterRow.version_id == version.id,
+            match_members(RosterRow.member_id, access.visible_member_ids),
+        )
+        .order_by(func.lower(RosterRow.crew_name), func.lower(RosterRow.name), RosterRow.member_id)
+    )
+    return list(map(MemberRow._make, rows))
+
+
+def load_quarter_roster(access: SiteAccess, quarter_start: date) -> QuarterRoster:
+    """Load a row for each visible active member, sorted by crew and name."""
+    site_id, member_ids = access.site.id, access.visible_member_ids
+    published_version = find_published_version(site_id, quarter_start)
+    working_version = find_working_version(site_id, quarter_start)
+    members = db.session.execute(
+        select(CrewMember.id, CrewMember.name, CrewMember.role, CrewMember.crew_name)
+        .filter_by(site_id=site_id, archived_at=None)
+        .where(match_members(CrewMember.id, member_ids))
+        .order_by(func.lower(CrewMember.crew_name), func.lower(CrewMember.name), CrewMember.id)
+    ).all()
+    stored = read_planned_day_codes(working_version, quarter_start, member_ids)
+    empty_quarter = build_empty_quarter(quarter_start)
+    planned = {member.id: stored.get(member.id, empty_quarter) for member in members}
+    overrides = read_overrides(site_id, quarter_start, get_quarter_end(quarter_start), member_ids)
+    overridden = apply_overrides(planned, overrides)
+    return QuarterRoster(
+        quarter_start=quarter_start,
+        working_version=working_version,
+        published_version=published_version,
+        rows=[
+            MemberRow(member_id, name, role, crew_name, planned[member_id], overridden[member_id])
+            for member_id, name, role, crew_name in members
+        ],
+        published_rows=read_published_rows(access, published_version) if published_version else [],
+        overrides=overrides,
+    )

@@ -1,0 +1,123 @@
+"""Problems in a quarter's roster. None of them blocks publishing."""
+
+import re
+from collections.abc import Iterator
+from datetime import date, timedelta
+from itertools import groupby
+from typing import NamedTuple
+from uuid import UUID
+
+from flyday.formatting import format_date, format_date_range
+from flyday.rosters.effective_roster import get_draft_day_codes
+from flyday.rosters.headcounts import describe_minimum_scope
+from flyday.rosters.quarters import ONE_DAY, get_quarter_end, get_quarter_start
+from flyday.rosters.rows import MemberRow, QuarterRoster
+from flyday.rosters.schemas import RosterMinimumResponse, RosterWarningResponse, WarningKind
+from flyday.sites.access import SiteAccess
+from flyday.sites.member_tickets import MemberTickets, get_member_tickets
+
+ON_DAY_RUN_PATTERN = re.compile("[DN]+")
+NIGHT_TO_DAY_PATTERN = re.compile("ND")
+FIRST_TO_LAST_ON_DAY_PATTERN = re.compile("[DN](.*[DN])?")
+
+
+class Violation(NamedTuple):
+    kind: WarningKind
+    member_id: UUID | None
+    start_date: date
+    end_date: date
+    message: str
+
+
+def get_match_dates(match: re.Match[str], first_date: date) -> tuple[date, date]:
+    return first_date + timedelta(match.start()), first_date + timedelta(match.end() - 1)
+
+
+def find_fatigue_violations(
+    row: MemberRow, day_codes: str, first_date: date, limit_days: int
+) -> Iterator[Violation]:
+    for match in ON_DAY_RUN_PATTERN.finditer(day_codes):
+        if len(match[0]) > limit_days:
+            dates = get_match_dates(match, first_date)
+            message = (
+                f"{row.name} is on for {len(match[0])} days straight, "
+                f"{format_date_range(*dates)}. The limit is {limit_days}."
+            )
+            yield Violation("fatigue", row.member_id, *dates, message)
+    for match in NIGHT_TO_DAY_PATTERN.finditer(day_codes):
+        dates = get_match_dates(match, first_date)
+        message = f"{row.name} goes from a night straight to a day, {format_date_range(*dates)}."
+        yield Violation("night_to_day", row.member_id, *dates, message)
+
+
+def find_ticket_violations(
+    row: MemberRow, quarter_start: date, tickets: MemberTickets
+) -> Iterator[Violation]:
+    for ticket_name in tickets.required_names:
+        last_valid_date = tickets.get_last_valid_date(ticket_name)
+        first_invalid_index = max(0, (last_valid_date - quarter_start).days + 1)
+        if match := FIRST_TO_LAST_ON_DAY_PATTERN.search(row.day_codes, first_invalid_index):
+            dates = get_match_dates(match, quarter_start)
+            problem = (
+                f"after their {ticket_name} ticket's expiry on "
+                f"{last_valid_date.day} {last_valid_date:%b %Y}"
+                if ticket_name in tickets.expiry_dates
+                else f"with no {ticket_name} ticket"
+            )
+            message = f"{row.name} is on from {format_date(dates[0])}, {problem}."
+            yield Violation("ticket", row.member_id, *dates, message)
+
+
+def find_headcount_violations(
+    minimum: RosterMinimumResponse, quarter_start: date
+) -> Iterator[Violation]:
+    start_date = quarter_start
+    for is_short, run in groupby(minimum.headcounts, key=lambda count: count < minimum.count):
+        counts = list(run)
+        end_date = start_date + timedelta(days=len(counts) - 1)
+        if is_short:
+            count_range = " to ".join(map(str, sorted({min(counts), max(counts)})))
+            count_text = f"Only {count_range}" if any(counts) else "Nobody"
+            message = (
+                f"{count_text} {describe_minimum_scope(minimum)}, "
+                f"{format_date_range(start_date, end_date)}. You need {minimum.count}."
+            )
+            yield Violation("headcount", None, start_date, end_date, message)
+        start_date = end_date + ONE_DAY
+
+
+def find_member_violations(access: SiteAccess, roster: QuarterRoster) -> Iterator[Violation]:
+    """Runs of on days are followed into the previous and the next quarter."""
+    site, member_ids = access.site, access.visible_member_ids
+    previous_end = roster.quarter_start - ONE_DAY
+    previous_start = get_quarter_start(previous_end)
+    next_start = get_quarter_end(roster.quarter_start) + ONE_DAY
+    previous = get_draft_day_codes(site.id, previous_start, previous_end, member_ids)
+    following = get_draft_day_codes(site.id, next_start, get_quarter_end(next_start), member_ids)
+    tickets = get_member_tickets(site.id)
+    # A read takes no lock, so a member can be archived between two of its queries.
+    for row in (row for row in roster.rows if row.member_id in following):
+        day_codes = previous[row.member_id] + row.day_codes + following[row.member_id]
+        yield from find_fatigue_violations(row, day_codes, previous_start, site.fatigue_limit_days)
+        yield from find_ticket_violations(row, roster.quarter_start, tickets[row.member_id])
+
+
+def build_warnings(
+    access: SiteAccess, roster: QuarterRoster, minimums: list[RosterMinimumResponse]
+) -> list[RosterWarningResponse]:
+    """Return the violations that overlap the quarter, clipped to it and sorted by date."""
+    quarter_start, quarter_end = roster.quarter_start, get_quarter_end(roster.quarter_start)
+    violations = list(find_member_violations(access, roster))
+    for minimum in minimums:
+        violations.extend(find_headcount_violations(minimum, quarter_start))
+    return [
+        RosterWarningResponse(
+            kind=violation.kind,
+            member_id=violation.member_id,
+            start_date=max(violation.start_date, quarter_start),
+            end_date=min(violation.end_date, quarter_end),
+            message=violation.message,
+        )
+        for violation in sorted(violations, key=lambda violation: violation.start_date)
+        if violation.start_date <= quarter_end and violation.end_date >= quarter_start
+    ]
