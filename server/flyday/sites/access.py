@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 
 from flyday.auth.models import User
 from flyday.auth.sessions import get_current_user
@@ -22,19 +22,29 @@ class SiteAccess:
     # None means every member of the site.
     visible_member_ids: frozenset[UUID] | None
 
+    @property
+    def is_owner(self) -> bool:
+        return self.site.owner_user_id == self.user.id
+
     def can_see_member(self, member_id: UUID) -> bool:
         """member_id must already be known to belong to this site."""
         return self.visible_member_ids is None or member_id in self.visible_member_ids
 
 
+def select_subtree_ids(member_id: UUID) -> Select[UUID]:
+    """Build the query for member_id and the ids of everyone below it in the hierarchy."""
+    subtree = select(CrewMember.id).where(CrewMember.id == member_id).cte(recursive=True)
+    subtree = subtree.union(select(CrewMember.id).where(CrewMember.parent_id == subtree.c.id))
+    return select(subtree.c.id)
+
+
 def get_supervised_member_ids(supervisor: CrewMember) -> frozenset[UUID]:
     """Return the active members with the supervisor's crew_name or below the supervisor."""
-    subtree = select(CrewMember.id).where(CrewMember.id == supervisor.id).cte(recursive=True)
-    subtree = subtree.union(select(CrewMember.id).where(CrewMember.parent_id == subtree.c.id))
+    is_in_subtree = CrewMember.id.in_(select_subtree_ids(supervisor.id))
     statement = select(CrewMember.id).where(
         CrewMember.site_id == supervisor.site_id,
         CrewMember.archived_at.is_(None),
-        (CrewMember.crew_name == supervisor.crew_name) | CrewMember.id.in_(select(subtree.c.id)),
+        (CrewMember.crew_name == supervisor.crew_name) | is_in_subtree,
     )
     return frozenset(db.session.scalars(statement))
 
@@ -80,7 +90,7 @@ def require_superintendent(site_id: UUID) -> SiteAccess:
 
 def require_owner(site_id: UUID) -> SiteAccess:
     access = require_site_access(site_id)
-    if access.site.owner_user_id != access.user.id:
+    if not access.is_owner:
         raise ForbiddenError("Only the site's owner can do that.")
     return access
 

@@ -1,5 +1,5 @@
 from datetime import date, datetime
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -56,3 +56,64 @@ class CrewMember(Base):
     crew_name: Mapped[str]
     access_level: Mapped[AccessLevel] = mapped_column(Text, default="worker")
     archived_at: Mapped[datetime | None]
+
+
+class PlanSubscription(Base):
+    """A user who has the site plan. Every site that the user owns has plan "paid"."""
+
+    __tablename__ = "plan_subscriptions"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    created_at: Mapped[CreationTime]
+
+
+class Invitation(Base):
+    """A member can have several. Accepting one deletes them all."""
+
+    __tablename__ = "invitations"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    member_id: Mapped[UUID] = mapped_column(
+        ForeignKey("crew_members.id", ondelete="CASCADE"), index=True
+    )
+    expires_at: Mapped[datetime]
+
+
+class TicketType(Base):
+    __tablename__ = "ticket_types"
+    __table_args__ = (UniqueConstraint("site_id", "name_key"),)
+
+    id: Mapped[UuidPrimaryKey]
+    site_id: Mapped[UUID] = mapped_column(ForeignKey("sites.id", ondelete="CASCADE"))
+    name: Mapped[str]
+    # normalize_ticket_name(name)
+    name_key: Mapped[str]
+
+
+MemberKey = Annotated[
+    UUID, mapped_column(ForeignKey("crew_members.id", ondelete="CASCADE"), primary_key=True)
+]
+TicketTypeKey = Annotated[
+    UUID,
+    mapped_column(ForeignKey("ticket_types.id", ondelete="CASCADE"), primary_key=True, index=True),
+]
+
+
+class RequiredTicket(Base):
+    __tablename__ = "required_tickets"
+
+    member_id: Mapped[MemberKey]
+    ticket_type_id: Mapped[TicketTypeKey]
+
+
+class CrewTicket(Base):
+    """The site's record that a member holds a ticket."""
+
+    __tablename__ = "crew_tickets"
+
+    member_id: Mapped[MemberKey]
+    ticket_type_id: Mapped[TicketTypeKey]
+    # None means that the ticket never expires.
+    expiry_date: Mapped[date | None]

@@ -9,7 +9,7 @@ from pydantic import ValidationError
 from sqlalchemy import delete
 
 from flyday.auth.models import SocketConnection
-from flyday.auth.sessions import authenticate_token
+from flyday.auth.sessions import authenticate_token, close_sockets
 from flyday.database import db
 from flyday.realtime import get_site_room, socketio
 from flyday.schemas import ApiModel
@@ -54,6 +54,11 @@ def connect_socket(auth: object = None) -> bool:
 def disconnect_socket(_reason: str) -> None:
     db.session.execute(delete(SocketConnection).filter_by(socket_id=get_socket_id()))
     db.session.commit()
+
+
+def close_site_sockets(site_id: UUID, user_id: UUID) -> None:
+    """Call it when the user's access changes. A client that still has access reconnects."""
+    close_sockets(SocketConnection.site_id == site_id, SocketConnection.user_id == user_id)
 
 
 def register_socket_handlers() -> None:

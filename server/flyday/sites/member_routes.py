@@ -1,0 +1,76 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint, EmptySchema
+
+from flyday.auth.sessions import token_auth
+from flyday.database import db
+from flyday.sites.access import require_superintendent, require_supervisor
+from flyday.sites.locking import lock_site
+from flyday.sites.member_removal import archive_member, unlink_member
+from flyday.sites.members import (
+    add_member,
+    get_active_member,
+    get_manageable_member,
+    list_members,
+    update_member,
+)
+from flyday.sites.schemas import MemberListResponse, MemberRequest, MemberResponse
+from flyday.sites.ticket_types import list_ticket_types
+
+blueprint = APIBlueprint("members", __name__)
+
+
+@blueprint.get("/sites/<uuid:site_id>/members")
+@blueprint.auth_required(token_auth)
+@blueprint.output(MemberListResponse)
+def get_members(site_id: UUID) -> MemberListResponse:
+    return MemberListResponse(
+        members=list_members(require_supervisor(site_id)),
+        ticket_names=[ticket_type.name for ticket_type in list_ticket_types(site_id)],
+    )
+
+
+@blueprint.post("/sites/<uuid:site_id>/members")
+@blueprint.auth_required(token_auth)
+@blueprint.input(MemberRequest, arg_name="body")
+@blueprint.output(MemberResponse, status_code=201)
+def post_member(site_id: UUID, body: MemberRequest) -> MemberResponse:
+    access = require_superintendent(site_id)
+    lock_site(site_id)
+    response = add_member(access, body)
+    db.session.commit()
+    return response
+
+
+@blueprint.put("/sites/<uuid:site_id>/members/<uuid:member_id>")
+@blueprint.auth_required(token_auth)
+@blueprint.input(MemberRequest, arg_name="body")
+@blueprint.output(MemberResponse)
+def put_member(site_id: UUID, member_id: UUID, body: MemberRequest) -> MemberResponse:
+    access = require_superintendent(site_id)
+    lock_site(site_id)
+    response = update_member(access, get_active_member(site_id, member_id), body)
+    db.session.commit()
+    return response
+
+
+@blueprint.delete("/sites/<uuid:site_id>/members/<uuid:member_id>")
+@blueprint.auth_required(token_auth)
+@blueprint.output(EmptySchema, status_code=204)
+def delete_member(site_id: UUID, member_id: UUID) -> str:
+    access = require_superintendent(site_id)
+    lock_site(site_id)
+    archive_member(access, get_manageable_member(access, member_id))
+    db.session.commit()
+    return ""
+
+
+@blueprint.delete("/sites/<uuid:site_id>/members/<uuid:member_id>/link")
+@blueprint.auth_required(token_auth)
+@blueprint.output(EmptySchema, status_code=204)
+def delete_member_link(site_id: UUID, member_id: UUID) -> str:
+    access = require_superintendent(site_id)
+    lock_site(site_id)
+    unlink_member(access, get_manageable_member(access, member_id))
+    db.session.commit()
+    return ""
