@@ -10,6 +10,19 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "phone_consents",
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("is_opted_out", sa.Boolean(), nullable=False),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("phone", name=op.f("pk_phone_consents")),
+    )
+    op.create_table(
+        "received_replies",
+        sa.Column("provider_message_id", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("provider_message_id", name=op.f("pk_received_replies")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -132,6 +145,31 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "attendance_runs",
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["site_id"], ["sites.id"], name=op.f("fk_attendance_runs_site_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("date", "site_id", name=op.f("pk_attendance_runs")),
+    )
+    op.create_index(
+        op.f("ix_attendance_runs_site_id"), "attendance_runs", ["site_id"], unique=False
+    )
+    op.create_table(
+        "crew_imports",
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("added_count", sa.Integer(), nullable=False),
+        sa.Column("updated_count", sa.Integer(), nullable=False),
+        sa.Column("skipped_count", sa.Integer(), nullable=False),
+        sa.Column("rostered_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["site_id"], ["sites.id"], name=op.f("fk_crew_imports_site_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("site_id", "id", name=op.f("pk_crew_imports")),
+    )
+    op.create_table(
         "crew_members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("site_id", sa.Uuid(), nullable=False),
@@ -209,6 +247,52 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notifications_site_id"), "notifications", ["site_id"], unique=False)
     op.create_index(op.f("ix_notifications_user_id"), "notifications", ["user_id"], unique=False)
+    op.create_table(
+        "outbox_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=True),
+        sa.Column("question_id", sa.Uuid(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("template_name", sa.Text(), nullable=True),
+        sa.Column("template_parameters", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("is_cancelled", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("provider_message_id", sa.Text(), nullable=True),
+        sa.Column("failure_cause", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["site_id"], ["sites.id"], name=op.f("fk_outbox_messages_site_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_expires_at"), "outbox_messages", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_next_attempt_at"),
+        "outbox_messages",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where="status = 'queued'",
+    )
+    op.create_index(op.f("ix_outbox_messages_phone"), "outbox_messages", ["phone"], unique=False)
+    op.create_index(
+        op.f("ix_outbox_messages_provider_message_id"),
+        "outbox_messages",
+        ["provider_message_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_question_id"), "outbox_messages", ["question_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_site_id"), "outbox_messages", ["site_id"], unique=False
+    )
     op.create_table(
         "roster_end_reminders",
         sa.Column("site_id", sa.Uuid(), nullable=False),
@@ -295,6 +379,64 @@ def upgrade() -> None:
         sa.UniqueConstraint("site_id", "name_key", name=op.f("uq_ticket_types_site_id_name_key")),
     )
     op.create_table(
+        "attendance_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("shift_type", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("send_count", sa.Integer(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("reply_due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("answer", sa.Text(), nullable=True),
+        sa.Column("answer_source", sa.Text(), nullable=True),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["crew_members.id"],
+            name=op.f("fk_attendance_requests_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["outbox_messages.id"],
+            name=op.f("fk_attendance_requests_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id"],
+            ["sites.id"],
+            name=op.f("fk_attendance_requests_site_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attendance_requests")),
+        sa.UniqueConstraint(
+            "member_id", "date", name=op.f("uq_attendance_requests_member_id_date")
+        ),
+    )
+    op.create_index(
+        op.f("ix_attendance_requests_message_id"),
+        "attendance_requests",
+        ["message_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_attendance_requests_reply_due_at"),
+        "attendance_requests",
+        ["reply_due_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_attendance_requests_site_id_date"),
+        "attendance_requests",
+        ["site_id", "date"],
+        unique=False,
+    )
+    op.create_table(
         "audit_events",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("site_id", sa.Uuid(), nullable=False),
@@ -320,7 +462,7 @@ def upgrade() -> None:
     op.create_index(op.f("ix_audit_events_actor_id"), "audit_events", ["actor_id"], unique=False)
     op.create_index(op.f("ix_audit_events_member_id"), "audit_events", ["member_id"], unique=False)
     op.create_index(
-        op.f("ix_audit_events_site_id_id"), "audit_events", ["site_id", "id"], unique=False
+        op.f("ix_audit_events_site_id_at_id"), "audit_events", ["site_id", "at", "id"], unique=False
     )
     op.create_table(
         "crew_tickets",
@@ -344,6 +486,54 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_crew_tickets_ticket_type_id"), "crew_tickets", ["ticket_type_id"], unique=False
     )
+    op.create_table(
+        "gaps",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("shift_type", sa.Text(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("filled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cover_member_id", sa.Uuid(), nullable=True),
+        sa.Column("is_member_returning", sa.Boolean(), nullable=False),
+        sa.Column("is_dismissed", sa.Boolean(), nullable=False),
+        sa.Column("offering_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("offers_close_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("skipped_member_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["cover_member_id"],
+            ["crew_members.id"],
+            name=op.f("fk_gaps_cover_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["crew_members.id"], name=op.f("fk_gaps_member_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id"], ["sites.id"], name=op.f("fk_gaps_site_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gaps")),
+        sa.UniqueConstraint("cover_member_id", "date", name=op.f("uq_gaps_cover_member_id_date")),
+    )
+    op.create_index(op.f("ix_gaps_member_id"), "gaps", ["member_id"], unique=False)
+    op.create_index(
+        op.f("ix_gaps_member_id_date"),
+        "gaps",
+        ["member_id", "date"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('open', 'filled')"),
+    )
+    op.create_index(
+        op.f("ix_gaps_offering_since"),
+        "gaps",
+        ["offering_since"],
+        unique=False,
+        postgresql_where=sa.text("offering_since IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_gaps_site_id_date"), "gaps", ["site_id", "date"], unique=False)
     op.create_table(
         "invitations",
         sa.Column("token_hash", sa.Text(), nullable=False),
@@ -435,9 +625,56 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("version_id", "member_id", name=op.f("pk_roster_rows")),
     )
     op.create_index(op.f("ix_roster_rows_member_id"), "roster_rows", ["member_id"], unique=False)
+    op.create_table(
+        "cover_offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("gap_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["gap_id"], ["gaps.id"], name=op.f("fk_cover_offers_gap_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["crew_members.id"],
+            name=op.f("fk_cover_offers_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["outbox_messages.id"],
+            name=op.f("fk_cover_offers_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cover_offers")),
+    )
+    op.create_index(
+        "ix_cover_offers_accepted_gap_id",
+        "cover_offers",
+        ["gap_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'accepted'"),
+    )
+    op.create_index(op.f("ix_cover_offers_gap_id"), "cover_offers", ["gap_id"], unique=False)
+    op.create_index(op.f("ix_cover_offers_member_id"), "cover_offers", ["member_id"], unique=False)
+    op.create_index(
+        op.f("ix_cover_offers_message_id"), "cover_offers", ["message_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_cover_offers_message_id"), table_name="cover_offers")
+    op.drop_index(op.f("ix_cover_offers_member_id"), table_name="cover_offers")
+    op.drop_index(op.f("ix_cover_offers_gap_id"), table_name="cover_offers")
+    op.drop_index(
+        "ix_cover_offers_accepted_gap_id",
+        table_name="cover_offers",
+        postgresql_where=sa.text("status = 'accepted'"),
+    )
+    op.drop_table("cover_offers")
     op.drop_index(op.f("ix_roster_rows_member_id"), table_name="roster_rows")
     op.drop_table("roster_rows")
     op.drop_index(op.f("ix_roster_overrides_site_id_date"), table_name="roster_overrides")
@@ -447,12 +684,33 @@ def downgrade() -> None:
     op.drop_table("required_tickets")
     op.drop_index(op.f("ix_invitations_member_id"), table_name="invitations")
     op.drop_table("invitations")
+    op.drop_index(op.f("ix_gaps_site_id_date"), table_name="gaps")
+    op.drop_index(
+        op.f("ix_gaps_offering_since"),
+        table_name="gaps",
+        postgresql_where=sa.text("offering_since IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_gaps_member_id_date"),
+        table_name="gaps",
+        postgresql_where=sa.text("status IN ('open', 'filled')"),
+    )
+    op.drop_index(op.f("ix_gaps_member_id"), table_name="gaps")
+    op.drop_table("gaps")
     op.drop_index(op.f("ix_crew_tickets_ticket_type_id"), table_name="crew_tickets")
     op.drop_table("crew_tickets")
-    op.drop_index(op.f("ix_audit_events_site_id_id"), table_name="audit_events")
+    op.drop_index(op.f("ix_audit_events_site_id_at_id"), table_name="audit_events")
     op.drop_index(op.f("ix_audit_events_member_id"), table_name="audit_events")
     op.drop_index(op.f("ix_audit_events_actor_id"), table_name="audit_events")
     op.drop_table("audit_events")
+    op.drop_index(op.f("ix_attendance_requests_site_id_date"), table_name="attendance_requests")
+    op.drop_index(
+        op.f("ix_attendance_requests_reply_due_at"),
+        table_name="attendance_requests",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_index(op.f("ix_attendance_requests_message_id"), table_name="attendance_requests")
+    op.drop_table("attendance_requests")
     op.drop_table("ticket_types")
     op.drop_index(op.f("ix_socket_connections_site_id"), table_name="socket_connections")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
@@ -464,6 +722,17 @@ def downgrade() -> None:
     )
     op.drop_table("roster_versions")
     op.drop_table("roster_end_reminders")
+    op.drop_index(op.f("ix_outbox_messages_site_id"), table_name="outbox_messages")
+    op.drop_index(op.f("ix_outbox_messages_question_id"), table_name="outbox_messages")
+    op.drop_index(op.f("ix_outbox_messages_provider_message_id"), table_name="outbox_messages")
+    op.drop_index(op.f("ix_outbox_messages_phone"), table_name="outbox_messages")
+    op.drop_index(
+        op.f("ix_outbox_messages_next_attempt_at"),
+        table_name="outbox_messages",
+        postgresql_where="status = 'queued'",
+    )
+    op.drop_index(op.f("ix_outbox_messages_expires_at"), table_name="outbox_messages")
+    op.drop_table("outbox_messages")
     op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_site_id"), table_name="notifications")
     op.drop_table("notifications")
@@ -478,6 +747,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_crew_members_phone"), table_name="crew_members")
     op.drop_index(op.f("ix_crew_members_parent_id"), table_name="crew_members")
     op.drop_table("crew_members")
+    op.drop_table("crew_imports")
+    op.drop_index(op.f("ix_attendance_runs_site_id"), table_name="attendance_runs")
+    op.drop_table("attendance_runs")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_sites_owner_user_id"), table_name="sites")
@@ -492,3 +764,5 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sign_in_failures_email"), table_name="sign_in_failures")
     op.drop_table("sign_in_failures")
     op.drop_table("sign_in_codes")
+    op.drop_table("received_replies")
+    op.drop_table("phone_consents")

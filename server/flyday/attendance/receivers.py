@@ -1,0 +1,97 @@
+"""Keeps attendance in step with changes to the roster, the crew and cover."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import delete
+
+from flyday.attendance.absent_members import list_absences
+from flyday.attendance.answers import store_answer
+from flyday.attendance.cancellation import cancel_member_attendance, cancel_requests, list_open_gaps
+from flyday.attendance.models import ABSENT_STATUSES, AttendanceRequest, AttendanceRun
+from flyday.attendance.requests import ensure_request, find_request, get_send_time, list_requests
+from flyday.backfill.gaps import cancel_gap, change_gap_shift
+from flyday.backfill.models import Gap
+from flyday.backfill.shifts import SHIFT_TYPES_BY_DAY_CODE, get_closing_time
+from flyday.backfill.signals import cover_assigned, cover_cancelled
+from flyday.clock import get_current_time
+from flyday.database import db
+from flyday.rosters.effective_roster import get_effective_day_codes
+from flyday.rosters.quarters import get_quarter_end
+from flyday.rosters.signals import absences_requested, roster_published
+from flyday.rosters.versions import match_members
+from flyday.schemas import MAX_DATE
+from flyday.sites.models import CrewMember, Site
+from flyday.sites.signals import member_archived
+
+
+def reconcile_requests(site: Site, requests: list[AttendanceRequest]) -> None:
+    """Cancel or move each of requests, which are in date order, to match the effective roster."""
+    if not requests:
+        return
+    start_date = requests[0].date
+    member_ids = {request.member_id for request in requests}
+    day_codes = get_effective_day_codes(site.id, start_date, requests[-1].date, member_ids)
+    open_gaps = {(gap.member_id, gap.date): gap for gap in list_open_gaps(requests)}
+    obsolete_requests = []
+    for request in requests:
+        day_code = day_codes[request.member_id][(request.date - start_date).days]
+        shift_type = SHIFT_TYPES_BY_DAY_CODE.get(day_code)
+        is_sick_day = day_code == "S" and request.answer_source == "sick"
+        if shift_type is None and not is_sick_day:
+            obsolete_requests.append(request)
+        elif shift_type and shift_type != request.shift_type:
+            request.shift_type = shift_type
+            request.closes_at = get_closing_time(site, request.date, shift_type)
+            if gap := open_gaps.get((request.member_id, request.date)):
+                change_gap_shift(gap, shift_type)
+    cancel_requests(obsolete_requests)
+
+
+def handle_roster_published(site: Site, *, quarter_start: date, member_ids: set[UUID]) -> None:
+    today = site.get_today()
+    requests = list_requests(
+        AttendanceRequest.site_id == site.id,
+        AttendanceRequest.date.between(max(today, quarter_start), get_quarter_end(quarter_start)),
+        match_members(AttendanceRequest.member_id, member_ids),
+    )
+    reconcile_requests(site, requests)
+    # The scheduler then asks anyone who was rostered on for tomorrow after the 18:00 send.
+    db.session.execute(
+        delete(AttendanceRun).where(AttendanceRun.site_id == site.id, AttendanceRun.date > today)
+    )
+
+
+def handle_member_archived(member: CrewMember, *, actor_id: UUID) -> None:
+    site = db.session.get_one(Site, member.site_id)
+    cancel_member_attendance(member, site.get_today(), MAX_DATE)
+
+
+def handle_cover_assigned(gap: Gap, *, member: CrewMember) -> None:
+    """Count cover as a Yes once the date's requests have gone out. Earlier cover gets asked."""
+    now = get_current_time()
+    if get_send_time(gap.site, gap.date) <= now:
+        store_answer(ensure_request(gap.site, member, gap.date), "yes", "cover", now)
+
+
+def handle_cover_cancelled(gap: Gap, *, member: CrewMember) -> None:
+    if cover_request := find_request(member.id, gap.date):
+        reconcile_requests(gap.site, [cover_request])
+    absent_request = find_request(gap.member_id, gap.date)
+    is_still_absent = absent_request and absent_request.status in ABSENT_STATUSES
+    if gap.status == "open" and not is_still_absent:
+        cancel_gap(gap)
+
+
+def handle_absences_requested(
+    site: Site, *, start_date: date, end_date: date
+) -> set[tuple[UUID, date]]:
+    return list_absences(site.id, start_date, end_date)
+
+
+def connect_receivers() -> None:
+    absences_requested.connect(handle_absences_requested)
+    roster_published.connect(handle_roster_published)
+    member_archived.connect(handle_member_archived)
+    cover_assigned.connect(handle_cover_assigned)
+    cover_cancelled.connect(handle_cover_cancelled)
