@@ -21,9 +21,11 @@ export const SIDE_OPTIONS: { value: Side; label: string }[] = [
   { value: 'roster', label: 'Roster' },
 ];
 
+export const NOTIFICATIONS_PATH = '/notifications';
+
 const ACCOUNT_DESTINATIONS: Destination[] = [
   {
-    path: '/notifications',
+    path: NOTIFICATIONS_PATH,
     label: 'Notifications',
     icon: 'bell-outline',
     description: 'Roster changes, leave and gaps',

@@ -6,6 +6,7 @@ export const LIGHT_COLORS = {
   border: '#D3D6DF',
   shadow: '#0A1628',
   'tab-edge': '#0A1628',
+  'grid-line': '#6B748829',
   scrim: '#0A1628A6',
   foreground: '#0A1628',
   secondary: '#4A5468',

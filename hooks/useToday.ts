@@ -6,7 +6,7 @@ import type { CalendarDate } from '@/types/calendar';
 
 const CLOCK_CHECK_INTERVAL_MS = 60_000;
 
-function subscribeToClock(onChange: () => void): () => void {
+export function subscribeToClock(onChange: () => void): () => void {
   const intervalId = setInterval(onChange, CLOCK_CHECK_INTERVAL_MS);
   const appStateSubscription = AppState.addEventListener('change', onChange);
   return () => {

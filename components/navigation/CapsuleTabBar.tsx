@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { UnreadBadge } from '@/components/navigation/UnreadBadge';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -11,9 +12,10 @@ import { type Destination, DESTINATIONS, type Side } from '@/constants/navigatio
 
 export function CapsuleTabBar({ side, activePath }: { side: Side; activePath: string }): ReactNode {
   const insets = useSafeAreaInsets();
+  const morePath = `/${side}/more`;
   const tabs: Destination[] = [
     ...DESTINATIONS[side].filter((destination) => destination.tabLabel),
-    { path: `/${side}/more`, label: 'More', tabLabel: 'More', icon: 'dots-horizontal' },
+    { path: morePath, label: 'More', tabLabel: 'More', icon: 'dots-horizontal' },
   ];
   return (
     <View
@@ -47,6 +49,7 @@ export function CapsuleTabBar({ side, activePath }: { side: Side; activePath: st
                 >
                   {tabLabel}
                 </AppText>
+                {path === morePath && <UnreadBadge className="absolute right-2 top-0.5" />}
               </Touchable>
             );
           })}

@@ -5,12 +5,13 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SideSwitch } from '@/components/navigation/SideSwitch';
+import { UnreadBadge } from '@/components/navigation/UnreadBadge';
 import { AppText } from '@/components/ui/AppText';
 import { BrandMark } from '@/components/ui/BrandMark';
 import { Icon } from '@/components/ui/Icon';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { Touchable } from '@/components/ui/Touchable';
-import { DESTINATIONS } from '@/constants/navigation';
+import { DESTINATIONS, NOTIFICATIONS_PATH } from '@/constants/navigation';
 import { useCurrentSide } from '@/hooks/ui/useCurrentSide';
 
 export function Sidebar(): ReactNode {
@@ -50,6 +51,7 @@ export function Sidebar(): ReactNode {
               <AppText weight={isActive ? 'semibold' : 'regular'} color={color} className="flex-1">
                 {label}
               </AppText>
+              {path === NOTIFICATIONS_PATH && <UnreadBadge />}
             </Touchable>
           );
         })}

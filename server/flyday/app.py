@@ -38,6 +38,7 @@ from flyday.security_headers import add_security_headers
 from flyday.sharing import routes as sharing_routes
 from flyday.sites import routes as sites_routes
 from flyday.sites.sockets import register_socket_handlers
+from flyday.wallet import routes as wallet_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
@@ -47,6 +48,7 @@ BLUEPRINTS = [
     planner_routes.blueprint,
     notifications_routes.blueprint,
     sites_routes.blueprint,
+    wallet_routes.blueprint,
     rosters_routes.blueprint,
     backfill_routes.blueprint,
     attendance_routes.blueprint,

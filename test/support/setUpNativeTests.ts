@@ -6,8 +6,11 @@ import { onlineManager } from '@tanstack/react-query';
 import { queryClient } from '@/services/api/queryClient';
 import { useAuthStore } from '@/store/useAuthStore';
 import { useDeviceStore } from '@/store/useDeviceStore';
+import { useNotificationPermissionStore } from '@/store/useNotificationPermissionStore';
 import { useOverlayStore } from '@/store/useOverlayStore';
 import { resetApiMock } from '@/test/support/apiMock';
+import { resetFakeNotifications } from '@/test/support/fakeNotifications';
+import { seedPlannerRecords } from '@/test/support/plannerRecords';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -18,6 +21,11 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-haptics');
+jest.mock('socket.io-client', () => jest.requireActual('@/test/support/socketMock'));
+jest.mock(
+  'expo-notifications',
+  () => jest.requireActual('@/test/support/fakeNotifications').fakeNotificationsModule,
+);
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-secure-store', () => {
@@ -38,10 +46,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 beforeEach(async () => {
   resetApiMock();
+  resetFakeNotifications();
+  useNotificationPermissionStore.setState(useNotificationPermissionStore.getInitialState());
   onlineManager.setOnline(true);
   queryClient.clear();
   useAuthStore.setState(useAuthStore.getInitialState());
   useDeviceStore.setState(useDeviceStore.getInitialState());
   useOverlayStore.setState(useOverlayStore.getInitialState());
   await AsyncStorage.clear();
+  await seedPlannerRecords([]);
 });

@@ -3,7 +3,10 @@
 from sqlalchemy import select
 
 from dev.seed.logins import SUPERINTENDENT_LOGIN, SUPERVISOR_LOGIN, WORKER_LOGIN, seed_user
+from dev.seed.planner import seed_preferences
+from dev.seed.rosters import seed_rosters
 from dev.seed.site import seed_site
+from dev.seed.swing import seed_swing
 from flyday.auth.models import User
 from flyday.database import db
 
@@ -16,5 +19,8 @@ def seed_database() -> None:
     worker = seed_user(WORKER_LOGIN)
     superintendent = seed_user(SUPERINTENDENT_LOGIN)
     supervisor = seed_user(SUPERVISOR_LOGIN)
-    seed_site(superintendent, [worker, supervisor])
+    seed_preferences(worker, superintendent, supervisor)
+    site = seed_site(superintendent, [worker, supervisor])
+    seed_rosters(site, superintendent)
+    seed_swing(worker, site.get_today())
     db.session.commit()

@@ -13,7 +13,7 @@ AuditKind = Literal[
 
 class AuditEvent(Base):
     __tablename__ = "audit_events"
-    __table_args__ = (Index(None, "site_id", "id"),)
+    __table_args__ = (Index(None, "site_id", "at", "id"),)
 
     id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
     site_id: Mapped[UUID] = mapped_column(ForeignKey("sites.id", ondelete="CASCADE"))
