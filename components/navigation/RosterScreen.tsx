@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { SideScreen, type SideScreenProps } from '@/components/navigation/SideScreen';
+import { SiteSwitcher } from '@/components/sites/SiteSwitcher';
 import { Banner } from '@/components/ui/Banner';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { invalidateSiteQueries } from '@/services/api/queryClient';
 
 interface RosterScreenProps extends Omit<SideScreenProps, 'overline'> {
-  /** Defaults to the site's name. */
+  /** Defaults to the site's name, which switches sites on a tab screen. */
   overline?: string;
 }
 
@@ -19,7 +20,7 @@ export function RosterScreen({ overline, ...screenProps }: RosterScreenProps): R
       onRefresh={invalidateSiteQueries}
       {...screenProps}
       side="roster"
-      overline={overline ?? site.name}
+      overline={overline ?? (screenProps.backPath ? site.name : <SiteSwitcher />)}
       banner={
         !isOnline && (
           <Banner tone="warning" icon="cloud-off-outline" message="Offline – roster is read-only" />

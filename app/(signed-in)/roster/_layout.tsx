@@ -1,30 +1,30 @@
-import type { ReactNode } from 'react';
 import { Redirect, Stack } from 'expo-router';
+import type { ReactNode } from 'react';
 
 import { SideScreen } from '@/components/navigation/SideScreen';
+import { SiteScope } from '@/components/sites/SiteScope';
 import { QueryFallback } from '@/components/ui/QueryContent';
-import { CurrentSiteContext } from '@/hooks/sites/useCurrentSite';
 import { useSitesQuery } from '@/hooks/sites/useSitesQuery';
 import { useDeviceStore } from '@/store/useDeviceStore';
 
 export default function RosterLayout(): ReactNode {
   const sitesQuery = useSitesQuery();
   const selectedSiteId = useDeviceStore((state) => state.selectedSiteId);
+  const sites = sitesQuery.data?.sites;
+  const site = sites?.find(({ id }) => id === selectedSiteId) ?? sites?.at(0);
 
-  if (!sitesQuery.data) {
+  if (site) {
     return (
-      <SideScreen side="roster" banner={null} overline="Flyday" title="Roster">
-        <QueryFallback query={sitesQuery} />
-      </SideScreen>
+      <SiteScope key={site.id} site={site} fetchTimeMs={sitesQuery.dataUpdatedAt}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </SiteScope>
     );
   }
-
-  const { sites } = sitesQuery.data;
-  const site = sites.find(({ id }) => id === selectedSiteId) ?? sites.at(0);
-  if (!site) return <Redirect href="/create-site" />;
+  // An empty list from the cache may be about to be replaced.
+  if (sites && !sitesQuery.isFetching) return <Redirect href="/create-site" />;
   return (
-    <CurrentSiteContext value={site}>
-      <Stack screenOptions={{ headerShown: false }} />
-    </CurrentSiteContext>
+    <SideScreen side="roster" banner={null} overline="Flyday" title="Roster">
+      <QueryFallback query={sitesQuery} />
+    </SideScreen>
   );
 }

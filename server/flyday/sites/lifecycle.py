@@ -8,6 +8,7 @@ from flyday.auth.sessions import close_sockets
 from flyday.database import db
 from flyday.errors import FieldError
 from flyday.notifications.creation import notify_users
+from flyday.notifications.inbox import delete_site_notifications
 from flyday.sites.access import SiteAccess
 from flyday.sites.changes import record_site_change
 from flyday.sites.member_removal import end_member_access
@@ -57,6 +58,8 @@ def transfer_site(access: SiteAccess, member: CrewMember) -> None:
     site.plan = get_user_plan(member.user_id)
     member.access_level = "superintendent"
     close_site_sockets(site.id, access.user.id)
+    if access.member is None or access.member.access_level != "superintendent":
+        delete_site_notifications(access.user.id, site.id)
     record_site_change(access, "site", f"transferred the site to {member.name}")
     notify_users(
         [member.user_id],

@@ -4,22 +4,25 @@ from sqlalchemy import delete, update
 
 from flyday.clock import get_current_time
 from flyday.database import db
+from flyday.notifications.inbox import delete_site_notifications
 from flyday.sites.access import SiteAccess
 from flyday.sites.changes import record_site_change
-from flyday.sites.models import CrewMember, Invitation
+from flyday.sites.models import CrewMember, Invitation, Site
 from flyday.sites.signals import member_archived, member_unlinking
 from flyday.sites.sockets import close_site_sockets
 from flyday.sites.wallet_tickets import end_ticket_shares
 
 
 def end_member_access(member: CrewMember) -> None:
-    """End the member's invitations, ticket shares, sockets and link to an account."""
+    """End the member's invitations, ticket shares, sockets, notifications and account link."""
     db.session.execute(delete(Invitation).filter_by(member_id=member.id))
     if member.user_id is None:
         return
     member_unlinking.send(member)
     end_ticket_shares(member.user_id, member.site_id)
     close_site_sockets(member.site_id, member.user_id)
+    if member.user_id != db.session.get_one(Site, member.site_id).owner_user_id:
+        delete_site_notifications(member.user_id, member.site_id)
     member.user_id = None
 
 

@@ -1,0 +1,62 @@
+import type { Query } from '@tanstack/react-query';
+
+import { isSiteQuery, queryClient } from '@/services/api/queryClient';
+import type { SiteEvent } from '@/types/sites';
+
+type SiteQueryKey = [
+  method: string,
+  pathTemplate: string,
+  options?: { params?: { path?: { siteId?: string } } },
+];
+
+// The large responses, with the only events that change them. Any event may change the others.
+const EVENT_FILTERS: { pathPattern: RegExp; eventNames: SiteEvent['name'][] }[] = [
+  { pathPattern: /^\/sites(\/\{siteId\}\/(members|tickets))?$/, eventNames: ['crew:update'] },
+  {
+    pathPattern: /^\/sites\/\{siteId\}\/roster/,
+    eventNames: ['crew:update', 'gap:opened', 'offer:update', 'roster:published', 'roster:update'],
+  },
+];
+
+const queuedQueries = new Set<Query>();
+
+function isAffectedByEvent(query: Query, eventName: SiteEvent['name']): boolean {
+  const [, pathTemplate] = query.queryKey as SiteQueryKey;
+  const filter = EVENT_FILTERS.find(({ pathPattern }) => pathPattern.test(pathTemplate));
+  return filter?.eventNames.includes(eventName) ?? true;
+}
+
+/**
+ * Invalidates query after its request in flight, whose response may predate the change. Cancelling
+ * that request instead would leave the screen stale for as long as a burst of events lasts.
+ */
+async function queueInvalidation(query: Query): Promise<void> {
+  if (queuedQueries.has(query)) return;
+  queuedQueries.add(query);
+  await Promise.allSettled([query.promise]);
+  queuedQueries.delete(query);
+  await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
+}
+
+/** Refreshes the site queries that eventName can change, or all of them without an eventName. */
+export function refreshSiteQueries(eventName?: SiteEvent['name']): void {
+  for (const query of queryClient.getQueryCache().findAll({ predicate: isSiteQuery })) {
+    if (!eventName || isAffectedByEvent(query, eventName)) void queueInvalidation(query);
+  }
+}
+
+/** Refetches a cached site list, whether or not it is on screen. */
+export function reloadSiteList(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: ['get', '/sites'], refetchType: 'all' });
+}
+
+/** Removes the cached responses of every site that is not in accessibleSiteIds. */
+export function removeInaccessibleSiteQueries(accessibleSiteIds: string[]): void {
+  queryClient.removeQueries({
+    predicate: (query) => {
+      const [, , options] = query.queryKey as SiteQueryKey;
+      const siteId = options?.params?.path?.siteId;
+      return isSiteQuery(query) && siteId !== undefined && !accessibleSiteIds.includes(siteId);
+    },
+  });
+}

@@ -1,0 +1,54 @@
+import { io } from 'socket.io-client';
+
+import { API_URL } from '@/config/serverUrl';
+import type { SiteEvent } from '@/types/sites';
+
+const POLL_INTERVAL_MS = 15_000;
+
+interface SiteSubscription {
+  token: string;
+  siteId: string;
+  onEvent: (eventName: SiteEvent['name']) => void;
+  onConnectionChange: (isConnected: boolean) => void;
+  /** Called every POLL_INTERVAL_MS while the socket is disconnected. */
+  onPoll: () => void;
+}
+
+/** Opens a socket to the site's room. Returns a function that closes it. */
+export function subscribeToSite({
+  token,
+  siteId,
+  onEvent,
+  onConnectionChange,
+  onPoll,
+}: SiteSubscription): () => void {
+  // Long polling would need sticky sessions when several server processes run.
+  const socket = io(API_URL, {
+    auth: { token, siteId },
+    transports: ['websocket'],
+    forceNew: true,
+  });
+  socket.onAny(onEvent);
+  socket.on('connect', () => onConnectionChange(true));
+  socket.on('disconnect', () => {
+    onConnectionChange(false);
+    reconnectIfClosed();
+  });
+
+  // Socket.IO reconnects by itself, except after the server closes or refuses the socket.
+  function reconnectIfClosed(): void {
+    if (!socket.active) socket.connect();
+  }
+
+  const pollIntervalId = setInterval(() => {
+    if (socket.connected) return;
+    onPoll();
+    reconnectIfClosed();
+  }, POLL_INTERVAL_MS);
+
+  return () => {
+    clearInterval(pollIntervalId);
+    socket.off('disconnect');
+    socket.disconnect();
+  };
+}
