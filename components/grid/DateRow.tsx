@@ -1,0 +1,95 @@
+import { clsx } from 'clsx';
+import { memo, type ReactNode } from 'react';
+import { Text, View } from 'react-native';
+
+import { GridText } from '@/components/grid/GridText';
+import { FONT_FAMILIES } from '@/constants/theme';
+import { getWeekdayIndex } from '@/domain/calendarDate';
+import { type GridMetrics, MAX_GRID_FONT_SCALE } from '@/domain/grid/metrics';
+import { listQuarterWeeks } from '@/domain/quarter';
+import type { GridDay } from '@/types/grid';
+
+const WEEKDAY_LETTERS = 'MTWTFSS';
+const MIN_ONE_LINE_WEEK_WIDTH = 56;
+const MARKER_SIZE = 6;
+
+interface DateRowProps {
+  days: GridDay[];
+  metrics: GridMetrics;
+}
+
+function DayHeadings({ days, metrics }: DateRowProps): ReactNode {
+  return days.map(({ date, isToday }) => (
+    <Text
+      key={date}
+      maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+      className={clsx(
+        'pt-1 text-center text-[11px] leading-[15px]',
+        isToday ? 'bg-primary text-on-primary' : 'text-foreground',
+      )}
+      style={{ width: metrics.cellWidth, fontFamily: FONT_FAMILIES.regular }}
+    >
+      {`${WEEKDAY_LETTERS[getWeekdayIndex(date)]}\n`}
+      <Text className="text-[13px]" style={{ fontFamily: FONT_FAMILIES.bold }}>
+        {Number(date.slice(8))}
+      </Text>
+    </Text>
+  ));
+}
+
+function WeekHeadings({ days, metrics }: DateRowProps): ReactNode {
+  const isOneLine = 7 * metrics.cellWidth >= MIN_ONE_LINE_WEEK_WIDTH;
+  return listQuarterWeeks(days[0].date).map(({ startIndex, dayCount }) => {
+    const { label } = days[startIndex];
+    const [dayOfMonth, month] = label.split(' ');
+    return (
+      <View
+        key={startIndex}
+        className={clsx(
+          'border-border',
+          isOneLine ? 'justify-center pl-1' : 'mt-auto h-3/5 pl-0.5',
+          startIndex > 0 && 'border-l',
+        )}
+        style={{ width: dayCount * metrics.cellWidth }}
+      >
+        {!isOneLine && Number(dayOfMonth) <= 7 && (
+          <GridText color="secondary" className="absolute bottom-full left-0.5 w-10 max-w-10">
+            {month}
+          </GridText>
+        )}
+        <GridText weight="semibold" allowFontScaling={isOneLine}>
+          {isOneLine ? label : dayOfMonth}
+        </GridText>
+      </View>
+    );
+  });
+}
+
+export const DateRow = memo(function DateRow({ days, metrics }: DateRowProps): ReactNode {
+  const Headings = metrics.zoom === 'days' ? DayHeadings : WeekHeadings;
+  return (
+    <View
+      className="flex-row border-b border-border bg-surface"
+      style={{ height: metrics.dateRowHeight }}
+    >
+      <Headings days={days} metrics={metrics} />
+      {days.map(
+        ({ date, label, holidayName }, dayIndex) =>
+          holidayName !== undefined && (
+            <View
+              key={date}
+              accessible
+              role="img"
+              aria-label={`${holidayName}, ${label}`}
+              className="absolute bottom-0.5 rotate-45 bg-placeholder"
+              style={{
+                left: (dayIndex + 0.5) * metrics.cellWidth - MARKER_SIZE / 2,
+                width: MARKER_SIZE,
+                height: MARKER_SIZE,
+              }}
+            />
+          ),
+      )}
+    </View>
+  );
+});

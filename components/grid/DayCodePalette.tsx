@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { GridText } from '@/components/grid/GridText';
+import { ThemeScope } from '@/components/ui/ThemeScope';
+import { Touchable } from '@/components/ui/Touchable';
+import { DAY_CODE_STYLES, SELECTABLE_DAY_CODES } from '@/constants/dayCodes';
+import type { DayCode } from '@/types/calendar';
+
+/** Uses the dark theme's colours in both themes, because it sits on a hero panel. */
+export function DayCodePalette({ onPick }: { onPick: (dayCode: DayCode) => void }): ReactNode {
+  return (
+    <ThemeScope themeName="dark" className="flex-1 flex-row gap-1">
+      {SELECTABLE_DAY_CODES.map((dayCode) => {
+        const { label, background, foreground } = DAY_CODE_STYLES[dayCode];
+        return (
+          <Touchable
+            key={dayCode}
+            aria-label={`Set to ${label}`}
+            className={`min-h-12 flex-1 items-center justify-center bg-${background}`}
+            onPress={() => onPick(dayCode)}
+          >
+            <GridText variant="body" weight="extrabold" color={foreground}>
+              {dayCode}
+            </GridText>
+            <GridText weight="semibold" color={foreground} adjustsFontSizeToFit>
+              {label}
+            </GridText>
+          </Touchable>
+        );
+      })}
+    </ThemeScope>
+  );
+}

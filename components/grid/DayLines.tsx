@@ -1,0 +1,41 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { type GridMetrics, MIN_LEGIBLE_CELL_WIDTH } from '@/domain/grid/metrics';
+import { useThemeColors } from '@/hooks/ui/useTheme';
+import type { GridDay } from '@/types/grid';
+
+interface DayLinesProps {
+  days: GridDay[];
+  metrics: GridMetrics;
+}
+
+/** The vertical lines of every row, drawn once. The quarter zoom also marks today with one. */
+export const DayLines = memo(function DayLines({ days, metrics }: DayLinesProps): ReactNode {
+  const colors = useThemeColors();
+  const { cellWidth, dayCount, zoom } = metrics;
+  const daysPerLine = cellWidth < MIN_LEGIBLE_CELL_WIDTH ? 7 : 1;
+  const lineCount = Math.round(dayCount / daysPerLine) - 1;
+  const todayIndex = days.findIndex((day) => day.isToday);
+  return (
+    <View className="pointer-events-none absolute inset-0">
+      {Array.from({ length: lineCount }, (_, lineIndex) => (
+        <View
+          key={lineIndex}
+          className="absolute bottom-0 top-0 w-px"
+          style={{
+            left: (lineIndex + 1) * daysPerLine * cellWidth,
+            backgroundColor: colors['grid-line'],
+          }}
+        />
+      ))}
+      {zoom === 'quarter' && todayIndex >= 0 && (
+        <View
+          testID="today-line"
+          className="absolute bottom-0 top-0 -ml-px w-0.5 bg-foreground opacity-60"
+          style={{ left: (todayIndex + 0.5) * cellWidth }}
+        />
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,128 @@
+import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
+import {
+  Animated,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  ScrollView,
+  View,
+} from 'react-native';
+import { type ComposedGesture, Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import {
+  type GridScrollerProps,
+  LONG_PRESS_DURATION_MS,
+} from '@/components/grid/gridScrollerProps';
+import type { GridGestureHandlers } from '@/hooks/grid/useGridGestures';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
+import { invalidateSiteQueries } from '@/services/api/queryClient';
+
+const MAX_TAP_DISTANCE = 10;
+
+/** The drag fails if the finger moves before the long press, which leaves it to the scroll views. */
+function createCellGesture(handlers: GridGestureHandlers): ComposedGesture {
+  const drag = Gesture.Pan()
+    .withTestId('grid-drag')
+    .runOnJS(true)
+    .activateAfterLongPress(LONG_PRESS_DURATION_MS)
+    .onStart((event) => handlers.onDragStart(event, { isTouch: true }))
+    .onUpdate((event) => handlers.onDragMove(event))
+    .onEnd((_event, isCompleted) => handlers.onDragEnd(isCompleted));
+  const tap = Gesture.Tap()
+    .withTestId('grid-tap')
+    .runOnJS(true)
+    .maxDistance(MAX_TAP_DISTANCE)
+    .onStart((event) => handlers.onTap(event));
+  return Gesture.Race(drag, tap);
+}
+
+/**
+ * Scrolls the cells on both axes. The names share the cells' vertical scroll view and the native
+ * driver translates the dates, so both follow the scroll on the UI thread.
+ */
+export function GridScroller({
+  ref,
+  frozenColumnWidth,
+  cellsSize,
+  initialScrollX,
+  layers,
+  gestureHandlers,
+  onResize,
+  onScroll,
+}: GridScrollerProps): ReactNode {
+  const verticalRef = useRef<ScrollView>(null);
+  const horizontalRef = useRef<ScrollView>(null);
+  const [scrollX] = useState(() => new Animated.Value(0));
+  const [translateX] = useState(() => Animated.multiply(scrollX, -1));
+  const refreshControl = usePullToRefresh(invalidateSiteQueries);
+
+  useImperativeHandle(ref, () => ({
+    scrollTo: ({ x, y }) => {
+      horizontalRef.current?.scrollTo({ x, animated: false });
+      verticalRef.current?.scrollTo({ y, animated: false });
+    },
+  }));
+
+  const handleHorizontalScroll = Animated.event(
+    [{ nativeEvent: { contentOffset: { x: scrollX } } }],
+    {
+      useNativeDriver: true,
+      listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+        onScroll({ x: nativeEvent.contentOffset.x }),
+    },
+  );
+
+  return (
+    <View
+      testID="roster-grid"
+      className="flex-1"
+      onLayout={({ nativeEvent }) => onResize(nativeEvent.layout)}
+    >
+      {layers && (
+        <>
+          <View className="flex-row">
+            {layers.corner}
+            <View className="flex-1 overflow-hidden">
+              <Animated.View
+                style={{ width: cellsSize.width, transform: [{ translateX }] }}
+                onLayout={() =>
+                  horizontalRef.current?.scrollTo({ x: initialScrollX, animated: false })
+                }
+              >
+                {layers.frozenHeader}
+              </Animated.View>
+            </View>
+          </View>
+          <ScrollView
+            ref={verticalRef}
+            testID="grid-rows"
+            keyboardDismissMode="on-drag"
+            refreshControl={refreshControl}
+            scrollEventThrottle={16}
+            onScroll={({ nativeEvent }) => onScroll({ y: nativeEvent.contentOffset.y })}
+          >
+            <Animated.ScrollView
+              ref={horizontalRef}
+              testID="grid-days"
+              horizontal
+              bounces={false}
+              overScrollMode="never"
+              showsHorizontalScrollIndicator={false}
+              scrollEventThrottle={16}
+              style={{ marginLeft: frozenColumnWidth }}
+              onScroll={handleHorizontalScroll}
+            >
+              <GestureDetector gesture={createCellGesture(gestureHandlers)}>
+                <View collapsable={false} style={cellsSize}>
+                  {layers.cells}
+                </View>
+              </GestureDetector>
+            </Animated.ScrollView>
+            <View pointerEvents="box-none" className="absolute inset-0">
+              {layers.frozenColumn}
+            </View>
+          </ScrollView>
+        </>
+      )}
+    </View>
+  );
+}

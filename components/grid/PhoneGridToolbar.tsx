@@ -1,0 +1,60 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { GridSearch } from '@/components/grid/GridSearch';
+import { GridText } from '@/components/grid/GridText';
+import { PublishButton } from '@/components/grid/PublishButton';
+import { WarningsButton } from '@/components/grid/WarningsButton';
+import { IconButton } from '@/components/ui/IconButton';
+import { countActiveFilters, EMPTY_ROW_FILTER } from '@/domain/grid/rows';
+import { getRosterStatus } from '@/domain/grid/summaries';
+import type { RosterWorkspace } from '@/hooks/grid/useRosterWorkspace';
+
+export function PhoneGridToolbar({ workspace }: { workspace: RosterWorkspace }): ReactNode {
+  const { rosterQuery, editor, view, openSheet } = workspace;
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const roster = rosterQuery.data;
+  const status = roster && getRosterStatus(roster, editor.saveStatus);
+  const isFiltered = view.filter.searchText !== '' || countActiveFilters(view.filter) > 0;
+
+  function closeSearch(): void {
+    setIsSearchOpen(false);
+    view.updateFilter(EMPTY_ROW_FILTER);
+  }
+
+  if (isSearchOpen || isFiltered) {
+    return (
+      <View className="flex-row items-center gap-1.5">
+        <GridSearch view={view} autoFocus />
+        <IconButton icon="close" label="Close search" isOutlined onPress={closeSearch} />
+      </View>
+    );
+  }
+  return (
+    <View className="min-h-[46px] flex-row items-center gap-1.5">
+      <View aria-live="polite" className="flex-1">
+        <GridText variant="body" weight="bold">
+          {status?.title}
+        </GridText>
+        <GridText color="secondary" numberOfLines={2}>
+          {status?.caption}
+        </GridText>
+      </View>
+      <WarningsButton count={roster?.warnings.length ?? 0} onPress={() => openSheet('warnings')} />
+      <IconButton
+        icon="magnify"
+        label="Search and filter"
+        isOutlined
+        disabled={editor.rows.length === 0}
+        onPress={() => setIsSearchOpen(true)}
+      />
+      <IconButton
+        icon="dots-horizontal"
+        label="Roster options"
+        isOutlined
+        onPress={() => openSheet('options')}
+      />
+      <PublishButton workspace={workspace} />
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import type { RosterWorkspace } from '@/hooks/grid/useRosterWorkspace';
+
+/** A supervisor cannot publish, and sees their scope in its position. */
+export function PublishButton({ workspace }: { workspace: RosterWorkspace }): ReactNode {
+  const { rosterQuery, editor, isSuperintendent, openSheet } = workspace;
+  if (!isSuperintendent) return <Badge label="Your crew" />;
+
+  const hasDraft = Boolean(rosterQuery.data?.draft) || editor.saveStatus !== 'saved';
+  return (
+    <Button
+      label="Publish"
+      variant="accent"
+      isCompact
+      disabled={!editor.canEdit || !hasDraft}
+      onPress={() => {
+        void editor.saveEdits();
+        openSheet('publish');
+      }}
+    />
+  );
+}

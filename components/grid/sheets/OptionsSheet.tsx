@@ -1,0 +1,125 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { GridLegend } from '@/components/grid/GridLegend';
+import { QuarterButton } from '@/components/grid/QuarterButton';
+import { ZoomControl } from '@/components/grid/ZoomControl';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { formatQuarter, getQuarterStart } from '@/domain/quarter';
+import { useDiscardDraft } from '@/hooks/grid/useDiscardDraft';
+import type { RosterWorkspace } from '@/hooks/grid/useRosterWorkspace';
+import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
+import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
+
+const TOUCH_HELP =
+  'Tap a day, or press and drag across several, then pick a day type. Press and drag the corner of a selection to repeat it.';
+const KEYBOARD_HELP =
+  'Drag, or hold Shift with the arrow keys, then type D, N, O, T, L or S. Drag the corner of a selection to repeat it. Copy and paste work with Excel.';
+
+interface OptionsSheetProps {
+  workspace: RosterWorkspace;
+  children: ReactNode;
+}
+
+export function OptionsSheet({ workspace, children }: OptionsSheetProps): ReactNode {
+  const {
+    rosterKey,
+    rosterQuery,
+    editor,
+    view,
+    commands,
+    isSuperintendent,
+    openSheet,
+    closeSheets,
+  } = workspace;
+  const { quarterStart } = rosterKey;
+  const { today } = useCurrentSite();
+  const isWide = useIsWideLayout();
+  const discardDraft = useDiscardDraft(rosterKey, editor);
+  const canDiscard = rosterQuery.data?.draft?.canDiscard || editor.saveStatus !== 'saved';
+
+  function showToday(): void {
+    router.setParams({ quarter: getQuarterStart(today) });
+    view.revealAddress({ date: today });
+    closeSheets();
+  }
+
+  function openVersions(): void {
+    closeSheets();
+    router.navigate(`/roster/versions?quarter=${quarterStart}`);
+  }
+
+  return (
+    <Sheet title="Roster options" onClose={closeSheets}>
+      <View className="flex-row items-center gap-2">
+        <QuarterButton quarterStart={quarterStart} offset={-1} />
+        <AppText aria-live="polite" variant="heading" className="flex-1 text-center">
+          {formatQuarter(quarterStart)}
+        </AppText>
+        <QuarterButton quarterStart={quarterStart} offset={1} />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <ZoomControl view={view} className="grow" />
+        <Button
+          label="Undo"
+          icon="undo"
+          variant="secondary"
+          isCompact
+          disabled={!editor.canUndo}
+          onPress={() => commands?.revertEdits('undo')}
+        />
+        <Button
+          label="Redo"
+          icon="redo"
+          variant="secondary"
+          isCompact
+          disabled={!editor.canRedo}
+          onPress={() => commands?.revertEdits('redo')}
+        />
+      </View>
+      {!isSuperintendent && (
+        <Banner message="You can edit your own crew. A superintendent publishes the draft." />
+      )}
+      <ListCard>
+        <ListRow title="Go to today" icon="calendar-today" onPress={showToday} />
+        <ListRow
+          title="Apply a preset"
+          icon="calendar-sync-outline"
+          disabled={!editor.canEdit || editor.rows.length === 0}
+          onPress={() => openSheet('preset')}
+        />
+        {isSuperintendent && (
+          <ListRow
+            title="Minimums on site"
+            icon="account-multiple-check-outline"
+            disabled={!editor.canEdit}
+            onPress={() => openSheet('minimums')}
+          />
+        )}
+        <ListRow title="Published versions" icon="history" onPress={openVersions} />
+        {isSuperintendent && canDiscard && (
+          <ListRow
+            title="Discard draft"
+            icon="trash-can-outline"
+            color="danger"
+            disabled={!editor.canEdit}
+            onPress={async () => {
+              if (await discardDraft()) closeSheets();
+            }}
+          />
+        )}
+      </ListCard>
+      <GridLegend />
+      <AppText variant="caption" color="secondary">
+        {isWide ? KEYBOARD_HELP : TOUCH_HELP}
+      </AppText>
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,101 @@
+import { DAY_CODE_STYLES } from '@/constants/dayCodes';
+import type { DateSpan } from '@/domain/grid/days';
+import type { WarningsByMemberId } from '@/domain/grid/rows';
+import { getRangeRows } from '@/domain/grid/selection';
+import type { DayCode } from '@/types/calendar';
+import type { CellRange, GridDay } from '@/types/grid';
+import type { Roster, RosterRow } from '@/types/rosters';
+import { formatCount } from '@/utils/formatCount';
+import { formatDate, formatDateRange } from '@/utils/formatDate';
+
+const OVERRIDE_NOTES = {
+  cover: 'Accepted cover is locked. Cancel the cover to change it.',
+  leave: 'Approved leave is locked. Cancel the leave to change it.',
+  sick: 'A sick report is locked. Cancel the report to change it.',
+};
+
+export interface SelectionSummary {
+  title: string;
+  caption: string;
+  warningMessage: string | undefined;
+  overrideNote: string | undefined;
+  /** The holiday and the published code of a single cell. */
+  cellNote: string | undefined;
+}
+
+function getDayCodeLabel(dayCode: string): string {
+  return DAY_CODE_STYLES[dayCode as DayCode].label;
+}
+
+function describeCell(row: RosterRow, day: GridDay, dayIndex: number): string | undefined {
+  const publishedDayCode = row.publishedDayCodes?.[dayIndex] ?? row.dayCodes[dayIndex];
+  const isChanged = publishedDayCode !== row.dayCodes[dayIndex];
+  const notes = [day.holidayName, isChanged && `Published as ${getDayCodeLabel(publishedDayCode)}`];
+  return notes.filter(Boolean).join(' · ') || undefined;
+}
+
+export function summarizeSelection(
+  range: CellRange,
+  rows: RosterRow[],
+  days: GridDay[],
+  warningsByMemberId: WarningsByMemberId,
+): SelectionSummary {
+  const selectedRows = getRangeRows(rows, range);
+  const firstDay = days[range.firstDayIndex];
+  const lastDay = days[range.lastDayIndex];
+  const dayCount = range.lastDayIndex - range.firstDayIndex + 1;
+  const isSelected = ({ startDate, endDate }: DateSpan): boolean =>
+    startDate <= lastDay.date && endDate >= firstDay.date;
+
+  const override = selectedRows.flatMap((row) => row.overrides).find(isSelected);
+  const warning = [...selectedRows.map((row) => row.memberId), null]
+    .flatMap((memberId) => warningsByMemberId.get(memberId) ?? [])
+    .find(isSelected);
+  const isOneRow = selectedRows.length === 1;
+  return {
+    title: isOneRow ? selectedRows[0].name : formatCount(selectedRows.length, 'person', 'people'),
+    caption:
+      dayCount === 1
+        ? formatDate(firstDay.date)
+        : `${formatDateRange(firstDay.date, lastDay.date)} · ${dayCount} days`,
+    warningMessage: warning?.message,
+    overrideNote: override && OVERRIDE_NOTES[override.kind],
+    cellNote:
+      isOneRow && dayCount === 1
+        ? describeCell(selectedRows[0], firstDay, range.firstDayIndex)
+        : undefined,
+  };
+}
+
+export interface RosterStatus {
+  title: string;
+  caption: string;
+  isDraft: boolean;
+}
+
+export type SaveStatus = 'saved' | 'saving' | 'failed';
+
+export function getRosterStatus(roster: Roster, saveStatus: SaveStatus): RosterStatus {
+  const { draft, publishedVersion } = roster;
+  if (saveStatus !== 'saved') {
+    const draftNumber = draft?.number ?? (publishedVersion?.number ?? 0) + 1;
+    const caption = saveStatus === 'saving' ? 'Saving…' : 'Not saved yet';
+    return { title: `Draft ${draftNumber}`, caption, isDraft: true };
+  }
+  if (draft) {
+    const caption = publishedVersion
+      ? `${formatCount(draft.changedCellCount, 'cell')} changed`
+      : 'Not published';
+    return { title: `Draft ${draft.number}`, caption, isDraft: true };
+  }
+  if (publishedVersion) {
+    return { title: `Version ${publishedVersion.number}`, caption: 'Published', isDraft: false };
+  }
+  return { title: 'No roster', caption: 'Not started', isDraft: false };
+}
+
+export function describeMinimums({ minimums }: Roster): string {
+  if (minimums.length === 0) return 'Set minimum';
+  const overall = minimums.find(({ role, shiftType }) => role === null && shiftType === null);
+  return overall ? `Need ${overall.count}` : formatCount(minimums.length, 'minimum');
+}

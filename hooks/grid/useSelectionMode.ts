@@ -1,0 +1,26 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { useTabBarStore } from '@/store/useTabBarStore';
+
+/** While the caller is on screen, hides the tab bar and makes Android's back button call onExit. */
+export function useSelectionMode(onExit: () => void): void {
+  useFocusEffect(
+    useCallback(() => {
+      useTabBarStore.setState({ isHidden: true });
+      return () => useTabBarStore.setState({ isHidden: false });
+    }, []),
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onExit();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onExit]),
+  );
+}
