@@ -2,11 +2,15 @@
 
 from sqlalchemy import select
 
+from dev.seed.attendance import seed_attendance
 from dev.seed.logins import SUPERINTENDENT_LOGIN, SUPERVISOR_LOGIN, WORKER_LOGIN, seed_user
+from dev.seed.pay import seed_pay
 from dev.seed.planner import seed_preferences
 from dev.seed.rosters import seed_rosters
 from dev.seed.site import seed_site
 from dev.seed.swing import seed_swing
+from dev.seed.wallet import seed_wallet
+from dev.seed.wellness import seed_wellness
 from flyday.auth.models import User
 from flyday.database import db
 
@@ -23,4 +27,8 @@ def seed_database() -> None:
     site = seed_site(superintendent, [worker, supervisor])
     seed_rosters(site, superintendent)
     seed_swing(worker, site.get_today())
+    seed_pay(worker, site.get_today())
+    seed_wallet(worker, site)
+    seed_wellness(worker, site.get_today())
+    seed_attendance(site, superintendent)
     db.session.commit()
