@@ -99,6 +99,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_planner_records_kind"), "planner_records", ["kind"], unique=False)
     op.create_table(
+        "sent_ticket_reminders",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("ticket_key", sa.Text(), nullable=False),
+        sa.Column("reminder_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_sent_ticket_reminders_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "user_id", "ticket_key", "reminder_date", name=op.f("pk_sent_ticket_reminders")
+        ),
+    )
+    op.create_table(
         "share_settings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -131,6 +146,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sites")),
     )
     op.create_index(op.f("ix_sites_owner_user_id"), "sites", ["owner_user_id"], unique=False)
+    op.create_table(
+        "ticket_photos",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("unreferenced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ticket_photos_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_ticket_photos")),
+    )
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -237,6 +263,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["site_id"], ["sites.id"], name=op.f("fk_notifications_site_id"), ondelete="CASCADE"
         ),
@@ -244,6 +271,9 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_next_attempt_at"), "notifications", ["next_attempt_at"], unique=False
     )
     op.create_index(op.f("ix_notifications_site_id"), "notifications", ["site_id"], unique=False)
     op.create_index(op.f("ix_notifications_user_id"), "notifications", ["user_id"], unique=False)
@@ -292,6 +322,21 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_outbox_messages_site_id"), "outbox_messages", ["site_id"], unique=False
+    )
+    op.create_table(
+        "push_devices",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("device_token", sa.Text(), nullable=False),
+        sa.Column("platform", sa.Text(), nullable=False),
+        sa.Column("schedules_local_reminders", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_push_devices_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_push_devices")),
+        sa.UniqueConstraint("device_token", name=op.f("uq_push_devices_device_token")),
     )
     op.create_table(
         "roster_end_reminders",
@@ -722,6 +767,7 @@ def downgrade() -> None:
     )
     op.drop_table("roster_versions")
     op.drop_table("roster_end_reminders")
+    op.drop_table("push_devices")
     op.drop_index(op.f("ix_outbox_messages_site_id"), table_name="outbox_messages")
     op.drop_index(op.f("ix_outbox_messages_question_id"), table_name="outbox_messages")
     op.drop_index(op.f("ix_outbox_messages_provider_message_id"), table_name="outbox_messages")
@@ -735,6 +781,7 @@ def downgrade() -> None:
     op.drop_table("outbox_messages")
     op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_site_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_next_attempt_at"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(op.f("ix_headcount_minimums_site_id"), table_name="headcount_minimums")
     op.drop_table("headcount_minimums")
@@ -752,9 +799,11 @@ def downgrade() -> None:
     op.drop_table("attendance_runs")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_table("ticket_photos")
     op.drop_index(op.f("ix_sites_owner_user_id"), table_name="sites")
     op.drop_table("sites")
     op.drop_table("share_settings")
+    op.drop_table("sent_ticket_reminders")
     op.drop_index(op.f("ix_planner_records_kind"), table_name="planner_records")
     op.drop_table("planner_records")
     op.drop_table("plan_subscriptions")

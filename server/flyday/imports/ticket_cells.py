@@ -1,0 +1,45 @@
+import re
+from dataclasses import dataclass
+from datetime import date
+
+from flyday.cell_text import is_blank, quote_text
+from flyday.imports.dates import parse_date
+from flyday.imports.errors import CellError
+
+HELD_WORDS = {"yes", "y", "true", "1", "✓", "✔", "held", "no expiry"}
+NOT_HELD_WORDS = {"no", "n", "false", "0", "✗", "✘"}
+
+# A name that contains a separator is written in double quotes, with its own quotes doubled.
+TICKET_NAME_PATTERN = re.compile(r'\s*+(?:"((?:[^"]|"")++)"\s*+(?=[;,|]|$)|([^;,|]+))')
+
+
+@dataclass(frozen=True)
+class TicketCell:
+    is_held: bool
+    expiry_date: date | None = None
+
+
+def split_ticket_names(text: str) -> list[str]:
+    return [
+        quoted_name.replace('""', '"').strip() or plain_name.strip()
+        for quoted_name, plain_name in TICKET_NAME_PATTERN.findall(text)
+        if quoted_name.strip() or not is_blank(plain_name.strip())
+    ]
+
+
+def parse_ticket_cell(text: str) -> TicketCell:
+    """Parse a non-blank cell of a training matrix."""
+    word = text.casefold()
+    if word in HELD_WORDS or word in NOT_HELD_WORDS:
+        return TicketCell(is_held=word in HELD_WORDS)
+    if not any(map(str.isdigit, text)):
+        raise CellError(f"{quote_text(text)} isn't an expiry date, Yes or No.")
+    return TicketCell(is_held=True, expiry_date=parse_date(text))
+
+
+def is_ticket_cell(text: str) -> bool:
+    try:
+        parse_ticket_cell(text)
+    except CellError:
+        return False
+    return True
