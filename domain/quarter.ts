@@ -2,6 +2,7 @@ import { addDays, countDaysBetween } from '@/domain/calendarDate';
 import type { CalendarDate } from '@/types/calendar';
 
 const QUARTER_MONTH_LABELS = ['Jan–Mar', 'Apr–Jun', 'Jul–Sep', 'Oct–Dec'];
+const QUARTER_START_PATTERN = /^20\d\d-(01|04|07|10)-01$/;
 const WEEK_COUNT = 13;
 
 export interface QuarterWeek {
@@ -22,6 +23,11 @@ export function addQuarters(date: CalendarDate, quarterCount: number): CalendarD
 
 export function getQuarterStart(date: CalendarDate): CalendarDate {
   return addQuarters(date, 0);
+}
+
+/** Returns whether text, such as a route parameter, starts a quarter from 2000 to 2099. */
+export function isQuarterStart(text: string | undefined): text is CalendarDate {
+  return QUARTER_START_PATTERN.test(text ?? '');
 }
 
 export function getQuarterEnd(date: CalendarDate): CalendarDate {

@@ -9,6 +9,15 @@ from flyday.rosters.quarters import count_quarter_days
 NOT_ROSTERED = "-"
 ON_DAY_CODES = "DN"
 ABSENCE_DAY_CODES = "LS"
+LABELS_BY_DAY_CODE = {
+    "D": "days",
+    "N": "nights",
+    "O": "off",
+    "T": "travel",
+    "L": "leave",
+    "S": "sick",
+    "-": "not rostered",
+}
 
 DayCodesByMember = dict[UUID, str]
 

@@ -10,7 +10,12 @@ from flyday.database import db
 from flyday.errors import ApiError, FieldError, ForbiddenError, NotFoundError
 from flyday.formatting import format_count, format_date_range
 from flyday.realtime import emit_site_event
-from flyday.rosters.day_codes import ON_DAY_CODES, build_empty_quarter, replace_range
+from flyday.rosters.day_codes import (
+    LABELS_BY_DAY_CODE,
+    ON_DAY_CODES,
+    build_empty_quarter,
+    replace_range,
+)
 from flyday.rosters.diff import RowChange, count_changed_cells, list_changed_dates
 from flyday.rosters.drafts import copy_rows, open_draft, save_rows
 from flyday.rosters.models import RosterRow, RosterVersion
@@ -21,16 +26,6 @@ from flyday.rosters.schemas import RosterEdit
 from flyday.rosters.versions import find_working_version, match_members, read_planned_day_codes
 from flyday.sites.access import SiteAccess
 from flyday.sites.models import CrewMember
-
-LABELS_BY_DAY_CODE = {
-    "D": "days",
-    "N": "nights",
-    "O": "off",
-    "T": "travel",
-    "L": "leave",
-    "S": "sick",
-    "-": "not rostered",
-}
 
 
 def get_editable_member_names(access: SiteAccess, member_ids: set[UUID]) -> dict[UUID, str]:

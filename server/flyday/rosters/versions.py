@@ -15,7 +15,7 @@ from flyday.rosters.quarters import count_quarter_days, get_quarter_end
 
 
 def match_members(
-    column: InstrumentedAttribute[UUID], member_ids: Collection[UUID] | None
+    column: InstrumentedAttribute[UUID | None], member_ids: Collection[UUID] | None
 ) -> ColumnElement[bool]:
     """Build a filter with one array parameter. None matches every member."""
     if member_ids is None:

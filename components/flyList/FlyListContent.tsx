@@ -1,0 +1,118 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { FlightWeek } from '@/components/flyList/FlightWeek';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { CounterRow } from '@/components/ui/CounterRow';
+import { DayCodeTile } from '@/components/ui/DayCodeTile';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListCardItem } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryFallback } from '@/components/ui/QueryContent';
+import { CONTENT_COLUMN_STYLE } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { formatQuarterMonths, getQuarterStart } from '@/domain/quarter';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
+import type { CalendarDate } from '@/types/calendar';
+import type { FlyList } from '@/types/reports';
+import type { ApiQuery } from '@/types/schemas';
+
+const SECTIONS = [
+  { key: 'fliesIn', label: 'Flying in' },
+  { key: 'fliesOut', label: 'Flying out' },
+  { key: 'onSite', label: 'On site' },
+] as const;
+
+type Section = (typeof SECTIONS)[number];
+
+function EmptyFlyList({
+  flyList,
+  section,
+}: {
+  flyList: FlyList;
+  section: Section | null;
+}): ReactNode {
+  if (flyList.isPublished) {
+    return (
+      <EmptyState
+        icon="airplane-off"
+        title={`Nobody is ${section?.label.toLowerCase() ?? 'flying or on site'}`}
+        message="Pick another day. Days with flights show a plane."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="airplane"
+      title="No published roster"
+      message={`The fly list fills in once the ${formatQuarterMonths(flyList.date)} roster is published.`}
+    >
+      <Button
+        label="Go to the grid"
+        onPress={() => router.dismissTo(`/roster/grid?quarter=${getQuarterStart(flyList.date)}`)}
+      />
+    </EmptyState>
+  );
+}
+
+interface FlyListContentProps {
+  query: ApiQuery<FlyList>;
+  date: CalendarDate;
+  onDateChange: (date: CalendarDate) => void;
+}
+
+export function FlyListContent({ query, date, onDateChange }: FlyListContentProps): ReactNode {
+  const [selectedSection, setSelectedSection] = useState<Section | null>(null);
+  const refreshControl = usePullToRefresh(query.refetch);
+  const flyList = query.isPlaceholderData ? undefined : query.data;
+  const rows = (selectedSection ? [selectedSection] : SECTIONS).flatMap((section) =>
+    (flyList?.[section.key] ?? []).map((member) => ({ section, member })),
+  );
+  return (
+    <FlashList
+      tabIndex={0}
+      data={rows}
+      keyExtractor={({ section, member }) => section.key + member.memberId}
+      contentContainerStyle={{ ...CONTENT_COLUMN_STYLE, paddingBottom: 16 }}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      ListHeaderComponent={
+        <View className="gap-3">
+          <FlightWeek selectedDate={date} days={query.data?.week ?? []} onSelect={onDateChange} />
+          {flyList?.isPublished && (
+            <CounterRow
+              counters={SECTIONS.map((section) => ({
+                label: section.label,
+                value: flyList[section.key].length,
+                isSelected: section === selectedSection,
+                onPress: () => setSelectedSection(section === selectedSection ? null : section),
+              }))}
+            />
+          )}
+          {!flyList && <QueryFallback query={query} />}
+        </View>
+      }
+      renderItem={({ item: { section, member }, index }) => (
+        <>
+          {section !== rows[index - 1]?.section && (
+            <View className="py-3">
+              <SectionHeader title={section.label} />
+            </View>
+          )}
+          <ListCardItem isLast={section !== rows[index + 1]?.section}>
+            <ListRow
+              leading={<Avatar name={member.name} />}
+              title={member.name}
+              subtitle={`${member.role} · ${member.crewName}`}
+              trailing={<DayCodeTile dayCode={member.dayCode} />}
+            />
+          </ListCardItem>
+        </>
+      )}
+      ListEmptyComponent={flyList && <EmptyFlyList flyList={flyList} section={selectedSection} />}
+    />
+  );
+}

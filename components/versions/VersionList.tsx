@@ -1,0 +1,64 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { CONTENT_COLUMN_STYLE } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { VersionCard } from '@/components/versions/VersionCard';
+import { formatQuarterMonths } from '@/domain/quarter';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
+import { useVersionListQuery } from '@/hooks/versions/useVersions';
+import type { CalendarDate } from '@/types/calendar';
+
+export function VersionList({ quarterStart }: { quarterStart: CalendarDate }): ReactNode {
+  const query = useVersionListQuery(quarterStart);
+  const refreshControl = usePullToRefresh(query.refetch);
+  const draftNumber = query.data?.draftNumber;
+  const openGrid = (): void => router.dismissTo(`/roster/grid?quarter=${quarterStart}`);
+  return (
+    <FlashList
+      tabIndex={0}
+      data={query.data?.versions ?? []}
+      keyExtractor={(version) => version.id}
+      contentContainerStyle={CONTENT_COLUMN_STYLE}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      ListHeaderComponent={
+        draftNumber ? (
+          <View className="pb-3">
+            <Banner
+              tone="warning"
+              icon="pencil-outline"
+              message={`Draft ${draftNumber} isn't published yet.`}
+              action={{ label: 'Open draft', onPress: openGrid }}
+            />
+          </View>
+        ) : null
+      }
+      renderItem={({ item: version, index }) => (
+        <View className="gap-3 pb-3">
+          {index === 1 && <SectionHeader title="Earlier versions" />}
+          <VersionCard version={version} isLatest={index === 0} />
+        </View>
+      )}
+      ListEmptyComponent={
+        <QueryContent query={query}>
+          {() => (
+            <EmptyState
+              icon="history"
+              title="Nothing published yet"
+              message={`Each time the ${formatQuarterMonths(quarterStart)} roster is published, a locked copy is kept here.`}
+            >
+              <Button label="Go to the grid" onPress={openGrid} />
+            </EmptyState>
+          )}
+        </QueryContent>
+      }
+    />
+  );
+}
