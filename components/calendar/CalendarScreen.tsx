@@ -1,0 +1,60 @@
+import { type ReactNode, useCallback, useState } from 'react';
+
+import { CalendarCard } from '@/components/calendar/CalendarCard';
+import { type CalendarDay, DAY_STYLES } from '@/components/calendar/calendarDay';
+import { CountdownHero } from '@/components/calendar/CountdownHero';
+import { DayEditSheet } from '@/components/calendar/DayEditSheet';
+import { HomeCheck } from '@/components/calendar/HomeCheck';
+import { MonthAgenda } from '@/components/calendar/MonthAgenda';
+import { YearCounters } from '@/components/calendar/YearCounters';
+import { PlannerScreen } from '@/components/navigation/PlannerScreen';
+import { getYear } from '@/domain/calendarMonth';
+import { resolveDayCode } from '@/domain/schedule';
+import { useCalendarView } from '@/hooks/calendar/useCalendarView';
+import { useDayEvents } from '@/hooks/calendar/useDayEvents';
+import { useSchedule } from '@/hooks/calendar/useSchedule';
+import { useToday } from '@/hooks/useToday';
+import type { CalendarDate } from '@/types/calendar';
+import { formatDate } from '@/utils/formatDate';
+
+export function CalendarScreen({ initialDate }: { initialDate?: CalendarDate }): ReactNode {
+  const today = useToday();
+  const schedule = useSchedule();
+  const getDayEvents = useDayEvents();
+  const view = useCalendarView({ initialDate });
+  const [editedDate, setEditedDate] = useState<CalendarDate | null>(null);
+  const getDayCode = useCallback(
+    (date: CalendarDate) => resolveDayCode(schedule, date),
+    [schedule],
+  );
+
+  function getDay(date: CalendarDate): CalendarDay {
+    const { holidayName, expiringTickets, entry } = getDayEvents(date);
+    return {
+      style: DAY_STYLES[getDayCode(date)],
+      holidayName,
+      hasTicketExpiry: expiringTickets.length > 0,
+      hasNote: Boolean(entry?.note),
+    };
+  }
+
+  return (
+    <PlannerScreen overline={formatDate(today, 'weekdayDayFullMonth')} title="Calendar">
+      {view.mode === 'month' ? (
+        <CountdownHero getDayCode={getDayCode} />
+      ) : (
+        <YearCounters year={getYear(view.monthStartDate)} />
+      )}
+      <CalendarCard view={view} getDay={getDay} onPressDay={setEditedDate} />
+      <HomeCheck question="Am I home on…?" getDayCode={getDayCode} onShowDate={view.showMonth} />
+      {view.mode === 'month' && (
+        <MonthAgenda
+          monthStartDate={view.monthStartDate}
+          getDayCode={getDayCode}
+          onPressDay={setEditedDate}
+        />
+      )}
+      {editedDate && <DayEditSheet date={editedDate} onClose={() => setEditedDate(null)} />}
+    </PlannerScreen>
+  );
+}

@@ -1,0 +1,26 @@
+import { addDays, countDaysBetween } from '@/domain/calendarDate';
+import type { CalendarDate, DayCode } from '@/types/calendar';
+
+/** dayCodes has one code for each day from startDate. */
+export interface DayCodeRange {
+  startDate: CalendarDate;
+  dayCodes: string;
+}
+
+/** Returns "-" for a date outside range. */
+export function getRangeDayCode(range: DayCodeRange, date: CalendarDate): DayCode {
+  return (range.dayCodes[countDaysBetween(range.startDate, date)] ?? '-') as DayCode;
+}
+
+export function getRangeEndDate({ startDate, dayCodes }: DayCodeRange): CalendarDate {
+  return addDays(startDate, dayCodes.length - 1);
+}
+
+/** Counts the codes in dayCodes that are one of countedDayCodes, such as "DN". */
+export function countDayCodes(dayCodes: string, countedDayCodes: string): number {
+  return Array.from(dayCodes).filter((dayCode) => countedDayCodes.includes(dayCode)).length;
+}
+
+export function isHomeDay(dayCode: string): boolean {
+  return dayCode === 'O' || dayCode === 'L';
+}

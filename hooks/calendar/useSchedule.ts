@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+
+import type { EditableSchedule } from '@/domain/dayEdit';
+import { resolveBaseDayCodes, resolveDayCodes } from '@/domain/schedule';
+import { usePlannerRecords } from '@/hooks/planner/usePlannerRecords';
+import type { CalendarDate } from '@/types/calendar';
+import type { Pattern } from '@/types/planner';
+
+/** Returns the worker's patterns, with the latest effectiveFromDate first. */
+export function usePatterns(): Pattern[] {
+  const patternsByDate = usePlannerRecords('pattern');
+  return useMemo(
+    () =>
+      Array.from(patternsByDate.values()).sort((first, second) =>
+        second.effectiveFromDate.localeCompare(first.effectiveFromDate),
+      ),
+    [patternsByDate],
+  );
+}
+
+export function useSchedule(): EditableSchedule {
+  const patterns = usePatterns();
+  const dayEntries = usePlannerRecords('dayEntry');
+  return useMemo(() => ({ patterns, dayEntries }), [patterns, dayEntries]);
+}
+
+/** Returns the worker's code for each day from startDate to endDate. */
+export function useDayCodes(startDate: CalendarDate, endDate: CalendarDate): string {
+  const schedule = useSchedule();
+  return useMemo(
+    () => resolveDayCodes(schedule, startDate, endDate),
+    [schedule, startDate, endDate],
+  );
+}
+
+/** Returns the codes that the days from startDate to endDate have without day entries. */
+export function useBaseDayCodes(startDate: CalendarDate, endDate: CalendarDate): string {
+  const { patterns, followedRoster } = useSchedule();
+  return useMemo(
+    () => resolveBaseDayCodes({ patterns, followedRoster }, startDate, endDate),
+    [patterns, followedRoster, startDate, endDate],
+  );
+}

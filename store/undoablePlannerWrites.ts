@@ -1,0 +1,22 @@
+import { savePlannerRecords } from '@/store/plannerWrites';
+import { showErrorToast, showToast } from '@/store/useOverlayStore';
+import { usePlannerStore } from '@/store/usePlannerStore';
+import type { PlannerWrite, RecordKind } from '@/types/planner';
+
+/** Saves writes, then shows message with an Undo that restores the records they replaced. */
+export async function savePlannerRecordsWithUndo<Kind extends RecordKind>(
+  writes: PlannerWrite<Kind>[],
+  message: string,
+): Promise<void> {
+  const { recordsByKind } = usePlannerStore.getState();
+  const undoWrites = writes.map(({ kind, key }): PlannerWrite<Kind> => ({
+    kind,
+    key,
+    data: recordsByKind[kind].get(key) ?? null,
+  }));
+  await savePlannerRecords(writes);
+  showToast({
+    message,
+    action: { label: 'Undo', onPress: () => savePlannerRecords(undoWrites).catch(showErrorToast) },
+  });
+}
