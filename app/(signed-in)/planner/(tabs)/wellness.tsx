@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { PlannerScreen } from '@/components/navigation/PlannerScreen';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { CheckInCard } from '@/components/wellness/CheckInCard';
+import { HabitList } from '@/components/wellness/HabitList';
+import { HelpLinesRow } from '@/components/wellness/HelpLinesRow';
+import { SwingTrendCard } from '@/components/wellness/SwingTrendCard';
+import { useToday } from '@/hooks/useToday';
+
+export default function WellnessScreen(): ReactNode {
+  const today = useToday();
+  return (
+    <PlannerScreen overline="Only you see this" title="Wellness">
+      <CheckInCard key={today} date={today} title="How are you today?" />
+      <SwingTrendCard today={today} />
+      <HabitList today={today} />
+      <ListCard>
+        <HelpLinesRow />
+        <ListRow
+          icon="history"
+          title="Check-in history"
+          subtitle="Past scores, and days you missed"
+          onPress={() => router.push('/planner/check-ins')}
+        />
+      </ListCard>
+    </PlannerScreen>
+  );
+}

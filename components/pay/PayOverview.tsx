@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { PayBreakdown } from '@/components/pay/PayBreakdown';
+import { PayChart } from '@/components/pay/PayChart';
+import { PayRatesSheet } from '@/components/pay/PayRatesSheet';
+import { PayTable } from '@/components/pay/PayTable';
+import { TaxYearBanner } from '@/components/pay/TaxYearBanner';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { HeroPanel } from '@/components/ui/HeroPanel';
+import { usePayForecast } from '@/hooks/pay/usePayForecast';
+import type { PayProfile } from '@/types/planner';
+import { formatCount } from '@/utils/formatCount';
+import { formatWholeDollars } from '@/utils/formatMoney';
+import { formatPayRate } from '@/utils/formatPay';
+
+export function PayOverview({ profile }: { profile: PayProfile }): ReactNode {
+  const forecast = usePayForecast(profile);
+  const [monthIndex, setMonthIndex] = useState<number | null>(null);
+  const [isFormOpen, setIsFormOpen] = useState(false);
+  return (
+    <>
+      <TaxYearBanner profile={profile} />
+      <HeroPanel
+        overline="Estimated take-home"
+        title={formatWholeDollars(forecast.year.net)}
+        titleVariant="display"
+        caption={`${formatCount(forecast.onDayCount, 'day')} on site at ${formatPayRate(profile)}`}
+      />
+      {forecast.year.gross > 0 && (
+        <PayChart months={forecast.months} monthIndex={monthIndex} onSelectMonth={setMonthIndex} />
+      )}
+      <PayBreakdown
+        profile={profile}
+        forecast={forecast}
+        month={monthIndex === null ? null : forecast.months[monthIndex]}
+        onShowYear={() => setMonthIndex(null)}
+      />
+      <View className="flex-row gap-2.5">
+        <Button
+          label="Edit rates"
+          variant="secondary"
+          className="flex-1"
+          onPress={() => setIsFormOpen(true)}
+        />
+        <Button
+          label="Simulate"
+          icon="tune-variant"
+          className="flex-1"
+          onPress={() => router.push('/planner/simulate')}
+        />
+      </View>
+      <PayTable forecast={forecast} />
+      <AppText variant="caption" color="secondary">
+        An estimate for a single Australian resident with no deductions or other income. It is not
+        tax advice.
+      </AppText>
+      {isFormOpen && <PayRatesSheet profile={profile} onClose={() => setIsFormOpen(false)} />}
+    </>
+  );
+}
