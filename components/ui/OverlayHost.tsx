@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useId } from 'react';
 import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
 import { Toast, type ToastPosition } from '@/components/ui/Toast';
 import { useOverlayStore } from '@/store/useOverlayStore';
+import { useTabBarStore } from '@/store/useTabBarStore';
 
 /**
  * Shows the current toast and confirmation. A modal covers everything outside it, so the root and
@@ -11,6 +12,8 @@ import { useOverlayStore } from '@/store/useOverlayStore';
 export function OverlayHost({ toastPosition }: { toastPosition: ToastPosition }): ReactNode {
   const hostId = useId();
   const { toast, confirmation, hostIds } = useOverlayStore();
+  // The tab bar is hidden only for a taller bar, which a toast would cover.
+  const isBottomOccupied = useTabBarStore((state) => state.isHidden);
 
   useEffect(() => {
     useOverlayStore.setState((state) => ({ hostIds: [...state.hostIds, hostId] }));
@@ -23,7 +26,7 @@ export function OverlayHost({ toastPosition }: { toastPosition: ToastPosition })
   if (hostIds.at(-1) !== hostId) return null;
   return (
     <>
-      {toast && <Toast toast={toast} position={toastPosition} />}
+      {toast && <Toast toast={toast} position={isBottomOccupied ? 'top' : toastPosition} />}
       {confirmation && <ConfirmationDialog confirmation={confirmation} />}
     </>
   );
