@@ -16,8 +16,8 @@ export function useFormSubmit<Input extends FieldValues, Output>(
   function showError(error: unknown): void {
     const fieldErrors = Object.entries(error instanceof ApiError ? error.fieldErrors : {});
     const ownFieldErrors = fieldErrors.filter(([fieldName]) => fieldName in form.getValues());
-    for (const [fieldName, message] of ownFieldErrors) {
-      form.setError(fieldName as Path<Input>, { message });
+    for (const [errorIndex, [fieldName, message]] of ownFieldErrors.entries()) {
+      form.setError(fieldName as Path<Input>, { message }, { shouldFocus: errorIndex === 0 });
     }
     if (ownFieldErrors.length === 0) showErrorToast(error);
   }
