@@ -21,6 +21,15 @@ def has_message_channel() -> bool:
     return get_dependencies().message_channel is not None
 
 
+def cancel_earlier_notices(phone: str, parameters: list[str]) -> None:
+    """Keep an unsent notice about a shift from arriving after the one that replaces it."""
+    db.session.execute(
+        update(OutboxMessage)
+        .filter_by(phone=phone, template_parameters=parameters, question_id=None)
+        .values(is_cancelled=True)
+    )
+
+
 def queue_template_message(
     template: MessageTemplate,
     parameters: list[str],
@@ -33,6 +42,8 @@ def queue_template_message(
     """Return None, and queue nothing, if the deployment has no message channel."""
     if not has_message_channel():
         return None
+    if question_id is None:
+        cancel_earlier_notices(phone, parameters)
     message = OutboxMessage(
         id=uuid4(),
         site_id=site_id,

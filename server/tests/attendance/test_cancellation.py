@@ -1,0 +1,75 @@
+import pytest
+
+from flyday.attendance.cancellation import cancel_member_attendance
+from flyday.attendance.requests import find_request
+from flyday.database import db
+from tests.attendance.factories import SHIFT_DATE, list_gaps
+from tests.backfill.factories import (
+    assign_cover,
+    create_candidate,
+    create_gap,
+    get_gap_status,
+    get_offer_statuses,
+    send_offers,
+)
+from tests.rosters.factories import create_override, publish_roster
+
+
+def publish_off(client, site, member):
+    publish_roster(site, SHIFT_DATE, {member: "O"})
+
+
+def approve_leave(client, site, member):
+    create_override(member, "L", SHIFT_DATE)
+    cancel_member_attendance(member, SHIFT_DATE, SHIFT_DATE)
+    db.session.commit()
+
+
+def archive_member(client, site, member):
+    client.delete(f"/sites/{site.id}/members/{member.id}")
+
+
+@pytest.mark.parametrize("remove_member", [publish_off, approve_leave, archive_member])
+def test_removing_the_absent_member_cancels_the_request_gap_and_offers(client, site, remove_member):
+    gap = create_gap(client, site)
+    create_candidate(gap)
+    send_offers(client, gap)
+    db.session.refresh(gap)
+
+    remove_member(client, site, gap.member)
+
+    assert find_request(gap.member_id, SHIFT_DATE) is None
+    assert get_gap_status(client, gap) == "cancelled"
+    assert get_offer_statuses(client, gap) == {"Nia Owens": "cancelled"}
+
+
+@pytest.mark.parametrize("remove_member", [approve_leave, archive_member])
+def test_removing_a_candidate_cancels_their_offer(client, site, remove_member):
+    gap = create_gap(client, site)
+    candidate = create_candidate(gap)
+    send_offers(client, gap)
+    db.session.refresh(gap)
+
+    remove_member(client, site, candidate)
+
+    assert get_offer_statuses(client, gap) == {"Nia Owens": "cancelled"}
+
+
+@pytest.mark.parametrize("remove_member", [approve_leave, archive_member])
+def test_removing_the_cover_reopens_the_gap(client, site, remove_member):
+    gap = create_gap(client, site)
+    candidate = create_candidate(gap)
+    assign_cover(client, gap, candidate)
+    db.session.refresh(gap)
+
+    remove_member(client, site, candidate)
+
+    assert get_gap_status(client, gap) == "open"
+
+
+def test_publishing_the_absent_member_onto_nights_moves_the_gap(client, site):
+    gap = create_gap(client, site)
+
+    publish_roster(site, SHIFT_DATE, {gap.member: "N"})
+
+    assert [each["shiftType"] for each in list_gaps(client, site)] == ["night"]
