@@ -11,12 +11,14 @@ export function getHolidayName(region: string | null, date: CalendarDate): strin
   return NAMES_BY_REGION_AND_DATE.get(`${region}/${date}`);
 }
 
+/** Names each holiday from startDate to endDate once, also if it has an observed day. */
 export function listHolidayNames(
   region: string,
   startDate: CalendarDate,
   endDate: CalendarDate,
 ): string[] {
-  return listDates(startDate, endDate).flatMap((date) => getHolidayName(region, date) ?? []);
+  const names = listDates(startDate, endDate).flatMap((date) => getHolidayName(region, date) ?? []);
+  return names.filter((name) => !names.some((other) => name === `${other} (observed)`));
 }
 
 /** Returns the first date from startDate on which any region has a holiday called name. */

@@ -1,5 +1,5 @@
 import { addDays, listDates } from '@/domain/calendarDate';
-import type { DayCodeRange } from '@/domain/dayCodeRange';
+import { countDayCodes, type DayCodeRange } from '@/domain/dayCodeRange';
 import { isOnDay } from '@/domain/dayCodeRuns';
 import { buildDayEntryWrite, type EditableSchedule } from '@/domain/dayEdit';
 import { resolveDayCode } from '@/domain/schedule';
@@ -9,37 +9,42 @@ import type { PlannerWrite } from '@/types/planner';
 export interface LeaveOption {
   leaveStartDate: CalendarDate;
   leaveEndDate: CalendarDate;
+  leaveDayCount: number;
   homeStartDate: CalendarDate;
   homeEndDate: CalendarDate;
   homeDayCount: number;
 }
 
-/** Lists one option for each series of leaveDayCount successive on days in range. */
-function listAllOptions(
-  { startDate, dayCodes }: DayCodeRange,
-  leaveDayCount: number,
-): LeaveOption[] {
-  // Time at home is bounded by on days and by days that are not rostered.
-  const boundaryIndexes = Array.from(dayCodes.matchAll(/[DN-]/g), (match) => match.index);
-  const options: LeaveOption[] = [];
-  for (let offset = 0; offset + leaveDayCount <= boundaryIndexes.length; offset++) {
-    const leaveStartIndex = boundaryIndexes[offset];
-    const leaveEndIndex = boundaryIndexes[offset + leaveDayCount - 1];
-    if (dayCodes.slice(leaveStartIndex, leaveEndIndex + 1).includes('-')) continue;
+/** Splits range at its unrostered days, which cannot be counted as time at home. */
+function listRosteredRanges({ startDate, dayCodes }: DayCodeRange): DayCodeRange[] {
+  return Array.from(dayCodes.matchAll(/[^-]+/g), (match) => ({
+    startDate: addDays(startDate, match.index),
+    dayCodes: match[0],
+  }));
+}
 
-    let homeStartIndex = (boundaryIndexes[offset - 1] ?? -1) + 1;
-    let homeEndIndex = (boundaryIndexes[offset + leaveDayCount] ?? dayCodes.length) - 1;
+/** Lists an option for each series of maxLeaveDayCount on days, or for all if there are fewer. */
+function listOptions(
+  { startDate, dayCodes }: DayCodeRange,
+  maxLeaveDayCount: number,
+): LeaveOption[] {
+  const onDayIndexes = Array.from(dayCodes.matchAll(/[DN]/g), (match) => match.index);
+  const leaveDayCount = Math.min(maxLeaveDayCount, onDayIndexes.length);
+  const leaveStartIndexes = onDayIndexes.slice(0, onDayIndexes.length - leaveDayCount + 1);
+  return leaveStartIndexes.map((leaveStartIndex, offset) => {
+    let homeStartIndex = (onDayIndexes[offset - 1] ?? -1) + 1;
+    let homeEndIndex = (onDayIndexes[offset + leaveDayCount] ?? dayCodes.length) - 1;
     while (dayCodes[homeStartIndex] === 'T') homeStartIndex++;
     while (dayCodes[homeEndIndex] === 'T') homeEndIndex--;
-    options.push({
+    return {
       leaveStartDate: addDays(startDate, leaveStartIndex),
-      leaveEndDate: addDays(startDate, leaveEndIndex),
+      leaveEndDate: addDays(startDate, onDayIndexes[offset + leaveDayCount - 1]),
+      leaveDayCount,
       homeStartDate: addDays(startDate, homeStartIndex),
       homeEndDate: addDays(startDate, homeEndIndex),
       homeDayCount: homeEndIndex - homeStartIndex + 1,
-    });
-  }
-  return options;
+    };
+  });
 }
 
 function hasLeaveOverlap(first: LeaveOption, second: LeaveOption): boolean {
@@ -55,7 +60,9 @@ export function findLeaveOptions(
   leaveDayCount: number,
   lastLeaveDate: CalendarDate,
 ): LeaveOption[] {
-  const rankedOptions = listAllOptions(range, leaveDayCount)
+  if (countDayCodes(range.dayCodes, 'DN') < leaveDayCount) return [];
+  const rankedOptions = listRosteredRanges(range)
+    .flatMap((rosteredRange) => listOptions(rosteredRange, leaveDayCount))
     .filter((option) => option.leaveEndDate <= lastLeaveDate)
     .sort(
       (first, second) =>

@@ -9,14 +9,14 @@ export const SHIFT_MODE_LABELS: Record<PatternBlock['shiftMode'], string> = {
 };
 
 /** Returns "14 on, 7 off", or "8 days, 6 off, 7 nights, 7 off" if the blocks' shifts differ. */
-export function formatBlocks(blocks: PatternBlock[]): string {
+export function formatBlocks(blocks: PatternBlock[], separator = ', '): string {
   const hasCommonShiftMode = getCommonShiftMode(blocks) !== null;
   return blocks
     .map(({ onDays, offDays, shiftMode }) => {
       const onLabel = hasCommonShiftMode ? 'on' : SHIFT_MODE_LABELS[shiftMode].toLowerCase();
       return `${onDays} ${onLabel}, ${offDays} off`;
     })
-    .join(', ');
+    .join(separator);
 }
 
 /** Returns "2/1", "Custom" or "Weekly". */

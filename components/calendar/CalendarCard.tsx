@@ -103,6 +103,7 @@ export function CalendarCard({
       <View className="flex-row items-center gap-2">
         <CalendarLegend
           styles={Object.values(dayStyles)}
+          showsNotes={view.mode === 'month'}
           days={monthStartDates.flatMap(listMonthDates).map(getDay)}
         />
         {!view.showsToday && (

@@ -8,10 +8,11 @@ import { LegendItem } from '@/components/ui/LegendItem';
 interface CalendarLegendProps {
   styles: DayStyle[];
   days: CalendarDay[];
+  showsNotes: boolean;
 }
 
 /** Explains the styles and markers that days use. A style with no fill has no item. */
-export function CalendarLegend({ styles, days }: CalendarLegendProps): ReactNode {
+export function CalendarLegend({ styles, days, showsNotes }: CalendarLegendProps): ReactNode {
   const usedStyles = styles.filter(
     (style) => style.background !== 'surface' && days.some((day) => day.style === style),
   );
@@ -26,7 +27,7 @@ export function CalendarLegend({ styles, days }: CalendarLegendProps): ReactNode
       {days.some((day) => day.hasTicketExpiry) && (
         <LegendItem label="Ticket due" marker={<TicketMarker />} />
       )}
-      {days.some((day) => day.hasNote) && (
+      {showsNotes && days.some((day) => day.hasNote) && (
         <LegendItem label="Note" marker={<NoteMarker color="secondary" />} />
       )}
     </View>

@@ -42,7 +42,10 @@ export function LeaveOptionCard({ option }: { option: LeaveOption }): ReactNode 
         </View>
         <View className="flex-1">
           <AppText variant="heading">{`${formatDateRange(homeStartDate, homeEndDate)} ${getYear(homeEndDate)}`}</AppText>
-          <AppText variant="caption" color="secondary">{`Take leave ${leaveText}`}</AppText>
+          <AppText
+            variant="caption"
+            color="secondary"
+          >{`Take leave ${leaveText}${dayCodes.includes('L') ? ', next to leave you already have' : ''}`}</AppText>
           {holidayNames.length > 0 && (
             <AppText
               variant="caption"

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeroPanel } from '@/components/ui/HeroPanel';
+import { Icon } from '@/components/ui/Icon';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Stepper } from '@/components/ui/Stepper';
 import { addDays } from '@/domain/calendarDate';
@@ -62,8 +63,9 @@ export function LeavePlanner(): ReactNode {
         <>
           <HeroPanel
             overline="Best in the next 12 months"
-            title={`Take ${leaveText}, get ${options[0].homeDayCount} at home`}
-            caption="Only rostered days on use up leave."
+            title={`Take ${formatCount(options[0].leaveDayCount, 'day')},\nget ${options[0].homeDayCount} at home`}
+            caption="Your days off cost no leave."
+            trailing={<Icon name="beach" size={44} color="accent" />}
           />
           <SectionHeader title="Longest first, then soonest" />
         </>

@@ -10,6 +10,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getYear } from '@/domain/calendarMonth';
 import { getRangeDayCode } from '@/domain/dayCodeRange';
 import type { PatternDraft } from '@/hooks/calendar/usePatternDraft';
+import { useToday } from '@/hooks/useToday';
 
 interface PatternFieldsProps {
   draft: PatternDraft;
@@ -18,6 +19,7 @@ interface PatternFieldsProps {
 
 export function PatternFields({ draft, effectiveFromLabel }: PatternFieldsProps): ReactNode {
   const { pattern, previewRange, updateDraft } = draft;
+  const isAnchorThisYear = getYear(pattern.anchorDate) === getYear(useToday());
   const previewYear = getYear(previewRange.startDate);
   return (
     <>
@@ -30,7 +32,7 @@ export function PatternFields({ draft, effectiveFromLabel }: PatternFieldsProps)
             <DateField
               label="First day on shift"
               className="flex-1"
-              dateStyle="weekdayDayMonth"
+              dateStyle={isAnchorThisYear ? 'weekdayDayMonth' : 'dayMonthYear'}
               value={pattern.anchorDate}
               onChange={(anchorDate) => updateDraft({ anchorDate })}
             />

@@ -66,7 +66,7 @@ export function PatternPicker({ value, onChange, children }: PatternPickerProps)
       <PatternTile
         key={preset.name}
         title={preset.name}
-        caption={formatBlocks(preset.blocks)}
+        caption={formatBlocks(preset.blocks, ',\n')}
         isSelected={!isCustom && preset === matchingPreset}
         onPress={() => selectPreset(preset)}
       />

@@ -95,9 +95,7 @@ export function PatternSheet({ savedPattern, onClose }: PatternSheetProps): Reac
       {mode === 'change' && (
         <Banner message={`Days and pay before ${startText} stay as they are.`} />
       )}
-      {mode === 'correction' && (
-        <Banner message={`This changes your calendar and pay from ${startText}.`} />
-      )}
+      {mode === 'correction' && <Banner message={`Days and pay from ${startText} will change.`} />}
       <PatternFields draft={draft} effectiveFromLabel="Starts from" />
       {savedPattern && otherPatterns.length > 0 && (
         <Button

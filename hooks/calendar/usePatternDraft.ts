@@ -35,11 +35,13 @@ export function usePatternDraft(
 ): PatternDraft {
   const today = useToday();
   const [changedValues, setChangedValues] = useState<Partial<PatternDraftValues>>({});
+  const values = { ...initialValues, ...changedValues };
+  const chosenStartDate = values.effectiveFromDate ?? today;
   const {
     definition = DEFAULT_PATTERN_DEFINITION,
-    anchorDate = today,
+    anchorDate = chosenStartDate > today ? chosenStartDate : today,
     effectiveFromDate = getFirstEffectiveFromDate(anchorDate, today),
-  } = { ...initialValues, ...changedValues };
+  } = values;
 
   const pattern = createPattern(definition, anchorDate, effectiveFromDate);
   const patterns = [
@@ -56,6 +58,6 @@ export function usePatternDraft(
       dayCodes: resolveBaseDayCodes({ patterns }, startDate, `${previewYear}-12-31`),
     },
     isDirty: Object.keys(changedValues).length > 0,
-    updateDraft: (changes) => setChangedValues((values) => ({ ...values, ...changes })),
+    updateDraft: (changes) => setChangedValues((previous) => ({ ...previous, ...changes })),
   };
 }
