@@ -20,7 +20,13 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-jest.mock('expo-haptics');
+// An automock would load Expo a second time, which replaces the mocked global fetch.
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(),
+  notificationAsync: jest.fn(),
+  selectionAsync: jest.fn(),
+}));
 jest.mock('socket.io-client', () => jest.requireActual('@/test/support/socketMock'));
 jest.mock(
   'expo-notifications',
