@@ -20,6 +20,8 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+// Jest loads the CommonJS build, in which the worklets plugin misses the gesture callbacks.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');
 // An automock would load Expo a second time, which replaces the mocked global fetch.
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
