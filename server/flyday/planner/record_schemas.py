@@ -62,7 +62,7 @@ class PatternData(RecordData):
     # A weekly pattern of seven weekdays has no off day.
     off_days: int = Field(ge=0, le=MAX_RUN_DAYS)
     weekdays: Annotated[list[IsoWeekday], Field(max_length=7)] | None
-    blocks: list[PatternBlock] = Field(max_length=MAX_BLOCK_COUNT)
+    blocks: list[PatternBlock] = Field(min_length=1, max_length=MAX_BLOCK_COUNT)
     travel_on_first_off_day: bool
     travel_on_last_off_day: bool
     anchor_date: CalendarDate
