@@ -3,15 +3,18 @@ import { memo, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
 import { GridText } from '@/components/grid/GridText';
+import { Icon } from '@/components/ui/Icon';
 import { FONT_FAMILIES } from '@/constants/theme';
+import { WEEKDAY_NAMES } from '@/constants/weekdays';
 import { getWeekdayIndex } from '@/domain/calendarDate';
+import { findTodayIndex } from '@/domain/grid/days';
 import { type GridMetrics, MAX_GRID_FONT_SCALE } from '@/domain/grid/metrics';
 import { listQuarterWeeks } from '@/domain/quarter';
 import type { GridDay } from '@/types/grid';
 
-const WEEKDAY_LETTERS = 'MTWTFSS';
 const MIN_ONE_LINE_WEEK_WIDTH = 56;
 const MARKER_SIZE = 6;
+const TODAY_ICON_SIZE = 26;
 
 interface DateRowProps {
   days: GridDay[];
@@ -29,7 +32,7 @@ function DayHeadings({ days, metrics }: DateRowProps): ReactNode {
       )}
       style={{ width: metrics.cellWidth, fontFamily: FONT_FAMILIES.regular }}
     >
-      {`${WEEKDAY_LETTERS[getWeekdayIndex(date)]}\n`}
+      {`${WEEKDAY_NAMES[getWeekdayIndex(date)][0]}\n`}
       <Text className="text-[13px]" style={{ fontFamily: FONT_FAMILIES.bold }}>
         {Number(date.slice(8))}
       </Text>
@@ -67,6 +70,7 @@ function WeekHeadings({ days, metrics }: DateRowProps): ReactNode {
 
 export const DateRow = memo(function DateRow({ days, metrics }: DateRowProps): ReactNode {
   const Headings = metrics.zoom === 'days' ? DayHeadings : WeekHeadings;
+  const todayIndex = findTodayIndex(days);
   return (
     <View
       className="flex-row border-b border-border bg-surface"
@@ -89,6 +93,14 @@ export const DateRow = memo(function DateRow({ days, metrics }: DateRowProps): R
               }}
             />
           ),
+      )}
+      {metrics.zoom === 'quarter' && todayIndex >= 0 && (
+        <View
+          className="absolute -bottom-2.5"
+          style={{ left: (todayIndex + 0.5) * metrics.cellWidth - TODAY_ICON_SIZE / 2 }}
+        >
+          <Icon name="menu-down" size={TODAY_ICON_SIZE} color="primary" />
+        </View>
       )}
     </View>
   );

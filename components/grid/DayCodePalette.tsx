@@ -12,17 +12,19 @@ export function DayCodePalette({ onPick }: { onPick: (dayCode: DayCode) => void 
     <ThemeScope themeName="dark" className="flex-1 flex-row gap-1">
       {SELECTABLE_DAY_CODES.map((dayCode) => {
         const { label, background, foreground } = DAY_CODE_STYLES[dayCode];
+        // Secondary text would make Off look disabled.
+        const color = dayCode === 'O' ? 'foreground' : foreground;
         return (
           <Touchable
             key={dayCode}
             aria-label={`Set to ${label}`}
-            className={`min-h-12 flex-1 items-center justify-center bg-${background}`}
+            className={`min-h-12 flex-1 items-center justify-center border border-hero-muted bg-${background}`}
             onPress={() => onPick(dayCode)}
           >
-            <GridText variant="body" weight="extrabold" color={foreground}>
+            <GridText variant="body" weight="extrabold" color={color}>
               {dayCode}
             </GridText>
-            <GridText weight="semibold" color={foreground} adjustsFontSizeToFit>
+            <GridText weight="semibold" color={color} adjustsFontSizeToFit>
               {label}
             </GridText>
           </Touchable>

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { findTodayIndex } from '@/domain/grid/days';
 import { type GridMetrics, MIN_LEGIBLE_CELL_WIDTH } from '@/domain/grid/metrics';
 import { useThemeColors } from '@/hooks/ui/useTheme';
 import type { GridDay } from '@/types/grid';
@@ -16,7 +17,7 @@ export const DayLines = memo(function DayLines({ days, metrics }: DayLinesProps)
   const { cellWidth, dayCount, zoom } = metrics;
   const daysPerLine = cellWidth < MIN_LEGIBLE_CELL_WIDTH ? 7 : 1;
   const lineCount = Math.round(dayCount / daysPerLine) - 1;
-  const todayIndex = days.findIndex((day) => day.isToday);
+  const todayIndex = findTodayIndex(days);
   return (
     <View className="pointer-events-none absolute inset-0">
       {Array.from({ length: lineCount }, (_, lineIndex) => (
@@ -32,7 +33,7 @@ export const DayLines = memo(function DayLines({ days, metrics }: DayLinesProps)
       {zoom === 'quarter' && todayIndex >= 0 && (
         <View
           testID="today-line"
-          className="absolute bottom-0 top-0 -ml-px w-0.5 bg-foreground opacity-60"
+          className="absolute bottom-0 top-0 -ml-px w-0.5 bg-placeholder"
           style={{ left: (todayIndex + 0.5) * cellWidth }}
         />
       )}

@@ -21,7 +21,8 @@ export function GridLegend(): ReactNode {
         label="Warning"
         marker={<View className="h-3 w-3 border-b-[3px] border-danger bg-muted" />}
       />
-      <LegendItem label="Leave, sick or cover" marker={<Icon name="lock" size={12} />} />
+      <LegendItem label="Locked" marker={<Icon name="lock" size={12} />} />
+      <LegendItem label="Today" marker={<View className="h-3 w-0.5 bg-placeholder" />} />
       <LegendItem
         label="Holiday"
         marker={<View className="mx-0.5 h-1.5 w-1.5 rotate-45 bg-placeholder" />}

@@ -1,4 +1,4 @@
-import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactNode, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import {
   Animated,
   type NativeScrollEvent,
@@ -15,6 +15,7 @@ import {
 import type { GridGestureHandlers } from '@/hooks/grid/useGridGestures';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { invalidateSiteQueries } from '@/services/api/queryClient';
+import type { Point } from '@/types/grid';
 
 const MAX_TAP_DISTANCE = 10;
 
@@ -55,20 +56,24 @@ export function GridScroller({
   const [translateX] = useState(() => Animated.multiply(scrollX, -1));
   const refreshControl = usePullToRefresh(invalidateSiteQueries);
 
-  useImperativeHandle(ref, () => ({
-    scrollTo: ({ x, y }) => {
-      horizontalRef.current?.scrollTo({ x, animated: false });
-      verticalRef.current?.scrollTo({ y, animated: false });
-    },
-  }));
+  // Android runs a scroll command before the layout changes of the same frame, such as new rows.
+  function scrollTo({ x, y }: Partial<Point>): void {
+    requestAnimationFrame(() => {
+      if (x !== undefined) horizontalRef.current?.scrollTo({ x, animated: false });
+      if (y !== undefined) verticalRef.current?.scrollTo({ y, animated: false });
+    });
+  }
 
-  const handleHorizontalScroll = Animated.event(
-    [{ nativeEvent: { contentOffset: { x: scrollX } } }],
-    {
-      useNativeDriver: true,
-      listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
-        onScroll({ x: nativeEvent.contentOffset.x }),
-    },
+  useImperativeHandle(ref, () => ({ scrollTo }));
+
+  const handleHorizontalScroll = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+        useNativeDriver: true,
+        listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+          onScroll({ x: nativeEvent.contentOffset.x }),
+      }),
+    [scrollX, onScroll],
   );
 
   return (
@@ -84,9 +89,7 @@ export function GridScroller({
             <View className="flex-1 overflow-hidden">
               <Animated.View
                 style={{ width: cellsSize.width, transform: [{ translateX }] }}
-                onLayout={() =>
-                  horizontalRef.current?.scrollTo({ x: initialScrollX, animated: false })
-                }
+                onLayout={() => scrollTo({ x: initialScrollX })}
               >
                 {layers.frozenHeader}
               </Animated.View>
@@ -112,7 +115,7 @@ export function GridScroller({
               onScroll={handleHorizontalScroll}
             >
               <GestureDetector gesture={createCellGesture(gestureHandlers)}>
-                <View collapsable={false} style={cellsSize}>
+                <View testID="grid-cells" collapsable={false} style={cellsSize}>
                   {layers.cells}
                 </View>
               </GestureDetector>

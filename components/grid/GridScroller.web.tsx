@@ -11,6 +11,7 @@ import {
   LONG_PRESS_DURATION_MS,
 } from '@/components/grid/gridScrollerProps';
 import { usePointerGestures } from '@/hooks/grid/usePointerGestures';
+import type { Point } from '@/types/grid';
 
 /** A browser scrolls one element on both axes, and sticky positioning freezes names and dates. */
 export function GridScroller({
@@ -26,7 +27,18 @@ export function GridScroller({
   const elementRef = useRef<HTMLDivElement>(null);
   const pointerProps = usePointerGestures(gestureHandlers, LONG_PRESS_DURATION_MS);
 
-  useImperativeHandle(ref, () => ({ scrollTo: ({ x, y }) => elementRef.current?.scrollTo(x, y) }));
+  function reportOffset(): void {
+    const { scrollLeft, scrollTop } = elementRef.current!;
+    onScroll({ x: scrollLeft, y: scrollTop });
+  }
+
+  // The scroll event follows a frame later, by when a pointer event may have used the old offset.
+  function scrollTo({ x, y }: Partial<Point>): void {
+    elementRef.current!.scrollTo({ left: x, top: y });
+    reportOffset();
+  }
+
+  useImperativeHandle(ref, () => ({ scrollTo }));
 
   useLayoutEffect(() => {
     const element = elementRef.current!;
@@ -42,9 +54,7 @@ export function GridScroller({
   }, [onResize]);
 
   const scrollToInitialX = useEffectEvent(() => {
-    if (!layers) return;
-    elementRef.current?.scrollTo({ left: initialScrollX });
-    onScroll({ x: initialScrollX });
+    if (layers) scrollTo({ x: initialScrollX });
   });
   useLayoutEffect(() => scrollToInitialX(), [cellsSize.width]);
 
@@ -55,9 +65,7 @@ export function GridScroller({
       aria-label="Roster grid"
       tabIndex={0}
       className="absolute inset-0 select-none overflow-x-auto overflow-y-scroll overscroll-none -outline-offset-2 [overflow-anchor:none]"
-      onScroll={({ currentTarget }) =>
-        onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })
-      }
+      onScroll={reportOffset}
     >
       {layers && (
         <div className="overflow-clip" style={{ width: frozenColumnWidth + cellsSize.width }}>

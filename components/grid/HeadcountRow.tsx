@@ -4,11 +4,10 @@ import { Text, View } from 'react-native';
 
 import { FONT_FAMILIES } from '@/constants/theme';
 import { type DayMask, getMaskRuns } from '@/domain/grid/days';
-import { getRunBounds, type GridMetrics } from '@/domain/grid/metrics';
+import { getRunBounds, type GridMetrics, MIN_LEGIBLE_CELL_WIDTH } from '@/domain/grid/metrics';
 import type { RosterHeadcounts } from '@/types/rosters';
 
 const MAX_BAR_HEIGHT_RATIO = 0.7;
-const BAR_GAP_RATIO = 0.08;
 
 interface HeadcountCellProps {
   headcount: number;
@@ -25,7 +24,7 @@ const HeadcountCell = memo(function HeadcountCell({
   metrics: { zoom, cellWidth, headcountRowHeight },
 }: HeadcountCellProps): ReactNode {
   if (zoom === 'quarter') {
-    const gap = cellWidth * BAR_GAP_RATIO;
+    const gap = cellWidth < MIN_LEGIBLE_CELL_WIDTH ? 0 : 1;
     const height = (headcount / maxHeadcount) * headcountRowHeight * MAX_BAR_HEIGHT_RATIO;
     return (
       <View

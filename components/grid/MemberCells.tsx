@@ -11,6 +11,7 @@ import {
   type DayMask,
   describeRuns,
   getMaskRuns,
+  limitMaskToOnDays,
   splitRun,
 } from '@/domain/grid/days';
 import { getRunBounds, type GridMetrics, MIN_LEGIBLE_CELL_WIDTH } from '@/domain/grid/metrics';
@@ -82,8 +83,8 @@ export const MemberCells = memo(function MemberCells({
   metrics,
 }: MemberCellsProps): ReactNode {
   const runs = getDayCodeRuns(row.dayCodes);
-  // A bar wider than the viewport could scroll its only letter out of view.
-  const maxBarLength = Math.max(1, Math.floor(metrics.viewportWidth / metrics.cellWidth));
+  // A run longer than a week and than the viewport is split, so that a letter stays in view.
+  const maxBarLength = Math.max(7, Math.floor(metrics.viewportWidth / metrics.cellWidth));
   return (
     <View
       accessible
@@ -113,7 +114,12 @@ export const MemberCells = memo(function MemberCells({
         'absolute top-px h-[3px] bg-foreground',
         metrics,
       )}
-      {renderMarks(warningMask, 'warning-mark', 'absolute bottom-px h-[3px] bg-danger', metrics)}
+      {renderMarks(
+        limitMaskToOnDays(warningMask, row.dayCodes),
+        'warning-mark',
+        'absolute bottom-px h-[3px] bg-danger',
+        metrics,
+      )}
     </View>
   );
 });

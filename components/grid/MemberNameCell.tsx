@@ -1,12 +1,15 @@
 import { clsx } from 'clsx';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { GridText } from '@/components/grid/GridText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import type { GridMetrics } from '@/domain/grid/metrics';
 import type { RosterRow } from '@/types/rosters';
+
+// In a browser the arrow keys reach every row, so thousands of names stay out of the tab order.
+const TAB_INDEX = Platform.OS === 'web' ? -1 : undefined;
 
 interface MemberNameCellProps extends Pick<RosterRow, 'memberId' | 'name' | 'role'> {
   top: number;
@@ -31,6 +34,7 @@ export const MemberNameCell = memo(function MemberNameCell({
   );
   return (
     <Touchable
+      tabIndex={TAB_INDEX}
       aria-label={`Select ${name}, ${role}${hasWarning ? ', has a warning' : ''}`}
       className={clsx(
         'absolute left-0 border-b border-r border-border bg-surface pl-3',

@@ -25,8 +25,13 @@ export function PhoneGridToolbar({ workspace }: { workspace: RosterWorkspace }):
   if (isSearchOpen || isFiltered) {
     return (
       <View className="flex-row items-center gap-1.5">
+        <IconButton
+          icon="arrow-left"
+          label="Close search"
+          className="-ml-2"
+          onPress={closeSearch}
+        />
         <GridSearch view={view} autoFocus />
-        <IconButton icon="close" label="Close search" isOutlined onPress={closeSearch} />
       </View>
     );
   }

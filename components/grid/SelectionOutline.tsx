@@ -12,7 +12,7 @@ export function SelectionOutline({ rectangle, hasFillHandle }: SelectionOutlineP
   return (
     <View className="absolute border-2 border-foreground" style={rectangle}>
       <View className="flex-1 border border-surface" />
-      <View className="absolute inset-0 bg-foreground opacity-10" />
+      <View className="absolute inset-0 bg-foreground opacity-5" />
       {hasFillHandle && (
         <View
           testID="fill-handle"

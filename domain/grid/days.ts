@@ -1,6 +1,6 @@
 import { DAY_CODE_STYLES } from '@/constants/dayCodes';
 import { listDates } from '@/domain/calendarDate';
-import type { DayCodeRun } from '@/domain/dayCodeRuns';
+import { type DayCodeRun, isOnDay } from '@/domain/dayCodeRuns';
 import { getHolidayName } from '@/domain/holidays';
 import { getQuarterEnd } from '@/domain/quarter';
 import type { CalendarDate } from '@/types/calendar';
@@ -29,6 +29,11 @@ export function listGridDays(
   }));
 }
 
+/** Returns -1 if today is in another quarter. */
+export function findTodayIndex(days: GridDay[]): number {
+  return days.findIndex((day) => day.isToday);
+}
+
 export function createSpanMask(days: GridDay[], spans: DateSpan[]): DayMask {
   if (spans.length === 0) return '';
   return days
@@ -40,6 +45,11 @@ export function createSpanMask(days: GridDay[], spans: DateSpan[]): DayMask {
 export function createChangeMask({ dayCodes, publishedDayCodes }: RosterRow): DayMask {
   if (publishedDayCodes === null) return '';
   return Array.from(dayCodes, (code, index) => Number(code !== publishedDayCodes[index])).join('');
+}
+
+/** A ticket warning spans several swings, but applies only to their on days. */
+export function limitMaskToOnDays(mask: DayMask, dayCodes: string): DayMask {
+  return Array.from(mask, (mark, index) => (isOnDay(dayCodes[index]) ? mark : '0')).join('');
 }
 
 export function getMaskRuns(mask: DayMask): { startIndex: number; length: number }[] {

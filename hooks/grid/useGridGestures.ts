@@ -71,12 +71,9 @@ export function useGridGestures(
     }
   };
 
-  function onDragMove(point: Point): void {
+  function extendDrag(point: Point): void {
     const currentDrag = dragRef.current;
     if (!currentDrag) return;
-    const offset = scroll.getOffset();
-    viewportPointRef.current = { x: point.x - offset.x, y: point.y - offset.y };
-
     const { anchor, focus } = currentDrag.selection;
     const cell = findNearestCell(point, layout);
     const selection = currentDrag.fillSourceRange
@@ -86,6 +83,12 @@ export function useGridGestures(
     if (rowIndex === focus.rowIndex && dayIndex === focus.dayIndex) return;
     if (currentDrag.isTouch) playSelectionHaptic();
     updateDrag({ ...currentDrag, selection });
+  }
+
+  function onDragMove(point: Point): void {
+    const offset = scroll.getOffset();
+    viewportPointRef.current = { x: point.x - offset.x, y: point.y - offset.y };
+    extendDrag(point);
   }
 
   function onDragEnd(isCompleted: boolean): void {
@@ -104,7 +107,7 @@ export function useGridGestures(
     if (!viewportPoint) return;
     const offset = getAutoScrollOffset(viewportPoint, scroll.getOffset(), layout);
     scroll.scrollTo(offset);
-    onDragMove({ x: viewportPoint.x + offset.x, y: viewportPoint.y + offset.y });
+    extendDrag({ x: viewportPoint.x + offset.x, y: viewportPoint.y + offset.y });
   });
 
   const isDragging = drag !== null;

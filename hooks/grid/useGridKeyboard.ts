@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import { formatClipboardText } from '@/domain/grid/clipboard';
+import { findTodayIndex } from '@/domain/grid/days';
 import { readBlock } from '@/domain/grid/edits';
 import { getKeyCommand, type KeyCommand } from '@/domain/grid/keyboard';
 import { moveSelection, type SelectionMove } from '@/domain/grid/selection';
@@ -22,7 +23,7 @@ export function useGridKeyboard(view: GridView, commands: GridCommands | null): 
 
   function moveFocus(move: SelectionMove): void {
     const extent = { rowCount: visibleRows.length, dayCount: days.length };
-    const todayIndex = days.findIndex((day) => day.isToday);
+    const todayIndex = findTodayIndex(days);
     const firstCell = { rowIndex: 0, dayIndex: Math.max(todayIndex, 0) };
     view.selectCells(
       selection ? moveSelection(selection, move, extent) : { anchor: firstCell, focus: firstCell },

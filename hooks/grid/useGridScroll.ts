@@ -1,10 +1,13 @@
-import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type RefObject, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { getMonthStartDate } from '@/domain/calendarMonth';
+import { findTodayIndex } from '@/domain/grid/days';
 import type { GridLayout } from '@/domain/grid/layout';
+import type { GridMetrics } from '@/domain/grid/metrics';
 import { getDayScrollX, getRevealOffset, getWindowTop } from '@/domain/grid/scrolling';
 import type { GridView } from '@/hooks/grid/useGridView';
 import type { CalendarDate } from '@/types/calendar';
-import type { Point } from '@/types/grid';
+import type { GridDay, Point } from '@/types/grid';
 
 export interface GridScrollerHandle {
   scrollTo: (offset: Point) => void;
@@ -21,6 +24,11 @@ export interface GridScroll {
   handleScroll: (offset: Partial<Point>) => void;
 }
 
+function getMonthStartAtX(x: number, days: GridDay[], { cellWidth }: GridMetrics): CalendarDate {
+  const { date } = days[Math.round(x / cellWidth)] ?? days[0];
+  return getMonthStartDate(date);
+}
+
 /** Tracks the scroll offset without rendering on each frame, and scrolls to view.revealTarget. */
 export function useGridScroll(
   scrollerRef: RefObject<GridScrollerHandle | null>,
@@ -32,24 +40,21 @@ export function useGridScroll(
   const offsetRef = useRef<Point>({ x: 0, y: 0 });
   const [windowTop, setWindowTop] = useState(0);
   const [scrolledMonthStart, setScrolledMonthStart] = useState<CalendarDate | null>(null);
-  const initialDayIndex = selection?.focus.dayIndex ?? days.findIndex((day) => day.isToday);
+  const initialDayIndex = selection?.focus.dayIndex ?? findTodayIndex(days);
   const initialScrollX = getDayScrollX(initialDayIndex, layout);
 
-  function getMonthStart(scrollX: number): CalendarDate {
-    const { date } = days[Math.round(scrollX / metrics.cellWidth)] ?? days[0];
-    return `${date.slice(0, 7)}-01`;
-  }
-
-  function handleScroll(offset: Partial<Point>): void {
-    offsetRef.current = { ...offsetRef.current, ...offset };
-    if (offset.x !== undefined) setScrolledMonthStart(getMonthStart(offset.x));
-    if (offset.y !== undefined) setWindowTop(getWindowTop(offset.y, metrics));
-  }
+  const handleScroll = useCallback(
+    (offset: Partial<Point>) => {
+      offsetRef.current = { ...offsetRef.current, ...offset };
+      if (offset.x !== undefined) setScrolledMonthStart(getMonthStartAtX(offset.x, days, metrics));
+      if (offset.y !== undefined) setWindowTop(getWindowTop(offset.y, metrics));
+    },
+    [days, metrics],
+  );
 
   function scrollTo(offset: Point): void {
     if (offset.x === offsetRef.current.x && offset.y === offsetRef.current.y) return;
     scrollerRef.current?.scrollTo(offset);
-    handleScroll(offset);
   }
 
   const scrollToTop = useEffectEvent(() => scrollTo({ ...offsetRef.current, y: 0 }));
@@ -65,7 +70,7 @@ export function useGridScroll(
   return {
     windowTop,
     initialScrollX,
-    visibleMonthStart: scrolledMonthStart ?? getMonthStart(initialScrollX),
+    visibleMonthStart: scrolledMonthStart ?? getMonthStartAtX(initialScrollX, days, metrics),
     getOffset: () => offsetRef.current,
     scrollTo,
     handleScroll,

@@ -1,0 +1,249 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { createErrorResponse, mockApi } from '@/test/support/apiMock';
+import { createSite } from '@/test/support/factories';
+import {
+  describeRow,
+  dragAcrossCells,
+  mockRosterApi,
+  renderGrid,
+  ROSTER_URL,
+  tapCell,
+} from '@/test/support/grid';
+import {
+  createRoster,
+  createRow,
+  createWarning,
+  FIRST_VERSION,
+} from '@/test/support/gridFactories';
+import {
+  fillField,
+  pickDate,
+  pickOption,
+  pressButton,
+  pressControl,
+} from '@/test/support/interactions';
+import type { RosterDiff } from '@/types/rosters';
+
+const MOVED_DRAFT = { number: 2, revision: 8, changedCellCount: 4, canDiscard: true };
+const DRAFT_DIFF: RosterDiff = {
+  changedCellCount: 1,
+  addedCellCount: 0,
+  removedCellCount: 0,
+  memberCount: 1,
+  nextOffset: null,
+  changes: [
+    {
+      kind: 'changed',
+      memberId: 'alex',
+      memberName: 'Alex',
+      startDate: '2027-01-03',
+      endDate: '2027-01-03',
+      fromDayCode: 'D',
+      toDayCode: 'N',
+    },
+  ],
+};
+
+function mockPublish() {
+  return mockApi(`POST ${ROSTER_URL}/publish`, { ...FIRST_VERSION, number: 2 });
+}
+
+async function openOption(name: string) {
+  await pressButton('Roster options');
+  await pressButton(name);
+}
+
+describe('presets', () => {
+  const presetRoster = createRoster({ rows: [createRow('Bree', 'D'.repeat(90))] });
+
+  test('a preset applies to a crew from a start date', async () => {
+    const requests = mockApi(`POST ${ROSTER_URL}/presets`, presetRoster);
+    await renderGrid();
+
+    await openOption('Apply a preset');
+    await pickOption('Who', 'B crew (1)');
+    await pressControl('radio', /^8\/6/);
+    await pickDate('First day on shift', '2027-03-01');
+    await pickDate('Apply from', '2027-02-15');
+    await pressButton('Apply to 1 person');
+
+    await screen.findByText('Preset applied to 1 person.');
+    expect(requests[0].body).toEqual({
+      memberIds: ['gus'],
+      cycleDayCodes: 'DDDDDDDDOOOOOO',
+      anchorDate: '2027-03-01',
+      startDate: '2027-02-15',
+    });
+  });
+
+  test('a preset defaults to the selected members and the first selected day', async () => {
+    const requests = mockApi(`POST ${ROSTER_URL}/presets`, presetRoster);
+    await renderGrid();
+    await dragAcrossCells(['Bree', 4], ['Gus', 5]);
+
+    await pressButton(/Change the selection/);
+    await pressButton('Apply a preset');
+    await pressButton('Apply to 2 people');
+
+    await screen.findByText('Preset applied to 2 people.');
+    expect(requests[0].body).toMatchObject({
+      memberIds: ['bree', 'gus'],
+      anchorDate: '2027-01-05',
+    });
+  });
+
+  test('an empty roster leads to its first preset', async () => {
+    mockApi(`POST ${ROSTER_URL}/presets`, presetRoster);
+    await renderGrid({ rows: [createRow('Bree', '-'.repeat(90))] });
+
+    await pressButton('Pick a swing');
+    await pressButton('Apply to 1 person');
+
+    expect(await screen.findByLabelText('Bree: Days 1 Jan to 31 Mar')).toBeOnTheScreen();
+  });
+
+  test('Undo restores the cells under a preset', async () => {
+    mockApi(`POST ${ROSTER_URL}/presets`, presetRoster);
+    await renderGrid({ rows: [createRow('Bree')] });
+    await openOption('Apply a preset');
+    await pressButton('Apply to 1 person');
+    await screen.findByText('Preset applied to 1 person.');
+
+    await openOption('Undo');
+
+    expect(describeRow('Bree')).toBe('Off 1 Jan to 31 Mar');
+  });
+});
+
+describe('minimums', () => {
+  test('a minimum is saved for a role and a shift', async () => {
+    const requests = mockApi('PUT /sites/site-1/roster-minimums');
+    await renderGrid();
+
+    await pressButton(/Set minimum/);
+    await pickOption('Role', 'Fitter');
+    await pickOption('Shift', 'Nights');
+    await fillField('At least', '2');
+    await pressButton('Save minimums');
+
+    await screen.findByText('Minimums saved.');
+    expect(requests[0].body).toEqual({
+      minimums: [{ role: 'Fitter', shiftType: 'night', count: 2 }],
+    });
+  });
+
+  test('a count of 0 is refused beside its field', async () => {
+    await renderGrid();
+
+    await openOption('Minimums on site');
+    await fillField('At least', '0');
+    await pressButton('Save minimums');
+
+    expect(await screen.findByText('Use 1 to 5,000.')).toBeOnTheScreen();
+  });
+});
+
+describe('publishing', () => {
+  beforeEach(() => {
+    mockApi(`GET ${ROSTER_URL}/changes`, DRAFT_DIFF);
+  });
+
+  test('Publish shows the changes and the open warnings first', async () => {
+    const requests = mockPublish();
+    await renderGrid({ warnings: [createWarning()] });
+
+    await pressButton('Publish');
+
+    expect(await screen.findByText('Sun 3 Jan')).toBeOnTheScreen();
+    expect(screen.getByText('Gus is on for 22 days straight.')).toBeOnTheScreen();
+    expect(requests).toEqual([]);
+  });
+
+  test('a pending edit is saved first, and its revision is published', async () => {
+    const requests = mockPublish();
+    await renderGrid();
+    mockApi(`POST ${ROSTER_URL}/edits`, createRoster({ draft: MOVED_DRAFT }));
+    await tapCell(['Bree', 0]);
+    await pressButton('Set to Leave');
+
+    await pressButton('Publish');
+    await screen.findByText('Sun 3 Jan');
+    await pressButton('Publish version 2');
+
+    await screen.findByText('Version 2 is published.');
+    expect(requests[0].body).toEqual({ revision: 8 });
+  });
+
+  test('after a 409 the sheet stays open and publishes the refreshed draft', async () => {
+    mockApi(`POST ${ROSTER_URL}/publish`, createErrorResponse(409, 'The draft has changed.'));
+    await renderGrid();
+    await pressButton('Publish');
+    await screen.findByText('Sun 3 Jan');
+    mockRosterApi(createRoster({ draft: MOVED_DRAFT, warnings: [createWarning()] }));
+
+    await pressButton('Publish version 2');
+    await screen.findByText('The draft has changed.');
+    await screen.findByText('1 open warning');
+    const requests = mockPublish();
+    await pressButton('Publish version 2');
+
+    await screen.findByText('Version 2 is published.');
+    expect(requests[0].body).toEqual({ revision: 8 });
+  });
+
+  test("a site's first Publish says that messages start and saves their settings", async () => {
+    const requests = mockApi('PATCH /sites/site-1', createSite());
+    mockPublish();
+    await renderGrid({ publishedUntilDate: null });
+
+    await pressButton('Publish');
+    await screen.findByText(/starts messaging your crew/);
+    await pressControl('radio', /swing/);
+    await fireEventAsync(screen.getByLabelText('Same role only'), 'valueChange', true);
+    await pressButton('Publish version 2');
+
+    await screen.findByText('Version 2 is published.');
+    expect(requests[0].body).toEqual({ attendanceMode: 'swing_start', sameRoleOnly: true });
+  });
+
+  test('a published roster without a draft cannot be published again', async () => {
+    await renderGrid({ draft: null });
+
+    expect(screen.getByText('Version 1')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+  });
+});
+
+describe('discarding', () => {
+  test('a confirmed discard shows the published version', async () => {
+    mockApi(`DELETE ${ROSTER_URL}/draft`, createRoster({ draft: null }));
+    await renderGrid();
+
+    await openOption('Discard draft');
+    await pressButton('Discard');
+
+    expect(await screen.findByText('Version 1')).toBeOnTheScreen();
+  });
+
+  test('a cancelled discard sends nothing', async () => {
+    const requests = mockApi(`DELETE ${ROSTER_URL}/draft`);
+    await renderGrid();
+
+    await openOption('Discard draft');
+    await pressButton('Keep the draft');
+
+    expect(requests).toEqual([]);
+  });
+});
+
+test('a supervisor is told who publishes, and has no Publish, minimums or discard', async () => {
+  await renderGrid({}, { accessLevel: 'supervisor', isOwner: false });
+
+  await pressButton('Roster options');
+
+  expect(screen.getByText(/A superintendent publishes the draft/)).toBeOnTheScreen();
+  expect(
+    screen.queryByRole('button', { name: /^Publish$|Minimums|Discard/ }),
+  ).not.toBeOnTheScreen();
+});
