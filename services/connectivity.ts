@@ -12,12 +12,14 @@ export function startConnectivityMonitor(): () => void {
     reachabilityTest: async (response) => response.ok,
     useNativeReachability: false,
   });
-  const removeNetworkListener = NetInfo.addEventListener((state) => {
+  const removeNetworkListener = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
     // Both flags are null until they are known.
-    onlineManager.setOnline(state.isConnected !== false && state.isInternetReachable !== false);
+    onlineManager.setOnline(isConnected !== false && isInternetReachable !== false);
   });
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     focusManager.setFocused(appState === 'active');
+    // iOS sends no network events to an app in the background.
+    if (appState === 'active') void NetInfo.refresh();
   });
   return () => {
     removeNetworkListener();

@@ -5,3 +5,6 @@ export type Session = Schemas['SessionResponse'];
 export type LoginRequest = Schemas['LoginRequest'];
 export type CodeRequest = Schemas['CodeRequest'];
 export type CodeVerificationRequest = Schemas['CodeVerificationRequest'];
+export type PasswordRequest = Schemas['PasswordRequest'];
+export type PasswordStatus = Schemas['PasswordStatusResponse'];
+export type ProfileRequest = Schemas['ProfileRequest'];

@@ -1,13 +1,25 @@
-import type { ReactNode } from 'react';
 import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { UserScope } from '@/components/auth/UserScope';
 import { Sidebar } from '@/components/navigation/Sidebar';
 import { PlannerGate } from '@/components/sync/PlannerGate';
+import { TicketServices } from '@/components/tickets/TicketServices';
+import { useProfileRefresh } from '@/hooks/auth/useProfile';
+import { usePushRegistration } from '@/hooks/notifications/usePushRegistration';
+import { useSiteCacheEviction } from '@/hooks/sites/useSiteCacheEviction';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 import { useAuthStore } from '@/store/useAuthStore';
+
+/** Runs the hooks that every signed-in screen needs, without re-rendering the navigator. */
+function AccountServices(): null {
+  useProfileRefresh();
+  usePushRegistration();
+  useSiteCacheEviction();
+  return null;
+}
 
 export default function SignedInLayout(): ReactNode {
   const user = useAuthStore((state) => state.session?.user);
@@ -18,12 +30,14 @@ export default function SignedInLayout(): ReactNode {
       <PlannerGate>
         <GestureHandlerRootView>
           <View className="flex-1 flex-row">
-            {isWide && <Sidebar />}
+            {isWide && user.displayName !== '' && <Sidebar />}
             <View className="flex-1">
               <Stack screenOptions={{ headerShown: false }} />
             </View>
           </View>
         </GestureHandlerRootView>
+        <AccountServices />
+        <TicketServices />
       </PlannerGate>
     </UserScope>
   );

@@ -1,5 +1,5 @@
 import { EMPTY_RECORDS } from '@/constants/planner';
-import { applyVersions, getRecordId, isNewerVersion } from '@/domain/recordVersions';
+import { applyVersions, getRecordId, isNewerVersion } from '@/services/sync/recordVersions';
 import {
   INITIAL_CHECKPOINT,
   type ReplicaStorage,

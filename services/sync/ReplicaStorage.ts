@@ -1,4 +1,4 @@
-import { getRecordId, isNewerVersion } from '@/domain/recordVersions';
+import { getRecordId, isNewerVersion } from '@/services/sync/recordVersions';
 import type { RecordKind, RecordVersion, RejectedMutation, SyncCursor } from '@/types/planner';
 
 export interface KeyValueStorage {

@@ -1,6 +1,6 @@
-import { formatSyncRecord, parseSyncRecord, takeBatch } from '@/domain/recordVersions';
 import { ApiError } from '@/services/api/errors';
 import type { PlannerReplica } from '@/services/sync/PlannerReplica';
+import { formatSyncRecord, parseSyncRecord, takeBatch } from '@/services/sync/recordVersions';
 import type { SyncCheckpoint } from '@/services/sync/ReplicaStorage';
 import type { RecordVersion, SyncRequest, SyncResponse } from '@/types/planner';
 

@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
 import type { RecordKind, RecordsByKind, RecordVersion, SyncRecord } from '@/types/planner';
 
 // Far below the API's 2 MB body limit, so that a batch also gets through on a weak signal.
@@ -31,6 +33,10 @@ export function takeBatch(versions: RecordVersion[], maxCount: number): RecordVe
   return batch;
 }
 
+function isEqualJson(first: unknown, second: unknown): boolean {
+  return replaceEqualDeep(first, second) === first;
+}
+
 /** Returns recordsByKind with versions applied. The map of an unchanged kind keeps its identity. */
 export function applyVersions(
   recordsByKind: RecordsByKind,
@@ -39,7 +45,7 @@ export function applyVersions(
   const changedMaps: Partial<Record<RecordKind, Map<string, unknown>>> = {};
   for (const { kind, key, data } of versions) {
     const currentRecords = changedMaps[kind] ?? recordsByKind[kind];
-    if ((currentRecords.get(key) ?? null) === data) continue;
+    if (isEqualJson(currentRecords.get(key) ?? null, data)) continue;
     const records = (changedMaps[kind] ??= new Map<string, unknown>(currentRecords));
     if (data) records.set(key, data);
     else records.delete(key);

@@ -1,0 +1,44 @@
+import { onlineManager, useMutation } from '@tanstack/react-query';
+
+import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
+import { usePhotoTransferQuery } from '@/hooks/tickets/useTicketPhotos';
+import { apiClient } from '@/services/api/client';
+import { removeUserFromDevice } from '@/store/removeUserFromDevice';
+import { requestConfirmation, showErrorToast } from '@/store/useOverlayStore';
+import { usePlannerStore } from '@/store/usePlannerStore';
+import type { ApiMutation } from '@/types/schemas';
+import { formatCount } from '@/utils/formatCount';
+
+function getSignOutWarning(hasUnfinishedPhotoTransfer: boolean): string | null {
+  const { pendingCount } = usePlannerStore.getState();
+  if (pendingCount > 0) {
+    return `You'll lose ${formatCount(pendingCount, 'edit')} still waiting to sync.`;
+  }
+  if (hasUnfinishedPhotoTransfer) return "You'll lose any ticket photo that hasn't uploaded yet.";
+  return onlineManager.isOnline() ? null : "You'll need signal to sign back in.";
+}
+
+/** Signs out, after asking if that could lose something. */
+export function useSignOutMutation(): ApiMutation<void> {
+  const userId = useCurrentUser().id;
+  const photoTransfer = usePhotoTransferQuery();
+
+  async function signOut(): Promise<void> {
+    const message = getSignOutWarning(photoTransfer.isEnabled && !photoTransfer.isSuccess);
+    const isConfirmed =
+      message === null ||
+      (await requestConfirmation({
+        title: 'Sign out now?',
+        message,
+        confirmLabel: 'Sign out anyway',
+        cancelLabel: 'Stay signed in',
+        isDestructive: true,
+      }));
+    if (!isConfirmed) return;
+    // Without signal the session cannot be revoked. It expires unused, since its token is deleted.
+    await Promise.allSettled([apiClient.POST('/auth/logout')]);
+    await removeUserFromDevice(userId);
+  }
+
+  return useMutation<void>({ mutationFn: signOut, onError: showErrorToast });
+}

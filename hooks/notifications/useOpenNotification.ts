@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import { useCallback } from 'react';
+
+import { useMarkReadMutation } from '@/hooks/notifications/useNotifications';
+import { invalidateSiteQueries } from '@/services/api/queryClient';
+import { selectSite } from '@/store/useDeviceStore';
+import type { UserNotification } from '@/types/notifications';
+
+/** Returns a function that marks a notification as read, selects its site and opens its path. */
+export function useOpenNotification(): (notification: UserNotification) => void {
+  const { mutate: markRead } = useMarkReadMutation();
+  return useCallback(
+    ({ id, siteId, path, readAt }) => {
+      if (!readAt) markRead({ notificationIds: [id] });
+      if (siteId) {
+        selectSite(siteId);
+        void invalidateSiteQueries();
+      }
+      router.navigate(path);
+    },
+    [markRead],
+  );
+}
