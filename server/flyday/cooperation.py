@@ -6,6 +6,8 @@ from io import BytesIO
 from typing import TypeVar
 
 TIME_SLICE_SECONDS = 0.002
+# Above zero, because gevent polls sockets only once in every 50 calls of sleep(0).
+YIELD_SECONDS = 1e-6
 
 Item = TypeVar("Item")
 
@@ -16,7 +18,7 @@ def iterate_cooperatively(items: Iterable[Item]) -> Iterator[Item]:
     for item in items:
         yield item
         if time.perf_counter() - slice_start_time > TIME_SLICE_SECONDS:
-            time.sleep(0)
+            time.sleep(YIELD_SECONDS)
             slice_start_time = time.perf_counter()
 
 
@@ -24,5 +26,5 @@ class CooperativeBuffer(BytesIO):
     """Yields to the event loop on each read, for a library that parses a file in one call."""
 
     def read(self, size: int | None = -1, /) -> bytes:
-        time.sleep(0)
+        time.sleep(YIELD_SECONDS)
         return super().read(size)

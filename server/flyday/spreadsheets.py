@@ -6,12 +6,15 @@ from collections.abc import Iterable
 from datetime import date
 from io import BytesIO, StringIO
 
+from apiflask import FileSchema
 from flask import Response, send_file
 
+# A spreadsheet stores a date as the number of days since this one.
+EXCEL_EPOCH = date(1899, 12, 30)
 CSV_MEDIA_TYPE = "text/csv"
 XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 # The schema for a download route's output decorator.
-FILE_SCHEMA = {"type": "string", "format": "binary"}
+FILE_SCHEMA = FileSchema()
 
 # Leading apostrophes are part of the pattern so that unescape_csv_text is an exact inverse.
 EVALUATED_TEXT_PATTERN = re.compile(

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from flyday.cell_text import get_match_key, is_blank
 from flyday.cooperation import iterate_cooperatively
-from flyday.exports.workbooks import CellValue
+from flyday.exports.sheet_xml import CellValue
 from flyday.sites.access import SiteAccess
 from flyday.sites.member_tickets import MemberTickets, get_member_tickets
 from flyday.sites.members import list_members
@@ -20,7 +20,7 @@ TICKET_SEPARATOR_PATTERN = re.compile(r'[;,|"]')
 
 
 def quote_ticket_name(name: str) -> str:
-    if not TICKET_SEPARATOR_PATTERN.search(name):
+    if not TICKET_SEPARATOR_PATTERN.search(name) and not is_blank(name):
         return name
     return '"' + name.replace('"', '""') + '"'
 

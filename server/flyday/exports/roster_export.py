@@ -36,7 +36,8 @@ def format_full_date(day: date) -> str:
 def load_published_export(access: SiteAccess, version: RosterVersion) -> RosterExport:
     label = f"Version {version.number}, published by {version.published_by_name}"
     if version.published_at:
-        label += f" on {format_full_date(version.published_at.astimezone(ZoneInfo(access.site.timezone)))}"
+        local_time = version.published_at.astimezone(ZoneInfo(access.site.timezone))
+        label += f" on {format_full_date(local_time)}"
     rows = read_published_rows(access, version)
     return RosterExport(access.site.name, version.quarter_start, label, rows)
 

@@ -8,8 +8,8 @@ from flyday.exports.crew_list import TEMPLATE_HEADERS, build_crew_table
 from flyday.exports.roster_export import iterate_roster_table, load_roster_export
 from flyday.exports.roster_workbook import build_roster_workbook
 from flyday.exports.schemas import ExportFormat, ExportQuery, RosterExportQuery
+from flyday.exports.sheet_xml import CellValue
 from flyday.exports.table_workbook import build_table_workbook
-from flyday.exports.workbooks import CellValue
 from flyday.sites.access import require_superintendent, require_supervisor
 from flyday.spreadsheets import FILE_SCHEMA, XLSX_MEDIA_TYPE, send_csv, send_download
 

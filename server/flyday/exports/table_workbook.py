@@ -7,6 +7,7 @@ from openpyxl.utils import get_column_letter
 from openpyxl.worksheet.worksheet import Worksheet
 
 from flyday.cooperation import iterate_cooperatively
+from flyday.exports.sheet_xml import CellValue
 from flyday.exports.workbooks import (
     DATE_FORMAT,
     GRID_BORDER,
@@ -14,13 +15,13 @@ from flyday.exports.workbooks import (
     TEXT_FORMAT,
     WHITE,
     CellStyle,
-    CellValue,
     SheetWriter,
 )
 
 MIN_COLUMN_WIDTH = 16
 MAX_COLUMN_WIDTH = 44
 COLUMN_PADDING = 2
+HEADER_ROW_HEIGHT = 48
 
 TEXT_STYLE = CellStyle(font_size=11, overflow="wrap", border=GRID_BORDER, number_format=TEXT_FORMAT)
 DATE_STYLE = replace(TEXT_STYLE, number_format=DATE_FORMAT)
@@ -44,7 +45,7 @@ def build_table_workbook(title: str, rows: list[list[CellValue]]) -> bytes:
     for column in writer.sheet.column_dimensions.values():
         column.number_format = TEXT_FORMAT
 
-    writer.append_row([(header, HEADER_STYLE) for header in headers])
+    writer.append_row([(header, HEADER_STYLE) for header in headers], HEADER_ROW_HEIGHT)
     for row in iterate_cooperatively(data_rows):
         writer.append_row(
             [(value, DATE_STYLE if isinstance(value, date) else TEXT_STYLE) for value in row]

@@ -1,19 +1,19 @@
-"""Building blocks for openpyxl's write-only mode, which streams rows to a temporary file."""
+"""openpyxl builds the workbook, its styles and its print setup; sheet_xml.py adds the rows."""
 
-import re
 from dataclasses import dataclass, field
-from datetime import date
 from io import BytesIO
 from typing import Literal
 
 from openpyxl import Workbook
-from openpyxl.cell import Cell, WriteOnlyCell
+from openpyxl.cell import WriteOnlyCell
 from openpyxl.styles import Alignment, Border, Font, PatternFill, Side
 from openpyxl.utils import get_column_letter
 from openpyxl.worksheet.header_footer import HeaderFooterItem
 from openpyxl.worksheet.page import PageMargins
 from openpyxl.worksheet.properties import PageSetupProperties
 from openpyxl.worksheet.worksheet import Worksheet
+
+from flyday.exports.sheet_xml import CellValue, build_row_xml, insert_rows
 
 NAVY = "0A1628"
 WHITE = "FFFFFF"
@@ -22,9 +22,6 @@ GRID_SIDE = Side(style="thin", color="B4B9C6")
 GRID_BORDER = Border(left=GRID_SIDE, right=GRID_SIDE, top=GRID_SIDE, bottom=GRID_SIDE)
 TEXT_FORMAT = "@"
 DATE_FORMAT = "dd/mm/yyyy"
-XML_ILLEGAL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
-
-CellValue = str | int | date | None
 
 
 # Compared by identity, so that a style is a cheap dictionary key.
@@ -46,10 +43,15 @@ StyledValue = tuple[CellValue, CellStyle]
 class SheetWriter:
     """Writes a workbook with one sheet."""
 
-    def __init__(self, title: str, column_widths: list[float]) -> None:
-        self.workbook = Workbook(write_only=True)
-        self.sheet: Worksheet = self.workbook.create_sheet(title)
-        self.cells_by_style: dict[CellStyle, Cell] = {}
+    def __init__(
+        self, title: str, column_widths: list[float], row_height: int | None = None
+    ) -> None:
+        self.workbook = Workbook()
+        self.sheet: Worksheet = self.workbook.worksheets[0]
+        self.sheet.title = title
+        self.row_height = row_height
+        self.rows_xml: list[str] = []
+        self.style_ids: dict[CellStyle, int] = {}
         for column_number, width in enumerate(column_widths, start=1):
             self.sheet.column_dimensions[get_column_letter(column_number)].width = width
 
@@ -66,7 +68,8 @@ class SheetWriter:
         footer.right.text = "Page &P of &N"
         self.sheet.HeaderFooter.oddFooter = footer
 
-    def create_styled_cell(self, style: CellStyle) -> Cell:
+    def register_style(self, style: CellStyle) -> int:
+        """Add style to the workbook and return its id."""
         cell = WriteOnlyCell(self.sheet)
         cell.font = Font("Calibri", style.font_size, bold=style.is_bold, color=style.text_color)
         if style.fill_color:
@@ -79,26 +82,21 @@ class SheetWriter:
         )
         cell.border = style.border
         cell.number_format = style.number_format
-        return cell
+        self.style_ids[style] = cell.style_id
+        return cell.style_id
 
-    def fill_cell(self, value: CellValue, style: CellStyle) -> Cell:
-        """Return the one cell that has style, holding value. Styling a new cell is far slower."""
-        if style not in self.cells_by_style:
-            self.cells_by_style[style] = self.create_styled_cell(style)
-        cell = self.cells_by_style[style]
-        if isinstance(value, str):
-            cell.value = XML_ILLEGAL_CHARACTER_PATTERN.sub("", value)
-            # openpyxl would otherwise store text that starts with = as a formula.
-            cell.data_type = "s"
-        else:
-            cell.value = value
-        return cell
-
-    def append_row(self, cells: list[StyledValue]) -> None:
-        # A generator, because each cell must be written before fill_cell reuses it.
-        self.sheet.append(self.fill_cell(value, style) for value, style in cells)
+    def append_row(self, cells: list[StyledValue], height: int | None = None) -> None:
+        cells_with_ids = [
+            (value, self.style_ids.get(style) or self.register_style(style))
+            for value, style in cells
+        ]
+        row_number = len(self.rows_xml) + 1
+        self.rows_xml.append(build_row_xml(row_number, cells_with_ids, height or self.row_height))
 
     def save_bytes(self) -> bytes:
-        output = BytesIO()
-        self.workbook.save(output)
-        return output.getvalue()
+        # openpyxl derives the sheet's declared size from the cells that it has created.
+        self.sheet.cell(row=1, column=1)
+        self.sheet.cell(row=len(self.rows_xml), column=len(self.sheet.column_dimensions))
+        workbook_file = BytesIO()
+        self.workbook.save(workbook_file)
+        return insert_rows(workbook_file, self.rows_xml)

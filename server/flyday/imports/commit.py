@@ -11,9 +11,10 @@ from flyday.errors import ApiError, FieldError
 from flyday.imports.models import CrewImport
 from flyday.imports.preview import ImportPlan, plan_import
 from flyday.imports.rows import CrewRow
-from flyday.imports.schemas import ImportCommitForm
+from flyday.imports.schemas import ImportCommitForm, ImportSwing
 from flyday.imports.tables import Table
 from flyday.imports.ticket_writes import save_tickets
+from flyday.rosters.day_codes import expand_cycle
 from flyday.rosters.presets import Preset, apply_presets
 from flyday.rosters.quarters import get_quarter_start
 from flyday.sites.access import SiteAccess
@@ -54,14 +55,21 @@ def save_members(site: Site, plan: ImportPlan, rows: list[CrewRow]) -> None:
     upsert_rows(CrewMember, values, updated_columns=["name", "role", "crew_name", "parent_id"])
 
 
+def build_preset(swing: ImportSwing, first_day: date) -> Preset:
+    """Rotate a cycle that has its own anchor_date so that it starts on first_day."""
+    cycle = swing.cycle_day_codes
+    rotated_cycle = expand_cycle(cycle, swing.anchor_date or first_day, first_day, len(cycle))
+    return Preset(rotated_cycle, anchor_date=first_day)
+
+
 def save_presets(site: Site, rows: list[CrewRow]) -> None:
     """Apply each preset to the current quarter, or to its first day's quarter if that is later."""
     today = site.get_today()
     presets_by_quarter: defaultdict[date, dict[UUID, Preset]] = defaultdict(dict)
     for row in rows:
-        if row.preset:
-            quarter_start = get_quarter_start(max(today, row.preset.anchor_date))
-            presets_by_quarter[quarter_start][row.member_id] = row.preset
+        if row.swing and row.first_day:
+            presets = presets_by_quarter[get_quarter_start(max(today, row.first_day))]
+            presets[row.member_id] = build_preset(row.swing, row.first_day)
     for quarter_start in sorted(presets_by_quarter):
         apply_presets(site.id, quarter_start, presets_by_quarter[quarter_start])
 
@@ -90,7 +98,7 @@ def commit_import(access: SiteAccess, table: Table, form: ImportCommitForm) -> C
         added_count=sum(not row.is_update for row in rows),
         updated_count=sum(row.is_update for row in rows),
         skipped_count=form.skipped_row_count,
-        rostered_count=sum(row.preset is not None for row in rows),
+        rostered_count=sum(row.swing is not None for row in rows),
     )
     require_member_capacity(site, result.added_count)
 

@@ -19,12 +19,9 @@ NOT_UTF8_MESSAGE = (
 
 def decode_text(content: bytes) -> str:
     try:
-        text = content.decode("utf-8-sig")
+        return content.decode("utf-8-sig")
     except UnicodeDecodeError as error:
         raise UnreadableFileError(NOT_UTF8_MESSAGE) from error
-    if "\0" in text:
-        raise UnreadableFileError(NOT_UTF8_MESSAGE)
-    return text
 
 
 def choose_delimiter(text: str) -> str:

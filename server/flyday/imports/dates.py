@@ -6,8 +6,8 @@ from datetime import date, timedelta
 from flyday.cell_text import quote_text
 from flyday.imports.errors import CellError
 from flyday.schemas import MAX_DATE, MIN_DATE
+from flyday.spreadsheets import EXCEL_EPOCH
 
-EXCEL_EPOCH = date(1899, 12, 30)
 MAX_DATE_TEXT_LENGTH = 60
 MONTH_NAMES = [
     *("january", "february", "march", "april", "may", "june"),

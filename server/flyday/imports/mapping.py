@@ -2,7 +2,7 @@
 
 import re
 from collections import Counter
-from collections.abc import Iterable
+from collections.abc import Container, Iterable
 
 from flyday.cell_text import is_blank, quote_text
 from flyday.cooperation import iterate_cooperatively
@@ -59,7 +59,19 @@ def guess_field_columns(headers: list[str]) -> dict[ImportField, int]:
     return column_indexes
 
 
-def is_ticket_column(table: Table, column_index: int, known_ticket_keys: set[str]) -> bool:
+def index_ticket_names(
+    table: Table, tickets_column_index: int | None, site_ticket_names: Iterable[str]
+) -> dict[str, str]:
+    """Return the spelling that the site, or else the tickets column, uses for each name key."""
+    names_by_key = {normalize_ticket_name(name): name for name in site_ticket_names}
+    if tickets_column_index is not None:
+        for cell in iterate_cooperatively(table.list_column_values(tickets_column_index)):
+            for name in split_ticket_names(cell):
+                names_by_key.setdefault(normalize_ticket_name(name), name)
+    return names_by_key
+
+
+def is_ticket_column(table: Table, column_index: int, known_ticket_keys: Container[str]) -> bool:
     header = table.headers[column_index]
     if EXPIRY_SUFFIX_PATTERN.search(header) or normalize_ticket_name(header) in known_ticket_keys:
         return True
@@ -71,22 +83,19 @@ def is_ticket_column(table: Table, column_index: int, known_ticket_keys: set[str
 def guess_mapping(table: Table, site_ticket_names: Iterable[str]) -> ImportMapping:
     column_indexes = guess_field_columns(table.headers)
     fields_by_index = {index: field for field, index in column_indexes.items()}
-    ticket_names = set(site_ticket_names)
-    if "tickets" in column_indexes:
-        for cell in iterate_cooperatively(table.list_column_values(column_indexes["tickets"])):
-            ticket_names.update(split_ticket_names(cell))
-    ticket_keys = set(map(normalize_ticket_name, ticket_names))
+    names_by_key = index_ticket_names(table, column_indexes.get("tickets"), site_ticket_names)
 
     def guess_field(column_index: int) -> ImportField:
         if column_index in fields_by_index:
             return fields_by_index[column_index]
-        return "ticketExpiry" if is_ticket_column(table, column_index, ticket_keys) else "ignore"
+        return "ticketExpiry" if is_ticket_column(table, column_index, names_by_key) else "ignore"
+
+    def guess_ticket_name(header: str) -> str:
+        name = EXPIRY_SUFFIX_PATTERN.sub("", header)
+        return names_by_key.get(normalize_ticket_name(name), name)[:MAX_NAME_LENGTH]
 
     columns = [
-        ImportColumnMapping(
-            field=guess_field(column_index),
-            ticket_name=EXPIRY_SUFFIX_PATTERN.sub("", header)[:MAX_NAME_LENGTH],
-        )
+        ImportColumnMapping(field=guess_field(column_index), ticket_name=guess_ticket_name(header))
         for column_index, header in enumerate(table.headers)
     ]
     return ImportMapping(

@@ -78,8 +78,8 @@ def build_row_response(row: CrewRow, names_by_id: dict[UUID, str]) -> ImportRowR
         parent_name=names_by_id[row.parent_id] if row.parent_id else None,
         required_tickets=row.required_tickets,
         held_tickets=expiry_dates,
-        swing_label=get_excerpt(row.swing_label) if row.swing_label else None,
-        first_day=row.preset.anchor_date if row.preset else None,
+        swing_label=get_excerpt(row.swing.label) if row.swing else None,
+        first_day=row.first_day,
         is_update=row.is_update,
         errors=row.errors,
     )

@@ -10,10 +10,9 @@ from flyday.imports.dates import parse_date
 from flyday.imports.errors import CellError
 from flyday.imports.limits import MAX_CELL_LENGTH
 from flyday.imports.mapping import NAME_PART_FIELDS
-from flyday.imports.schemas import ImportField, ImportMapping
+from flyday.imports.schemas import ImportField, ImportMapping, ImportSwing
 from flyday.imports.sheets import SheetRow
 from flyday.imports.ticket_cells import TicketCell, parse_ticket_cell, split_ticket_names
-from flyday.rosters.presets import Preset
 from flyday.schemas import MAX_NAME_LENGTH
 from flyday.sites.phones import InvalidPhoneError, normalize_phone
 from flyday.sites.ticket_types import normalize_ticket_name
@@ -44,8 +43,8 @@ class CrewRow:
     # The required tickets that count as held because of holds_required_tickets alone.
     assumed_tickets: list[str] = field(default_factory=list)
     ticket_cells: dict[str, TicketCell] = field(default_factory=dict)
-    swing_label: str | None = None
-    preset: Preset | None = None
+    swing: ImportSwing | None = None
+    first_day: date | None = None
     errors: list[str] = field(default_factory=list)
 
 
@@ -110,21 +109,23 @@ def list_assumed_tickets(row: CrewRow, mapping: ImportMapping) -> list[str]:
     return [name for name in row.required_tickets if normalize_ticket_name(name) not in column_keys]
 
 
-def parse_preset(
-    label: str, first_day_text: str | None, mapping: ImportMapping, today: date
-) -> Preset:
-    swing = next((swing for swing in mapping.swings if swing.label == label), None)
-    if swing is None:
-        raise CellError(f"Swing {quote_text(label)} has no pattern. Choose one under Columns.")
-    if first_day_text is None:
+def get_swing(label: str, mapping: ImportMapping) -> ImportSwing:
+    for swing in mapping.swings:
+        if swing.label == label:
+            return swing
+    raise CellError(f"Swing {quote_text(label)} has no pattern. Choose one under Columns.")
+
+
+def parse_first_day(text: str | None, today: date) -> date:
+    if text is None:
         raise CellError("First day is missing, and a swing needs one.")
     try:
-        first_day = parse_date(first_day_text)
+        first_day = parse_date(text)
     except CellError as error:
         raise CellError(f"First day {error}") from error
     if first_day > today + MAX_FIRST_DAY_LEAD_TIME:
-        raise CellError(f"First day {quote_text(first_day_text)} is more than a year away.")
-    return Preset(swing.cycle_day_codes, anchor_date=first_day)
+        raise CellError(f"First day {quote_text(text)} is more than a year away.")
+    return first_day
 
 
 def parse_crew_row(
@@ -144,11 +145,10 @@ def parse_crew_row(
     read_required_tickets(row, cells.get("tickets", ""))
     read_ticket_columns(row, sheet_row, mapping)
     row.assumed_tickets = list_assumed_tickets(row, mapping)
-    row.swing_label = get_optional_cell(cells, "swing")
-    if row.swing_label:
+    if swing_label := get_optional_cell(cells, "swing"):
         try:
-            first_day_text = get_optional_cell(cells, "firstDay")
-            row.preset = parse_preset(row.swing_label, first_day_text, mapping, today)
+            row.swing = get_swing(swing_label, mapping)
+            row.first_day = parse_first_day(get_optional_cell(cells, "firstDay"), today)
         except CellError as error:
             row.errors.append(str(error))
     return row

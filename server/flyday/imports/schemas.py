@@ -13,7 +13,7 @@ from flyday.imports.limits import (
     MAX_SWING_LABEL_COUNT,
 )
 from flyday.rosters.schemas import MAX_CYCLE_DAY_COUNT
-from flyday.schemas import MAX_NAME_LENGTH, ApiModel, DayCodes
+from flyday.schemas import MAX_NAME_LENGTH, ApiModel, CalendarDate, DayCodes
 
 ImportField = Literal[
     "name",
@@ -41,6 +41,9 @@ class ImportColumnMapping(ApiModel):
 class ImportSwing(ApiModel):
     label: str = Field(max_length=MAX_CELL_LENGTH, description="One of the preview's swingLabels.")
     cycle_day_codes: DayCodes = Field(max_length=MAX_CYCLE_DAY_COUNT)
+    anchor_date: CalendarDate | None = Field(
+        description="Null starts the cycle on each row's first day."
+    )
 
 
 class ImportMapping(ApiModel):

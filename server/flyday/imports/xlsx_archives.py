@@ -8,12 +8,20 @@ from flyday.imports.errors import FileLimitError
 from flyday.imports.limits import MAX_UNZIPPED_BYTES
 from flyday.request_guards import MEGABYTE
 
-# A sheet of 2,000 rows by 200 columns has up to 3 XML elements per cell.
-MAX_CELL_PART_ELEMENT_COUNT = 1_250_000
+# A little over 2,000 rows by 200 columns. A cell takes up to 3 XML elements.
+MAX_PART_CELL_COUNT = 420_000
+MAX_CELL_PART_ELEMENT_COUNT = 3 * MAX_PART_CELL_COUNT
 # openpyxl builds an object per element of the other parts, such as the styles.
 MAX_OTHER_PART_ELEMENT_COUNT = 150_000
 CELL_PART_PREFIXES = ("xl/worksheets/sheet", "xl/sharedStrings", "xl/calcChain", "xl/pivotCache")
 SIZE_FIX = "Copy just the crew list into a new workbook and import that."
+
+
+def is_part_oversized(part_name: str, part: bytes) -> bool:
+    element_count = part.count(b"<") - part.count(b"</")
+    if not part_name.startswith(CELL_PART_PREFIXES):
+        return element_count > MAX_OTHER_PART_ELEMENT_COUNT
+    return element_count > MAX_CELL_PART_ELEMENT_COUNT or part.count(b"<c") > MAX_PART_CELL_COUNT
 
 
 def read_part(archive: ZipFile, entry: ZipInfo) -> bytes:
@@ -22,10 +30,7 @@ def read_part(archive: ZipFile, entry: ZipInfo) -> bytes:
         raise BadZipFile(f"{entry.filename} has unsupported compress_type={entry.compress_type}")
     with archive.open(entry) as part_file:
         part = part_file.read(entry.file_size)
-
-    is_cell_part = entry.filename.startswith(CELL_PART_PREFIXES)
-    max_count = MAX_CELL_PART_ELEMENT_COUNT if is_cell_part else MAX_OTHER_PART_ELEMENT_COUNT
-    if part.count(b"<") - part.count(b"</") > max_count:
+    if is_part_oversized(entry.filename, part):
         raise FileLimitError(f"This workbook has too many cells or styles to read. {SIZE_FIX}")
     return part
 

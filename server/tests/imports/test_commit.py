@@ -25,8 +25,8 @@ def commit_amy(importer, extra_headers, extra_cells, **mapping_changes):
     return importer.commit_file(content, **mapping_changes)
 
 
-def commit_swing(importer, first_day):
-    swings = [{"label": "short", "cycleDayCodes": "DDO"}]
+def commit_swing(importer, first_day, anchor_date=None):
+    swings = [{"label": "short", "cycleDayCodes": "DDO", "anchorDate": anchor_date}]
     return commit_amy(importer, "swing,first day", f"short,{first_day}", swings=swings)
 
 
@@ -192,3 +192,11 @@ def test_swing_with_a_first_day_next_quarter_starts_there(importer, site):
 
     assert set(get_day_codes(importer, quarter_start)) == {"-"}
     assert get_day_codes(importer, next_quarter_start).startswith("DDODDO")
+
+
+def test_swing_with_its_own_anchor_date_keeps_that_phase(importer, site):
+    quarter_start = get_quarter_start(site.get_today())
+
+    commit_swing(importer, quarter_start + timedelta(days=1), anchor_date=str(quarter_start))
+
+    assert get_day_codes(importer, quarter_start).startswith("DDODDO")

@@ -37,6 +37,7 @@ EQUIVALENT_TEXTS = {
     "invisible characters": CLEAN_TEXT.replace(
         "0412 345 678", "\u202a0412\u00a0345\u200b678\u202c"
     ),
+    "NUL": CLEAN_TEXT.replace("Fitter", "Fit\0ter"),
     "phone as a decimal": CLEAN_TEXT.replace("0412 345 678", "412345678.0"),
     "phone with grouping": CLEAN_TEXT.replace("0412 345 678", '"412,345,678"'),
 }
@@ -46,7 +47,6 @@ REFUSED_FILES = {
     "header only": (HEADER.encode(), 422, "no crew under its headings"),
     "Windows-1252": (f"{HEADER}\nZoë".encode("cp1252"), 422, "“CSV UTF-8”"),
     "UTF-16": (CLEAN_TEXT.encode("utf-16"), 422, "“CSV UTF-8”"),
-    "NUL": (HEADER.encode("utf-16-le"), 422, "“CSV UTF-8”"),
     "unclosed quote": (create_csv(HEADER, f'"{AMY_LINE}', AMY_LINE), 422, "Row 2 has a stray"),
     "xls": (OLE_SIGNATURE, 422, "old Excel file (.xls)"),
     "encrypted": (OLE_SIGNATURE + "EncryptedPackage".encode("utf-16-le"), 422, "password"),

@@ -42,6 +42,14 @@ def test_training_matrix_columns_are_guessed_as_tickets(importer, site):
     assert fields[4:] == ["ticketExpiry", "ticketExpiry", "ticketExpiry", "ignore"]
 
 
+def test_ticket_column_takes_the_spelling_that_the_site_uses(importer, site):
+    create_ticket_type(site.id, "First Aid")
+
+    preview = importer.preview_file(create_csv(f"{HEADER},FIRSTAID EXPIRY", f"{AMY_LINE},Yes"))
+
+    assert preview["rows"][0]["heldTickets"] == {"First Aid": None}
+
+
 def test_unknown_headers_can_be_mapped(importer):
     content = create_csv("Who,Ring,Does,Gang", AMY_LINE)
 

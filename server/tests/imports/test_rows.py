@@ -89,7 +89,7 @@ def test_ticket_column_overrules_holds_required_tickets(importer):
     ],
 )
 def test_unusable_swing_is_a_row_error(importer, cells, expected_error):
-    swings = [{"label": "8/6", "cycleDayCodes": "DDDDDDDDOOOOOO"}]
+    swings = [{"label": "8/6", "cycleDayCodes": "DDDDDDDDOOOOOO", "anchorDate": None}]
 
     row = preview_row(importer, "swing,first day", cells, swings=swings)
 
