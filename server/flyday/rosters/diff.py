@@ -116,7 +116,6 @@ def build_diff(
         changed_cell_count=cell_counts["changed"],
         added_cell_count=cell_counts["added"],
         removed_cell_count=cell_counts["removed"],
-        member_count=len(row_changes),
         changes=[build_change(quarter_start, run) for run in page],
         next_offset=offset + PAGE_SIZE if next(runs, None) else None,
     )

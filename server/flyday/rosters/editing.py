@@ -13,7 +13,6 @@ from flyday.realtime import emit_site_event
 from flyday.rosters.day_codes import (
     LABELS_BY_DAY_CODE,
     ON_DAY_CODES,
-    build_empty_quarter,
     replace_range,
 )
 from flyday.rosters.diff import RowChange, count_changed_cells, list_changed_dates
@@ -76,8 +75,7 @@ def edit_draft(access: SiteAccess, quarter_start: date, edits: list[RosterEdit])
     site_id = access.site.id
     names = get_editable_member_names(access, {edit.member_id for edit in edits})
     version = find_working_version(site_id, quarter_start)
-    old_day_codes = dict.fromkeys(names, build_empty_quarter(quarter_start))
-    old_day_codes |= read_planned_day_codes(version, quarter_start, names)
+    old_day_codes = read_planned_day_codes(version, quarter_start, names)
     overrides = read_overrides(site_id, quarter_start, get_quarter_end(quarter_start), names)
 
     new_day_codes = dict(old_day_codes)
@@ -99,7 +97,9 @@ def edit_draft(access: SiteAccess, quarter_start: date, edits: list[RosterEdit])
     if not row_changes:
         return
     draft = open_draft(site_id, quarter_start)
-    save_rows(draft, {row.member_id: row.to_day_codes for row in row_changes})
+    save_rows(
+        draft, [{"member_id": row.member_id, "day_codes": row.to_day_codes} for row in row_changes]
+    )
     action = f"{describe_row_changes(quarter_start, row_changes)} in {describe_draft(draft)}"
     record_edit(access, action, [row.member_id for row in row_changes])
 

@@ -11,14 +11,15 @@ from uuid import UUID
 from sqlalchemy import select
 
 from flyday.database import db
-from flyday.rosters.day_codes import DayCodesByMember, build_empty_quarter
+from flyday.rosters.day_codes import DayCodesByMember
 from flyday.rosters.models import RosterVersion
 from flyday.rosters.overrides import apply_overrides, read_overrides
 from flyday.rosters.quarters import get_quarter_start, list_quarter_starts
 from flyday.rosters.versions import (
     find_published_version,
     find_working_version,
-    read_planned_day_codes,
+    match_members,
+    select_planned_day_codes,
 )
 from flyday.sites.models import CrewMember
 
@@ -46,11 +47,6 @@ def get_draft_day_codes(
     return apply_overrides(planned, read_overrides(site_id, start_date, end_date, member_ids))
 
 
-def list_active_member_ids(site_id: UUID) -> list[UUID]:
-    statement = select(CrewMember.id).filter_by(site_id=site_id, archived_at=None)
-    return list(db.session.scalars(statement))
-
-
 def read_date_range(
     find_version: Callable[[UUID, date], RosterVersion | None],
     site_id: UUID,
@@ -58,19 +54,18 @@ def read_date_range(
     end_date: date,
     member_ids: Collection[UUID] | None,
 ) -> DayCodesByMember:
-    row_member_ids = list_active_member_ids(site_id) if member_ids is None else list(member_ids)
-    quarter_columns = []
-    for quarter_start in list_quarter_starts(start_date, end_date):
-        version = find_version(site_id, quarter_start)
-        stored = read_planned_day_codes(version, quarter_start, member_ids)
-        empty_quarter = build_empty_quarter(quarter_start)
-        quarter_columns.append(
-            [stored.get(member_id, empty_quarter) for member_id in row_member_ids]
-        )
-
+    quarter_columns = [
+        select_planned_day_codes(find_version(site_id, quarter_start), quarter_start)
+        for quarter_start in list_quarter_starts(start_date, end_date)
+    ]
+    statement = select(CrewMember.id, *quarter_columns).where(
+        CrewMember.site_id == site_id, match_members(CrewMember.id, member_ids)
+    )
+    if member_ids is None:
+        statement = statement.where(CrewMember.archived_at.is_(None))
     first_date = get_quarter_start(start_date)
     date_slice = slice((start_date - first_date).days, (end_date - first_date).days + 1)
     return {
         member_id: "".join(quarters)[date_slice]
-        for member_id, *quarters in zip(row_member_ids, *quarter_columns, strict=True)
+        for member_id, *quarters in db.session.execute(statement).all()
     }

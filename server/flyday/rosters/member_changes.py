@@ -46,7 +46,7 @@ def find_latest_member_changes(
 
     def read_day_codes(version: RosterVersion | None) -> str:
         stored = read_planned_day_codes(version, quarter_start, [member_id])
-        return apply_overrides(stored, overrides).get(member_id, empty_quarter)
+        return apply_overrides(stored, overrides)[member_id]
 
     old = read_day_codes(versions[1] if len(versions) > 1 else None)
     changed_dates = list_changed_dates(quarter_start, old, read_day_codes(versions[0]))

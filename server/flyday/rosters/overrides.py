@@ -99,12 +99,18 @@ def get_active_overrides(day_codes: str, cells: list[OverrideCell]) -> dict[int,
     return active_overrides
 
 
+def override_row(planned_day_codes: str, cells: list[OverrideCell]) -> str:
+    if not cells:
+        return planned_day_codes
+    day_codes = list(planned_day_codes)
+    for day_index, day_code in get_active_overrides(planned_day_codes, cells).items():
+        day_codes[day_index] = day_code
+    return "".join(day_codes)
+
+
 def apply_overrides(planned: DayCodesByMember, overrides: OverridesByMember) -> DayCodesByMember:
-    overridden = dict(planned)
-    for member_id in overrides.keys() & planned.keys():
-        day_codes = list(planned[member_id])
-        active_overrides = get_active_overrides(planned[member_id], overrides[member_id])
-        for day_index, day_code in active_overrides.items():
-            day_codes[day_index] = day_code
-        overridden[member_id] = "".join(day_codes)
-    return overridden
+    return planned | {
+        member_id: override_row(planned[member_id], cells)
+        for member_id, cells in overrides.items()
+        if member_id in planned
+    }

@@ -10,7 +10,6 @@ from flyday.database import db
 from flyday.rosters.day_codes import (
     ABSENCE_DAY_CODES,
     NOT_ROSTERED,
-    build_empty_quarter,
     expand_cycle,
     replace_range,
 )
@@ -53,22 +52,18 @@ def write_presets(site_id: UUID, quarter_start: date, presets: dict[UUID, Preset
     draft = open_draft(site_id, quarter_start)
     stored = read_planned_day_codes(draft, quarter_start, presets)
     overrides = read_overrides(site_id, quarter_start, get_quarter_end(quarter_start), presets)
-    empty_quarter = build_empty_quarter(quarter_start)
-    day_codes = {
-        member_id: fill_row(
-            stored.get(member_id, empty_quarter),
-            quarter_start,
-            preset,
-            overrides.get(member_id, []),
-        )
+    rows = [
+        {
+            "member_id": member_id,
+            "day_codes": fill_row(
+                stored[member_id], quarter_start, preset, overrides.get(member_id, [])
+            ),
+            "anchor_date": preset.anchor_date,
+            "cycle_day_codes": preset.cycle_day_codes,
+        }
         for member_id, preset in presets.items()
-    }
-    save_rows(
-        draft,
-        day_codes,
-        anchor_date=[preset.anchor_date for preset in presets.values()],
-        cycle_day_codes=[preset.cycle_day_codes for preset in presets.values()],
-    )
+    ]
+    save_rows(draft, rows)
 
 
 def apply_presets(site_id: UUID, quarter_start: date, presets: dict[UUID, Preset]) -> None:
@@ -89,6 +84,6 @@ def apply_presets(site_id: UUID, quarter_start: date, presets: dict[UUID, Preset
         continued_presets = {
             member_id: preset
             for member_id, preset in presets.items()
-            if is_row_empty(stored.get(member_id, ""))
+            if is_row_empty(stored[member_id])
         }
         write_presets(site_id, later_start, continued_presets)

@@ -30,14 +30,18 @@ def snapshot_rows(draft: RosterVersion, rows: list[MemberRow]) -> None:
             RosterRow.version_id == draft.id, RosterRow.member_id.in_(archived_member_ids)
         )
     )
-    save_rows(
-        draft,
-        {row.member_id: row.planned_day_codes for row in rows},
-        name=[row.name for row in rows],
-        role=[row.role for row in rows],
-        crew_name=[row.crew_name for row in rows],
-        overridden_day_codes=[row.day_codes for row in rows],
-    )
+    snapshots = [
+        {
+            "member_id": row.member_id,
+            "day_codes": row.planned_day_codes,
+            "overridden_day_codes": row.day_codes,
+            "name": row.name,
+            "role": row.role,
+            "crew_name": row.crew_name,
+        }
+        for row in rows
+    ]
+    save_rows(draft, snapshots)
 
 
 def list_effective_changes(roster: QuarterRoster) -> list[RowChange]:

@@ -8,15 +8,14 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from flyday.database import db
-from flyday.rosters.day_codes import build_empty_quarter
 from flyday.rosters.models import RosterRow, RosterVersion
-from flyday.rosters.overrides import OverridesByMember, apply_overrides, read_overrides
+from flyday.rosters.overrides import OverridesByMember, override_row, read_overrides
 from flyday.rosters.quarters import get_quarter_end
 from flyday.rosters.versions import (
     find_published_version,
     find_working_version,
     match_members,
-    read_planned_day_codes,
+    select_planned_day_codes,
 )
 from flyday.sites.access import SiteAccess
 from flyday.sites.models import CrewMember
@@ -70,7 +69,7 @@ def read_published_rows(access: SiteAccess, version: RosterVersion) -> list[Memb
         )
         .order_by(func.lower(RosterRow.crew_name), func.lower(RosterRow.name), RosterRow.member_id)
     )
-    return list(map(MemberRow._make, rows))
+    return list(map(MemberRow._make, rows.all()))
 
 
 def load_quarter_roster(access: SiteAccess, quarter_start: date) -> QuarterRoster:
@@ -78,24 +77,30 @@ def load_quarter_roster(access: SiteAccess, quarter_start: date) -> QuarterRoste
     site_id, member_ids = access.site.id, access.visible_member_ids
     published_version = find_published_version(site_id, quarter_start)
     working_version = find_working_version(site_id, quarter_start)
+    planned_column = select_planned_day_codes(working_version, quarter_start)
     members = db.session.execute(
-        select(CrewMember.id, CrewMember.name, CrewMember.role, CrewMember.crew_name)
+        select(
+            CrewMember.id, CrewMember.name, CrewMember.role, CrewMember.crew_name, planned_column
+        )
         .filter_by(site_id=site_id, archived_at=None)
         .where(match_members(CrewMember.id, member_ids))
         .order_by(func.lower(CrewMember.crew_name), func.lower(CrewMember.name), CrewMember.id)
     ).all()
-    stored = read_planned_day_codes(working_version, quarter_start, member_ids)
-    empty_quarter = build_empty_quarter(quarter_start)
-    planned = {member.id: stored.get(member.id, empty_quarter) for member in members}
     overrides = read_overrides(site_id, quarter_start, get_quarter_end(quarter_start), member_ids)
-    overridden = apply_overrides(planned, overrides)
     return QuarterRoster(
         quarter_start=quarter_start,
         working_version=working_version,
         published_version=published_version,
         rows=[
-            MemberRow(member_id, name, role, crew_name, planned[member_id], overridden[member_id])
-            for member_id, name, role, crew_name in members
+            MemberRow(
+                member_id,
+                name,
+                role,
+                crew_name,
+                planned,
+                override_row(planned, overrides.get(member_id, [])),
+            )
+            for member_id, name, role, crew_name, planned in members
         ],
         published_rows=read_published_rows(access, published_version) if published_version else [],
         overrides=overrides,

@@ -181,7 +181,6 @@ class RosterDiffResponse(ApiModel):
     changed_cell_count: int
     added_cell_count: int
     removed_cell_count: int
-    member_count: int
     changes: list[RosterChangeResponse] = Field(
         description="One per cell up to 50 cells, and one per run of days beyond that."
     )

@@ -4,14 +4,27 @@ from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, func, literal, select, true
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Integer,
+    Text,
+    Uuid,
+    any_,
+    func,
+    literal,
+    select,
+    true,
+    type_coerce,
+)
 from sqlalchemy.orm import InstrumentedAttribute
 
 from flyday.database import db
 from flyday.errors import NotFoundError
-from flyday.rosters.day_codes import DayCodesByMember, expand_cycle
+from flyday.rosters.day_codes import DayCodesByMember, build_empty_quarter
 from flyday.rosters.models import RosterRow, RosterVersion
 from flyday.rosters.quarters import count_quarter_days, get_quarter_end
+from flyday.sites.models import CrewMember
 
 
 def match_members(
@@ -74,28 +87,38 @@ def has_published_version(site_id: UUID) -> bool:
     return find_published_until_date(site_id) is not None
 
 
-def read_planned_day_codes(
-    version: RosterVersion | None, quarter_start: date, member_ids: Collection[UUID] | None = None
-) -> DayCodesByMember:
-    """Return the quarter's codes without overrides, for the members that have any.
+def build_day_codes_column(version: RosterVersion, quarter_start: date) -> ColumnElement[str]:
+    """Build the expression for the codes that a row of version gives in the quarter.
 
-    A version of an earlier quarter gives the continuation of its presets.
+    A row of an earlier quarter continues its preset, or is empty if it has none.
     """
-    if version is None:
-        return {}
-    filters = (RosterRow.version_id == version.id, match_members(RosterRow.member_id, member_ids))
     if version.quarter_start == quarter_start:
-        rows = db.session.execute(select(RosterRow.member_id, RosterRow.day_codes).where(*filters))
-        return dict(rows.all())
-
-    presets = db.session.execute(
-        select(RosterRow.member_id, RosterRow.cycle_day_codes, RosterRow.anchor_date).where(
-            *filters
-        )
-    )
+        return RosterRow.day_codes.expression
     day_count = count_quarter_days(quarter_start)
-    return {
-        member_id: expand_cycle(cycle_day_codes, anchor_date, quarter_start, day_count)
-        for member_id, cycle_day_codes, anchor_date in presets
-        if cycle_day_codes and anchor_date
-    }
+    cycle_length = func.length(RosterRow.cycle_day_codes, type_=Integer)
+    day_offset = type_coerce(quarter_start - RosterRow.anchor_date, Integer)
+    # PostgreSQL's % keeps the sign of day_offset, which is negative before anchor_date.
+    cycle_index = (day_offset % cycle_length + cycle_length) % cycle_length
+    repeated_cycles = func.repeat(RosterRow.cycle_day_codes, day_count // cycle_length + 2)
+    continued_day_codes = func.substr(repeated_cycles, cycle_index + 1, day_count, type_=Text)
+    return func.coalesce(continued_day_codes, build_empty_quarter(quarter_start))
+
+
+def select_planned_day_codes(
+    version: RosterVersion | None, quarter_start: date
+) -> ColumnElement[str]:
+    """Build a column for a CrewMember query: the member's quarter, without overrides."""
+    empty_quarter = literal(build_empty_quarter(quarter_start), Text)
+    if version is None:
+        return empty_quarter
+    stored_day_codes = select(build_day_codes_column(version, quarter_start)).where(
+        RosterRow.version_id == version.id, RosterRow.member_id == CrewMember.id
+    )
+    return func.coalesce(stored_day_codes.scalar_subquery(), empty_quarter)
+
+
+def read_planned_day_codes(
+    version: RosterVersion | None, quarter_start: date, member_ids: Collection[UUID]
+) -> DayCodesByMember:
+    statement = select(CrewMember.id, select_planned_day_codes(version, quarter_start))
+    return dict(db.session.execute(statement.where(match_members(CrewMember.id, member_ids))).all())

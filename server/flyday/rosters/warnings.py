@@ -10,15 +10,19 @@ from uuid import UUID
 from flyday.formatting import format_date, format_date_range
 from flyday.rosters.effective_roster import get_draft_day_codes
 from flyday.rosters.headcounts import describe_minimum_scope
-from flyday.rosters.quarters import ONE_DAY, get_quarter_end, get_quarter_start
+from flyday.rosters.quarters import (
+    ONE_DAY,
+    get_next_quarter_start,
+    get_quarter_end,
+    get_quarter_start,
+)
 from flyday.rosters.rows import MemberRow, QuarterRoster
 from flyday.rosters.schemas import RosterMinimumResponse, RosterWarningResponse, WarningKind
 from flyday.sites.access import SiteAccess
-from flyday.sites.member_tickets import MemberTickets, get_member_tickets
+from flyday.sites.member_tickets import list_lapsing_tickets
 
-ON_DAY_RUN_PATTERN = re.compile("[DN]+")
 NIGHT_TO_DAY_PATTERN = re.compile("ND")
-FIRST_TO_LAST_ON_DAY_PATTERN = re.compile("[DN](.*[DN])?")
+ON_DAY_SPAN_PATTERN = re.compile("[DN](.*[DN])?")
 
 
 class Violation(NamedTuple):
@@ -33,39 +37,40 @@ def get_match_dates(match: re.Match[str], first_date: date) -> tuple[date, date]
     return first_date + timedelta(match.start()), first_date + timedelta(match.end() - 1)
 
 
-def find_fatigue_violations(
+def find_row_violations(
     row: MemberRow, day_codes: str, first_date: date, limit_days: int
 ) -> Iterator[Violation]:
-    for match in ON_DAY_RUN_PATTERN.finditer(day_codes):
-        if len(match[0]) > limit_days:
-            dates = get_match_dates(match, first_date)
-            message = (
-                f"{row.name} is on for {len(match[0])} days straight, "
-                f"{format_date_range(*dates)}. The limit is {limit_days}."
-            )
-            yield Violation("fatigue", row.member_id, *dates, message)
+    # A literal prefix lets the regular expression engine skip the runs within the limit.
+    for match in re.finditer("D" * limit_days + "D+", day_codes.replace("N", "D")):
+        dates = get_match_dates(match, first_date)
+        message = (
+            f"{row.name} is on for {len(match[0])} days straight, "
+            f"{format_date_range(*dates)}. The limit is {limit_days}."
+        )
+        yield Violation("fatigue", row.member_id, *dates, message)
     for match in NIGHT_TO_DAY_PATTERN.finditer(day_codes):
         dates = get_match_dates(match, first_date)
         message = f"{row.name} goes from a night straight to a day, {format_date_range(*dates)}."
         yield Violation("night_to_day", row.member_id, *dates, message)
 
 
-def find_ticket_violations(
-    row: MemberRow, quarter_start: date, tickets: MemberTickets
-) -> Iterator[Violation]:
-    for ticket_name in tickets.required_names:
-        last_valid_date = tickets.get_last_valid_date(ticket_name)
+def find_ticket_violations(site_id: UUID, roster: QuarterRoster) -> Iterator[Violation]:
+    quarter_start = roster.quarter_start
+    rows_by_member_id = {row.member_id: row for row in roster.rows}
+    lapsing_tickets = list_lapsing_tickets(site_id, get_quarter_end(quarter_start))
+    for member_id, ticket_name, last_valid_date in lapsing_tickets:
+        row = rows_by_member_id.get(member_id)
         first_invalid_index = max(0, (last_valid_date - quarter_start).days + 1)
-        if match := FIRST_TO_LAST_ON_DAY_PATTERN.search(row.day_codes, first_invalid_index):
+        if row and (match := ON_DAY_SPAN_PATTERN.search(row.day_codes, first_invalid_index)):
             dates = get_match_dates(match, quarter_start)
             problem = (
-                f"after their {ticket_name} ticket's expiry on "
+                f"with no {ticket_name} ticket"
+                if last_valid_date == date.min
+                else f"after their {ticket_name} ticket's expiry on "
                 f"{last_valid_date.day} {last_valid_date:%b %Y}"
-                if ticket_name in tickets.expiry_dates
-                else f"with no {ticket_name} ticket"
             )
             message = f"{row.name} is on from {format_date(dates[0])}, {problem}."
-            yield Violation("ticket", row.member_id, *dates, message)
+            yield Violation("ticket", member_id, *dates, message)
 
 
 def find_headcount_violations(
@@ -86,20 +91,16 @@ def find_headcount_violations(
         start_date = end_date + ONE_DAY
 
 
-def find_member_violations(access: SiteAccess, roster: QuarterRoster) -> Iterator[Violation]:
+def find_fatigue_violations(access: SiteAccess, roster: QuarterRoster) -> Iterator[Violation]:
     """Runs of on days are followed into the previous and the next quarter."""
-    site, member_ids = access.site, access.visible_member_ids
-    previous_end = roster.quarter_start - ONE_DAY
-    previous_start = get_quarter_start(previous_end)
-    next_start = get_quarter_end(roster.quarter_start) + ONE_DAY
-    previous = get_draft_day_codes(site.id, previous_start, previous_end, member_ids)
-    following = get_draft_day_codes(site.id, next_start, get_quarter_end(next_start), member_ids)
-    tickets = get_member_tickets(site.id)
-    # A read takes no lock, so a member can be archived between two of its queries.
-    for row in (row for row in roster.rows if row.member_id in following):
-        day_codes = previous[row.member_id] + row.day_codes + following[row.member_id]
-        yield from find_fatigue_violations(row, day_codes, previous_start, site.fatigue_limit_days)
-        yield from find_ticket_violations(row, roster.quarter_start, tickets[row.member_id])
+    site, quarter_start = access.site, roster.quarter_start
+    first_date = get_quarter_start(quarter_start - ONE_DAY)
+    last_date = get_quarter_end(get_next_quarter_start(quarter_start))
+    three_quarters = get_draft_day_codes(site.id, first_date, last_date, access.visible_member_ids)
+    for row in roster.rows:
+        # A read takes no lock, so the member can have been archived since roster was loaded.
+        day_codes = three_quarters.get(row.member_id, "")
+        yield from find_row_violations(row, day_codes, first_date, site.fatigue_limit_days)
 
 
 def build_warnings(
@@ -107,7 +108,10 @@ def build_warnings(
 ) -> list[RosterWarningResponse]:
     """Return the violations that overlap the quarter, clipped to it and sorted by date."""
     quarter_start, quarter_end = roster.quarter_start, get_quarter_end(roster.quarter_start)
-    violations = list(find_member_violations(access, roster))
+    violations = [
+        *find_fatigue_violations(access, roster),
+        *find_ticket_violations(access.site.id, roster),
+    ]
     for minimum in minimums:
         violations.extend(find_headcount_violations(minimum, quarter_start))
     return [

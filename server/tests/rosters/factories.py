@@ -1,8 +1,11 @@
 """Rosters written by the site's owner. day_codes_by_member maps a CrewMember to its codes."""
 
-from datetime import timedelta
+from datetime import date, timedelta
 from uuid import uuid4
 
+from sqlalchemy import select
+
+from flyday.audit.models import AuditEvent
 from flyday.auth.models import User
 from flyday.clock import get_current_time
 from flyday.database import db
@@ -13,6 +16,12 @@ from flyday.rosters.quarters import get_next_quarter_start, list_quarter_starts
 from flyday.rosters.rows import load_quarter_roster
 from flyday.rosters.schemas import RosterEdit
 from flyday.sites.access import find_site_access
+
+JANUARY_1 = date(2027, 1, 1)
+
+
+def list_audit_texts():
+    return db.session.scalars(select(AuditEvent.text).order_by(AuditEvent.id)).all()
 
 
 def get_owner_access(site):
