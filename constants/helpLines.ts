@@ -8,7 +8,7 @@ export interface HelpLine {
 export const HELP_LINES: HelpLine[] = [
   {
     name: 'MATES',
-    description: 'For mining and construction',
+    description: 'Mining, construction',
     phone: '1300 642 111',
     scheme: 'tel',
   },

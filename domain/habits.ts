@@ -1,8 +1,12 @@
-import { addDays, getWeekdayIndex } from '@/domain/calendarDate';
+import { addDays, countDaysBetween, getWeekdayIndex } from '@/domain/calendarDate';
 import type { CalendarDate } from '@/types/calendar';
-import type { HabitLog } from '@/types/planner';
+import type { Habit, HabitLog } from '@/types/planner';
 
-export type HabitLogs = ReadonlyMap<string, HabitLog>;
+export interface TrackedHabit {
+  habitId: string;
+  habit: Habit;
+  doneDates: CalendarDate[];
+}
 
 export interface Streak {
   length: number;
@@ -15,13 +19,31 @@ export function getHabitLogKey(habitId: string, date: CalendarDate): string {
   return `${habitId}:${date}`;
 }
 
-export function listHabitLogKeys(logs: HabitLogs, habitId: string): string[] {
-  const keyPrefix = getHabitLogKey(habitId, '');
-  return Array.from(logs.keys()).filter((key) => key.startsWith(keyPrefix));
+function parseHabitLogKey(key: string): { habitId: string; date: CalendarDate } {
+  const separatorIndex = key.indexOf(':');
+  return { habitId: key.slice(0, separatorIndex), date: key.slice(separatorIndex + 1) };
 }
 
-export function isHabitDone(logs: HabitLogs, habitId: string, date: CalendarDate): boolean {
-  return logs.get(getHabitLogKey(habitId, date))?.done ?? false;
+export function listHabitLogKeys(logs: ReadonlyMap<string, HabitLog>, habitId: string): string[] {
+  return Array.from(logs.keys()).filter((key) => parseHabitLogKey(key).habitId === habitId);
+}
+
+/** Joins each habit to its logs, with the oldest habit first. */
+export function listTrackedHabits(
+  habits: ReadonlyMap<string, Habit>,
+  logs: ReadonlyMap<string, HabitLog>,
+): TrackedHabit[] {
+  const trackedHabitsById = new Map<string, TrackedHabit>();
+  habits.forEach((habit, habitId) =>
+    trackedHabitsById.set(habitId, { habitId, habit, doneDates: [] }),
+  );
+  logs.forEach(({ done }, key) => {
+    const { habitId, date } = parseHabitLogKey(key);
+    if (done) trackedHabitsById.get(habitId)?.doneDates.push(date);
+  });
+  return Array.from(trackedHabitsById.values()).sort(
+    (first, second) => Date.parse(first.habit.createdAt) - Date.parse(second.habit.createdAt),
+  );
 }
 
 /** Returns Monday to Sunday of the week that holds date. */
@@ -30,10 +52,6 @@ export function listWeekDates(date: CalendarDate): CalendarDate[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) =>
     addDays(date, dayIndex - weekdayIndex),
   );
-}
-
-export function countDoneInWeek(logs: HabitLogs, habitId: string, date: CalendarDate): number {
-  return listWeekDates(date).filter((weekDate) => isHabitDone(logs, habitId, weekDate)).length;
 }
 
 /** Counts met periods backwards from period 0, which is unfinished and so may be unmet. */
@@ -45,17 +63,26 @@ function countMetPeriods(isPeriodMet: (periodsAgo: number) => boolean): number {
 
 /** A daily habit counts days in a row. Any other counts weeks in a row that met targetPerWeek. */
 export function calculateStreak(
-  logs: HabitLogs,
-  habitId: string,
+  doneDates: CalendarDate[],
   targetPerWeek: number,
   today: CalendarDate,
 ): Streak {
-  if (targetPerWeek === DAYS_PER_WEEK) {
-    const isDayMet = (daysAgo: number): boolean =>
-      isHabitDone(logs, habitId, addDays(today, -daysAgo));
-    return { length: countMetPeriods(isDayMet), unit: 'day' };
+  const isDaily = targetPerWeek === DAYS_PER_WEEK;
+  const period = isDaily
+    ? { dayCount: 1, endDate: today, target: 1 }
+    : {
+        dayCount: DAYS_PER_WEEK,
+        endDate: listWeekDates(today)[DAYS_PER_WEEK - 1],
+        target: targetPerWeek,
+      };
+
+  const doneCounts = new Map<number, number>();
+  for (const date of doneDates) {
+    const periodsAgo = Math.floor(countDaysBetween(date, period.endDate) / period.dayCount);
+    doneCounts.set(periodsAgo, (doneCounts.get(periodsAgo) ?? 0) + 1);
   }
-  const isWeekMet = (weeksAgo: number): boolean =>
-    countDoneInWeek(logs, habitId, addDays(today, -weeksAgo * DAYS_PER_WEEK)) >= targetPerWeek;
-  return { length: countMetPeriods(isWeekMet), unit: 'week' };
+  const length = countMetPeriods(
+    (periodsAgo) => (doneCounts.get(periodsAgo) ?? 0) >= period.target,
+  );
+  return { length, unit: isDaily ? 'day' : 'week' };
 }

@@ -186,13 +186,16 @@ function buildForecast(
   return { onDayCount, year: { gross, tax, net, superannuation, savings }, taxParts, months };
 }
 
-function countOnDays(workMonths: WorkMonth[]): number {
-  return sumValues(workMonths.map((month) => month.onDayCount));
+export function countYearDays(
+  workMonths: WorkMonth[],
+  field: 'onDayCount' | 'travelDayCount' | 'paidLeaveDayCount',
+): number {
+  return sumValues(workMonths.map((month) => month[field]));
 }
 
 export function forecastPay(profile: PayProfile, workMonths: WorkMonth[]): PayForecast {
   const monthlyGross = calculateMonthlyGross(profile, workMonths, getPayRate(profile));
-  return buildForecast(profile, workMonths, monthlyGross, countOnDays(workMonths));
+  return buildForecast(profile, workMonths, monthlyGross, countYearDays(workMonths, 'onDayCount'));
 }
 
 /** Returns the dollars that one more or one fewer on day is worth. */
@@ -212,7 +215,7 @@ export function forecastScenario(
   const rate = Math.max(getPayRate(profile) + changes.rateDelta, 0);
   const { startDate, endDate } = getTaxYearRange(profile.taxYear);
   const yearDayCount = countDaysBetween(startDate, endDate) + 1;
-  const baseOnDayCount = countOnDays(workMonths);
+  const baseOnDayCount = countYearDays(workMonths, 'onDayCount');
   const unboundedOnDayCount =
     baseOnDayCount + changes.extraSwings * swingDayCount - changes.unpaidDays;
   const onDayCount = Math.min(Math.max(unboundedOnDayCount, 0), yearDayCount);

@@ -19,6 +19,8 @@ export interface SwingTrend {
 
 const TREND_SWING_COUNT = 3;
 const FULL_SLEEP_HOURS = 8;
+// A run of on days, which a sick day does not end.
+const SWING_PATTERN = /S*[DN][DNS]*/g;
 
 function calculateMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -42,8 +44,8 @@ export function findLatestMissedDate(logs: WellbeingLogs, today: CalendarDate): 
 }
 
 /**
- * Averages measure by day of swing, over the latest swings that have a check-in. A swing is a run
- * of on days in dayCodes, whose first code is for startDate.
+ * Averages measure by day of swing, over the latest swings that have a check-in. dayCodes begins on
+ * startDate.
  */
 export function calculateSwingTrend(
   logs: WellbeingLogs,
@@ -51,7 +53,7 @@ export function calculateSwingTrend(
   dayCodes: string,
   startDate: CalendarDate,
 ): SwingTrend {
-  const swings = Array.from(dayCodes.matchAll(/[DN]+/g))
+  const swings = Array.from(dayCodes.matchAll(SWING_PATTERN))
     // A run at index 0 may have begun before startDate, so its day numbers are unknown.
     .filter((run) => run.index > 0)
     .map((run) =>

@@ -12,7 +12,11 @@ export const useNotificationPermissionStore = create<{
 }>()(() => ({ permission: null }));
 
 export async function refreshNotificationPermission(): Promise<void> {
-  useNotificationPermissionStore.setState({ permission: await getSystemPermission() });
+  const systemPermission = await getSystemPermission();
+  const { permission } = useNotificationPermissionStore.getState();
+  // Android reports a first refusal as undetermined, because it allows one more prompt.
+  if (permission === 'denied' && systemPermission === 'undetermined') return;
+  useNotificationPermissionStore.setState({ permission: systemPermission });
 }
 
 /** Shows the system's prompt, unless the user has already answered it. */

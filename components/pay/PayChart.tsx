@@ -41,6 +41,9 @@ export function PayChart({ months, monthIndex, onSelectMonth }: PayChartProps): 
         bars={bars}
         seriesColors={SERIES.map(({ color }) => color)}
         formatAxisValue={formatCompactDollars}
+        maxValue={
+          Math.max(...months.map(({ gross, superannuation }) => gross + superannuation)) / 100
+        }
         height={164}
         selectedIndex={monthIndex}
         onSelectBar={(barIndex) => onSelectMonth(barIndex === monthIndex ? null : barIndex)}

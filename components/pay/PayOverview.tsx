@@ -10,11 +10,24 @@ import { TaxYearBanner } from '@/components/pay/TaxYearBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { HeroPanel } from '@/components/ui/HeroPanel';
+import { countYearDays, type PayForecast } from '@/domain/payForecast';
 import { usePayForecast } from '@/hooks/pay/usePayForecast';
 import type { PayProfile } from '@/types/planner';
 import { formatCount } from '@/utils/formatCount';
 import { formatWholeDollars } from '@/utils/formatMoney';
 import { formatPayRate } from '@/utils/formatPay';
+
+function describePaidDays(profile: PayProfile, { onDayCount, months }: PayForecast): string {
+  const onDaysText = `${formatCount(onDayCount, 'day')} on site at ${formatPayRate(profile)}`;
+  const travelDayCount = profile.travelRate ? countYearDays(months, 'travelDayCount') : 0;
+  const leaveDayCount = countYearDays(months, 'paidLeaveDayCount');
+  const otherDays = [
+    travelDayCount > 0 && formatCount(travelDayCount, 'travel day'),
+    leaveDayCount > 0 && `${formatCount(leaveDayCount, 'day')} of paid leave`,
+  ].filter(Boolean);
+  if (profile.basis === 'salary' || otherDays.length === 0) return onDaysText;
+  return `${onDaysText}\nPlus ${otherDays.join(' and ')}`;
+}
 
 export function PayOverview({ profile }: { profile: PayProfile }): ReactNode {
   const forecast = usePayForecast(profile);
@@ -27,7 +40,7 @@ export function PayOverview({ profile }: { profile: PayProfile }): ReactNode {
         overline="Estimated take-home"
         title={formatWholeDollars(forecast.year.net)}
         titleVariant="display"
-        caption={`${formatCount(forecast.onDayCount, 'day')} on site at ${formatPayRate(profile)}`}
+        caption={describePaidDays(profile, forecast)}
       />
       {forecast.year.gross > 0 && (
         <PayChart months={forecast.months} monthIndex={monthIndex} onSelectMonth={setMonthIndex} />
@@ -54,8 +67,8 @@ export function PayOverview({ profile }: { profile: PayProfile }): ReactNode {
       </View>
       <PayTable forecast={forecast} />
       <AppText variant="caption" color="secondary">
-        An estimate for a single Australian resident with no deductions or other income. It is not
-        tax advice.
+        An estimate, rounded to the dollar, for a single Australian resident with no deductions or
+        other income. It is not tax advice.
       </AppText>
       {isFormOpen && <PayRatesSheet profile={profile} onClose={() => setIsFormOpen(false)} />}
     </>

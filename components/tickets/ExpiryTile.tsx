@@ -10,8 +10,8 @@ import type { CalendarDate } from '@/types/calendar';
 
 const UNIT_LABELS = {
   day: { singular: 'day', plural: 'days', past: 'd ago' },
-  month: { singular: 'mth', plural: 'mths', past: 'm ago' },
-  year: { singular: 'year', plural: 'years', past: 'y ago' },
+  month: { singular: 'mth', plural: 'mths', past: 'mo ago' },
+  year: { singular: 'year', plural: 'years', past: 'yr ago' },
 };
 
 function getUnitLabel({ count, unit }: TimeSpan, isPast: boolean): string {
@@ -34,7 +34,7 @@ export function ExpiryTile({
   return (
     <View
       aria-hidden
-      className={`min-h-12 min-w-12 items-center justify-center px-1 bg-${background}`}
+      className={`min-h-12 min-w-12 items-center justify-center px-0.5 bg-${background}`}
     >
       {timeSpan ? (
         <>

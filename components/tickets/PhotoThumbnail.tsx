@@ -29,7 +29,7 @@ export function PhotoThumbnail({ uri, ticketName }: PhotoThumbnailProps): ReactN
       >
         <Image
           source={uri}
-          alt={`Photo of ${ticketName}`}
+          accessibilityLabel={`Photo of ${ticketName}`}
           contentFit="contain"
           cachePolicy="none"
           style={{ flex: 1 }}

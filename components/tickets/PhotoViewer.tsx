@@ -85,7 +85,7 @@ export function PhotoViewer({ uri, title, onClose }: PhotoViewerProps): ReactNod
               <Animated.View style={[FILL_STYLE, photoStyle]}>
                 <Image
                   source={uri}
-                  alt={`${title}, full size`}
+                  accessibilityLabel={`${title}, full size`}
                   contentFit="contain"
                   cachePolicy="none"
                   draggable={false}

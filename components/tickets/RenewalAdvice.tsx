@@ -10,7 +10,7 @@ function describeLastBreak(startDate: CalendarDate | null, today: CalendarDate):
   if (!startDate) return 'No break at home before it expires. Ask about renewing on site.';
   if (startDate === today) return 'This is your last break before it expires. Renew it now.';
   const isThisYear = startDate.slice(0, 4) === today.slice(0, 4);
-  return `Last break at home to renew it: from ${formatDate(startDate, isThisYear ? 'dayMonth' : 'dayMonthYear')}.`;
+  return `Your last break to renew starts ${formatDate(startDate, isThisYear ? 'dayMonth' : 'dayMonthYear')}.`;
 }
 
 interface RenewalAdviceProps {

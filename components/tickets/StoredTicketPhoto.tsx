@@ -13,8 +13,9 @@ interface StoredTicketPhotoProps {
 export function StoredTicketPhoto({ photoId, ticketName }: StoredTicketPhotoProps): ReactNode {
   const uri = useStoredPhotoUri(photoId);
   const { data, isFetching, isPaused, isError, refetch } = usePhotoTransferQuery();
+  const isUnavailable = isPaused || isError || data?.awaitedPhotoIds.includes(photoId);
 
-  if (uri !== null || isFetching) {
+  if (uri !== null || isFetching || !isUnavailable) {
     const refusal = data?.refusalsByPhotoId[photoId];
     return (
       <>

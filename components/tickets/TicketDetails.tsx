@@ -16,6 +16,9 @@ import { formatCount } from '@/utils/formatCount';
 import { formatDate } from '@/utils/formatDate';
 import { formatExpiry } from '@/utils/formatExpiry';
 
+// A small phone's header truncates a longer name.
+const MAX_HEADER_NAME_LENGTH = 30;
+
 function describeTimeLeft(expiryDate: CalendarDate | null, today: CalendarDate): string {
   if (!expiryDate) return 'Always valid';
   if (expiryDate === today) return 'Last day';
@@ -37,6 +40,7 @@ export function TicketDetails({
       <HeroPanel
         overline={formatExpiry(expiryDate, today)}
         title={describeTimeLeft(expiryDate, today)}
+        caption={name.length > MAX_HEADER_NAME_LENGTH ? name : undefined}
         trailing={<TicketStatusBadge status={status} />}
       />
       {expiryDate && status !== 'expired' ? (

@@ -98,25 +98,21 @@ export function TicketFormSheet({ entry, onClose }: TicketFormSheetProps): React
           ))}
         </View>
       )}
-      <View className="flex-row gap-3">
-        <FormTextField
-          control={control}
-          name="issuer"
-          label="Issuer"
-          placeholder="Optional"
-          autoCapitalize="words"
-          className="flex-1"
-        />
-        <FormTextField
-          control={control}
-          name="number"
-          label="Number"
-          placeholder="Optional"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          className="flex-1"
-        />
-      </View>
+      <FormTextField
+        control={control}
+        name="issuer"
+        label="Issuer"
+        placeholder="Optional"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="number"
+        label="Number"
+        placeholder="Optional"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
       <TicketPhotoField
         ticketName={name || 'Ticket'}
         photoId={photoId}

@@ -15,8 +15,8 @@ import type { WellbeingLog } from '@/types/planner';
 const DEFAULT_SLEEP_HOURS = 7;
 const RATING_OPTIONS = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
 const RATINGS = [
-  { key: 'mood', label: 'Mood', hint: '5 is great' },
-  { key: 'fatigue', label: 'Fatigue', hint: '5 is worn out' },
+  { key: 'mood', label: 'Mood', hint: '5 is best' },
+  { key: 'fatigue', label: 'Fatigue', hint: '5 is worst' },
 ] as const;
 
 function CheckInRow({
@@ -68,7 +68,7 @@ export function CheckInCard({ date, title }: { date: CalendarDate; title: string
         </AppText>
         <View aria-live="polite">{log && <ScoreBadge log={log} />}</View>
       </View>
-      <CheckInRow label="Sleep" hint="Last sleep">
+      <CheckInRow label="Sleep" hint="In hours">
         <Stepper
           label="Sleep"
           value={values.sleepHours}

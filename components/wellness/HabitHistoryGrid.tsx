@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { addDays } from '@/domain/calendarDate';
-import { DAYS_PER_WEEK, type HabitLogs, isHabitDone, listWeekDates } from '@/domain/habits';
+import { DAYS_PER_WEEK, listWeekDates } from '@/domain/habits';
 import { setHabitDone } from '@/store/habitWrites';
 import type { CalendarDate } from '@/types/calendar';
 import { formatDate, formatDateRange } from '@/utils/formatDate';
@@ -16,17 +16,17 @@ const WEEKS_PER_PAGE = 4;
 
 interface HabitHistoryGridProps {
   habitId: string;
-  logs: HabitLogs;
+  doneDates: CalendarDate[];
   today: CalendarDate;
 }
 
 function DayCheckbox({
   habitId,
-  logs,
+  doneDates,
   today,
   date,
 }: HabitHistoryGridProps & { date: CalendarDate }): ReactNode {
-  const isDone = isHabitDone(logs, habitId, date);
+  const isDone = doneDates.includes(date);
   return (
     <Touchable
       role="checkbox"

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
@@ -7,6 +7,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { HabitFormSheet } from '@/components/wellness/HabitFormSheet';
 import { HabitRow } from '@/components/wellness/HabitRow';
 import { HabitSheet } from '@/components/wellness/HabitSheet';
+import { listTrackedHabits } from '@/domain/habits';
 import { usePlannerRecords } from '@/hooks/planner/usePlannerRecords';
 import type { CalendarDate } from '@/types/calendar';
 
@@ -15,10 +16,8 @@ export function HabitList({ today }: { today: CalendarDate }): ReactNode {
   const logs = usePlannerRecords('habitLog');
   const [isFormOpen, setIsFormOpen] = useState(false);
   const [openHabitId, setOpenHabitId] = useState<string | null>(null);
-  const openHabit = openHabitId === null ? undefined : habits.get(openHabitId);
-  const sortedHabits = Array.from(habits).sort(
-    ([, first], [, second]) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
-  );
+  const trackedHabits = useMemo(() => listTrackedHabits(habits, logs), [habits, logs]);
+  const openHabit = trackedHabits.find(({ habitId }) => habitId === openHabitId);
 
   return (
     <>
@@ -44,26 +43,18 @@ export function HabitList({ today }: { today: CalendarDate }): ReactNode {
             onPress={() => setIsFormOpen(true)}
           />
         )}
-        {sortedHabits.map(([habitId, habit]) => (
+        {trackedHabits.map((trackedHabit) => (
           <HabitRow
-            key={habitId}
-            habitId={habitId}
-            habit={habit}
-            logs={logs}
+            key={trackedHabit.habitId}
+            {...trackedHabit}
             today={today}
-            onOpen={() => setOpenHabitId(habitId)}
+            onOpen={() => setOpenHabitId(trackedHabit.habitId)}
           />
         ))}
       </ListCard>
       {isFormOpen && <HabitFormSheet onClose={() => setIsFormOpen(false)} />}
-      {openHabitId !== null && openHabit && (
-        <HabitSheet
-          habitId={openHabitId}
-          habit={openHabit}
-          logs={logs}
-          today={today}
-          onClose={() => setOpenHabitId(null)}
-        />
+      {openHabit && (
+        <HabitSheet {...openHabit} today={today} onClose={() => setOpenHabitId(null)} />
       )}
     </>
   );

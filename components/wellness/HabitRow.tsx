@@ -6,23 +6,19 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { addDays, listDates } from '@/domain/calendarDate';
-import { calculateStreak, DAYS_PER_WEEK, type HabitLogs, isHabitDone } from '@/domain/habits';
+import { calculateStreak, DAYS_PER_WEEK, type TrackedHabit } from '@/domain/habits';
 import { setHabitDone } from '@/store/habitWrites';
 import type { CalendarDate } from '@/types/calendar';
-import type { Habit } from '@/types/planner';
 import { formatHabitSummary } from '@/utils/formatHabit';
 
-interface HabitRowProps {
-  habitId: string;
-  habit: Habit;
-  logs: HabitLogs;
+interface HabitRowProps extends TrackedHabit {
   today: CalendarDate;
   onOpen: () => void;
 }
 
-export function HabitRow({ habitId, habit, logs, today, onOpen }: HabitRowProps): ReactNode {
+export function HabitRow({ habitId, habit, doneDates, today, onOpen }: HabitRowProps): ReactNode {
   const { name, targetPerWeek } = habit;
-  const isDoneToday = isHabitDone(logs, habitId, today);
+  const isDoneToday = doneDates.includes(today);
   const recentDates = listDates(addDays(today, 1 - DAYS_PER_WEEK), today);
   return (
     <View className="flex-row items-center pr-3.5">
@@ -35,20 +31,14 @@ export function HabitRow({ habitId, habit, logs, today, onOpen }: HabitRowProps)
             {name}
           </AppText>
           <AppText variant="caption" color="secondary">
-            {formatHabitSummary(
-              targetPerWeek,
-              calculateStreak(logs, habitId, targetPerWeek, today),
-            )}
+            {formatHabitSummary(targetPerWeek, calculateStreak(doneDates, targetPerWeek, today))}
           </AppText>
         </View>
         <View className="flex-row gap-0.5">
           {recentDates.map((date) => (
             <View
               key={date}
-              className={clsx(
-                'h-5 w-2',
-                isHabitDone(logs, habitId, date) ? 'bg-leave' : 'bg-muted',
-              )}
+              className={clsx('h-5 w-2', doneDates.includes(date) ? 'bg-leave' : 'bg-muted')}
             />
           ))}
         </View>

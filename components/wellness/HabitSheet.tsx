@@ -6,23 +6,26 @@ import { CounterRow } from '@/components/ui/CounterRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { HabitFormSheet } from '@/components/wellness/HabitFormSheet';
 import { HabitHistoryGrid } from '@/components/wellness/HabitHistoryGrid';
-import { calculateStreak, countDoneInWeek, type HabitLogs } from '@/domain/habits';
+import { calculateStreak, listWeekDates, type TrackedHabit } from '@/domain/habits';
 import { deleteHabit } from '@/store/habitWrites';
 import { requestConfirmation, showErrorToast } from '@/store/useOverlayStore';
 import type { CalendarDate } from '@/types/calendar';
-import type { Habit } from '@/types/planner';
 
-interface HabitSheetProps {
-  habitId: string;
-  habit: Habit;
-  logs: HabitLogs;
+interface HabitSheetProps extends TrackedHabit {
   today: CalendarDate;
   onClose: () => void;
 }
 
-export function HabitSheet({ habitId, habit, logs, today, onClose }: HabitSheetProps): ReactNode {
+export function HabitSheet({
+  habitId,
+  habit,
+  doneDates,
+  today,
+  onClose,
+}: HabitSheetProps): ReactNode {
   const [isFormOpen, setIsFormOpen] = useState(false);
-  const streak = calculateStreak(logs, habitId, habit.targetPerWeek, today);
+  const streak = calculateStreak(doneDates, habit.targetPerWeek, today);
+  const weekDoneCount = listWeekDates(today).filter((date) => doneDates.includes(date)).length;
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -57,11 +60,11 @@ export function HabitSheet({ habitId, habit, logs, today, onClose }: HabitSheetP
           { label: `${streak.unit} streak`, value: streak.length },
           {
             label: 'this week',
-            value: `${countDoneInWeek(logs, habitId, today)} of ${habit.targetPerWeek}`,
+            value: `${weekDoneCount} of ${habit.targetPerWeek}`,
           },
         ]}
       />
-      <HabitHistoryGrid habitId={habitId} logs={logs} today={today} />
+      <HabitHistoryGrid habitId={habitId} doneDates={doneDates} today={today} />
       {isFormOpen && (
         <HabitFormSheet habitId={habitId} habit={habit} onClose={() => setIsFormOpen(false)} />
       )}

@@ -1,26 +1,18 @@
 import { type ReactNode, useState } from 'react';
-import { Linking } from 'react-native';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { openExternalUrl } from '@/components/ui/openExternalUrl';
 import { Sheet } from '@/components/ui/Sheet';
 import { HELP_LINES, type HelpLine } from '@/constants/helpLines';
-import { showToast } from '@/store/useOverlayStore';
 
 const CONTACT_METHODS = {
   tel: { verb: 'Call', icon: 'phone' },
   sms: { verb: 'Text', icon: 'message-text' },
 } as const;
 
-async function contactHelpLine({ scheme, phone }: HelpLine): Promise<void> {
-  try {
-    await Linking.openURL(`${scheme}:${phone.replace(/ /g, '')}`);
-  } catch {
-    showToast({
-      message: `This device can't do that. ${CONTACT_METHODS[scheme].verb} ${phone} from a phone.`,
-      isError: true,
-    });
-  }
+function contactHelpLine({ scheme, phone }: HelpLine): void {
+  openExternalUrl(`${scheme}:${phone.replace(/ /g, '')}`);
 }
 
 export function HelpLinesRow(): ReactNode {

@@ -32,7 +32,7 @@ export function useTicketReminders(): void {
     return () => subscription.remove();
   }, []);
 
-  // today is a dependency so that a new time zone, and reminders beyond the phone's limit, apply daily.
+  // today is a dependency, to pick up a new time zone and the reminders beyond the phone's limit.
   useEffect(() => {
     if (permission !== 'granted') return;
     const scheduling = isEnabled ? scheduleTicketReminders(tickets) : cancelTicketReminders();

@@ -9,7 +9,7 @@ import {
 } from '@/services/photos/photoStorage';
 
 export interface PhotoTransferResult {
-  /** Photos that are on neither this device nor the server, so another device has yet to upload them. */
+  /** Photos that another device has yet to upload. */
   awaitedPhotoIds: string[];
   /** The server's message for each photo that it refused. */
   refusalsByPhotoId: Record<string, string>;

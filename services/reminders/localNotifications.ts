@@ -63,7 +63,7 @@ export async function replaceScheduledNotifications(
 export function subscribeToNotificationTaps(openPath: (path: string) => void): () => void {
   function handleResponse(response: Notifications.NotificationResponse | null): void {
     const path = response?.notification.request.content.data?.path;
-    if (typeof path !== 'string') return;
+    if (typeof path !== 'string' || !path.startsWith('/')) return;
     Notifications.clearLastNotificationResponse();
     openPath(path);
   }

@@ -1,11 +1,9 @@
-import { calculateStreak } from '@/domain/habits';
+import { calculateStreak, listTrackedHabits } from '@/domain/habits';
 
 /** 1 March 2027 is a Monday. */
 function calculateMarchStreak(targetPerWeek: number, doneDays: number[], today: string) {
-  const logs = new Map(
-    doneDays.map((day) => [`gym:2027-03-${String(day).padStart(2, '0')}`, { done: true }]),
-  );
-  return calculateStreak(logs, 'gym', targetPerWeek, today);
+  const doneDates = doneDays.map((day) => `2027-03-${String(day).padStart(2, '0')}`);
+  return calculateStreak(doneDates, targetPerWeek, today);
 }
 
 test('a target of 3, done Monday, Wednesday and Friday, keeps its streak', () => {
@@ -37,4 +35,17 @@ test('the unfinished day does not break a streak', () => {
 
 test('a missed day breaks a daily streak', () => {
   expect(calculateMarchStreak(7, [6, 7], '2027-03-09').length).toBe(0);
+});
+
+test("a habit's done dates leave out unticked days and other habits", () => {
+  const habits = new Map([
+    ['gym', { name: 'Gym', targetPerWeek: 3, createdAt: '2027-01-01T00:00:00Z' }],
+  ]);
+  const logs = new Map([
+    ['gym:2027-03-01', { done: true }],
+    ['gym:2027-03-02', { done: false }],
+    ['swim:2027-03-03', { done: true }],
+  ]);
+
+  expect(listTrackedHabits(habits, logs)[0].doneDates).toEqual(['2027-03-01']);
 });

@@ -45,3 +45,9 @@ test('the trend uses only the last 3 swings', () => {
 test('the trend ignores check-ins at home', () => {
   expect(calculateFatigueTrend('ODO', { '2027-03-03': 2 })).toEqual({ swingCount: 0, days: [] });
 });
+
+test('a sick day does not restart the swing', () => {
+  const { days } = calculateFatigueTrend('ODSD', { '2027-03-04': 4 });
+
+  expect(days.map(({ average }) => average)).toEqual([null, null, 4]);
+});

@@ -3,7 +3,7 @@ import { Rect } from 'react-native-svg';
 
 import { setOnline } from '@/test/support/apiMock';
 import { fillField, pickOption, pressButton, pressControl } from '@/test/support/interactions';
-import { createPatternWrite } from '@/test/support/patterns';
+import { createDayEntryWrite, createPatternWrite } from '@/test/support/patterns';
 import { createPayProfile, createPayProfileWrite } from '@/test/support/payRecords';
 import { getPlannerRecords, seedPlannerRecords } from '@/test/support/plannerRecords';
 import { renderApp } from '@/test/support/renderApp';
@@ -63,6 +63,16 @@ describe('Pay', () => {
       'Super at 12%, on top $21,960',
       'Savings at 10% $13,056',
     ]);
+  });
+
+  test('the summary names the paid days that are not on site', async () => {
+    await seedPlannerRecords([
+      createDayEntryWrite('2026-07-01', { type: 'leave' }),
+      createDayEntryWrite('2026-07-15', { type: 'travel' }),
+    ]);
+    await openPay({ travelRate: 200, isLeavePaid: true });
+
+    expect(await screen.findByText(/Plus 1 travel day and 1 day of paid leave/)).toBeOnTheScreen();
   });
 
   test('tapping a bar shows that month', async () => {

@@ -56,7 +56,7 @@ test('a counter filters the wallet', async () => {
 test('a due-soon ticket names the last break at home before it expires', async () => {
   await openWallet();
 
-  expect(await screen.findByText('Last break at home to renew it: from 15 Mar.')).toBeOnTheScreen();
+  expect(await screen.findByText('Your last break to renew starts 15 Mar.')).toBeOnTheScreen();
 });
 
 test('suggestions fill the name and the usual expiry date', async () => {
