@@ -9,6 +9,7 @@ import { MAX_DATE, MIN_DATE } from '@/constants/limits';
 import { addDays } from '@/domain/calendarDate';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useIsSocketConnected } from '@/hooks/sites/useSiteRealtime';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { CalendarDate } from '@/types/calendar';
 import { formatDate } from '@/utils/formatDate';
 
@@ -19,6 +20,7 @@ interface AttendanceToolbarProps {
 
 export function AttendanceToolbar({ date, onDateChange }: AttendanceToolbarProps): ReactNode {
   const { today } = useCurrentSite();
+  const isOnline = useIsOnline();
   const isLive = useIsSocketConnected();
   const options = [
     { value: today, label: 'Today' },
@@ -26,8 +28,8 @@ export function AttendanceToolbar({ date, onDateChange }: AttendanceToolbarProps
   ];
   const isOtherDate = options.every((option) => option.value !== date);
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-y-2">
-      <View className="flex-row">
+    <View className="flex-row items-center justify-between gap-1">
+      <View className="shrink flex-row">
         <SegmentedControl
           label="Day"
           optionRole="tab"
@@ -37,13 +39,13 @@ export function AttendanceToolbar({ date, onDateChange }: AttendanceToolbarProps
         />
         <View
           className={clsx(
-            'flex-row border bg-surface',
-            isOtherDate ? 'w-28 border-primary' : 'w-[58px] border-l-0 border-border',
+            'w-[118px] shrink flex-row border bg-surface',
+            isOtherDate ? 'border-primary' : 'border-l-0 border-border',
           )}
         >
           <DateInput
-            label="Another day"
-            text={isOtherDate ? formatDate(date, 'dayMonth') : ''}
+            label="Date"
+            text={formatDate(date, 'dayMonth')}
             value={date}
             onChange={onDateChange}
             minDate={MIN_DATE}
@@ -51,7 +53,9 @@ export function AttendanceToolbar({ date, onDateChange }: AttendanceToolbarProps
           />
         </View>
       </View>
-      <Badge label={isLive ? '• Live' : 'Not live'} tone={isLive ? 'success' : 'neutral'} />
+      {isOnline && (
+        <Badge label={isLive ? '• Live' : 'Not live'} tone={isLive ? 'success' : 'neutral'} />
+      )}
     </View>
   );
 }

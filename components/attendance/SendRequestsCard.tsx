@@ -10,7 +10,7 @@ import type { Site } from '@/types/sites';
 const SCHEDULE_CAPTIONS: Record<Site['attendanceMode'], string> = {
   daily: 'Flyday asks at 6 pm the day before',
   swing_start: 'Flyday asks before each swing',
-  manual: 'They go out when you send them',
+  manual: 'This site sends by hand',
 };
 
 interface SendRequestsCardProps {

@@ -8,8 +8,9 @@ import { GapSummary } from '@/components/backfill/GapSummary';
 import { OfferRow } from '@/components/backfill/OfferRow';
 import { OffersFooter } from '@/components/backfill/OffersFooter';
 import { RosterScreen } from '@/components/navigation/RosterScreen';
+import { Button } from '@/components/ui/Button';
 import { type CardSection, CardSectionList } from '@/components/ui/CardSectionList';
-import { ATTENDANCE_PATH } from '@/constants/attendance';
+import { ATTENDANCE_PATH, OFFER_ROUND_SIZE } from '@/constants/attendance';
 import { listQueuedCandidates, sortOffers } from '@/domain/backfill';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { invalidateSiteQueries } from '@/services/api/queryClient';
@@ -21,10 +22,15 @@ export function BackfillScreen({ backfill }: { backfill: Backfill }): ReactNode 
   // null until the superintendent changes the server's selection.
   const [editedSkippedIds, setEditedSkippedIds] = useState<string[] | null>(null);
   const [openMember, setOpenMember] = useState<CoverMember | null>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
 
   const skippedIds =
     editedSkippedIds && !gap.isOffering ? editedSkippedIds : backfill.skippedMemberIds;
   const candidates = listQueuedCandidates(backfill, skippedIds);
+  const laterRoundIndex = candidates.findIndex(({ rank }) => rank === OFFER_ROUND_SIZE + 1);
+  const hasLaterRounds = laterRoundIndex !== -1;
+  const visibleCandidates =
+    hasLaterRounds && !isExpanded ? candidates.slice(0, laterRoundIndex) : candidates;
   const isActionable = gap.status === 'open' && gap.date >= today;
 
   function toggleCandidate(memberId: string): void {
@@ -44,7 +50,17 @@ export function BackfillScreen({ backfill }: { backfill: Backfill }): ReactNode 
     },
     {
       title: gap.isOffering ? 'Next in line' : 'Best cover first',
-      rows: candidates.map((candidate) => ({
+      action: hasLaterRounds && (
+        <Button
+          label={isExpanded ? 'Show fewer' : `Show all ${candidates.length}`}
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          variant="plain"
+          isCompact
+          className="-mr-3"
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      ),
+      rows: visibleCandidates.map((candidate) => ({
         key: candidate.memberId,
         content: (
           <CandidateRow

@@ -20,7 +20,7 @@ export function DismissGapButton({ gapId }: { gapId: string }): ReactNode {
 
   return (
     <Button
-      label="No cover needed"
+      label="Go without cover"
       variant="secondary"
       className="my-2"
       disabled={!isOnline}

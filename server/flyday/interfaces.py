@@ -60,6 +60,7 @@ class Reply:
     payload: str | None = None
     # The provider's identifier of the message that this one quotes or reacts to.
     context_message_id: str | None = None
+    is_reaction: bool = False
 
 
 class DeliveryError(Exception):

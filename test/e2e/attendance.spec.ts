@@ -37,8 +37,8 @@ test('acceptance 9: three taps from the grid offer the gap to the three valid ca
     /Nia Owens/,
     /Omar Said/,
   ]);
-  await expect(page.getByText('Pia Novak')).toBeVisible();
-  await expect(page.getByText('Working at Heights not valid after')).toBeVisible();
+  await expect(page.getByRole('main').getByText('Pia Novak')).toBeVisible();
+  await expect(page.getByText('Working at Heights expired')).toBeVisible();
 });
 
 test('acceptance 10: the first accept fills the cell and cancels the other offers', async ({

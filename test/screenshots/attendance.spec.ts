@@ -81,8 +81,8 @@ test('loading, error, unpublished and offline', async ({ page, context }) => {
   await captureScreen(page, 'attendance-error');
 
   await page.unroute(ATTENDANCE_URL_PATTERN);
-  await page.getByLabel('Another day').fill(addDays(site.today, 15));
-  await page.getByLabel('Another day').blur();
+  await page.getByLabel('Date', { exact: true }).fill(addDays(site.today, 15));
+  await page.getByLabel('Date', { exact: true }).blur();
   await expect(page.getByText('Nothing published yet')).toBeVisible();
   await context.setOffline(true);
   await expect(page.getByText('Offline – roster is read-only')).toBeVisible();

@@ -3,7 +3,7 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from flyday.attendance.models import (
@@ -74,6 +74,15 @@ def claim_run(site_id: UUID, day: date) -> bool:
     """Return False if another process has sent the site's requests for day."""
     statement = insert(AttendanceRun).values(site_id=site_id, date=day).on_conflict_do_nothing()
     return db.session.scalar(statement.returning(AttendanceRun.date)) is not None
+
+
+def repeat_scheduled_send(site: Site) -> None:
+    """Make the scheduler ask anyone who became expected tomorrow after the 18:00 send."""
+    db.session.execute(
+        delete(AttendanceRun)
+        .filter_by(site_id=site.id)
+        .where(AttendanceRun.date > site.get_today())
+    )
 
 
 def send_due_requests() -> None:

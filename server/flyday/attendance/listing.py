@@ -16,9 +16,10 @@ from flyday.database import db
 from flyday.messaging.models import OutboxMessage
 from flyday.messaging.outbox import has_message_channel
 from flyday.rosters.quarters import get_quarter_start
-from flyday.rosters.versions import find_published_version, match_members
+from flyday.rosters.versions import find_published_version
 from flyday.schemas import ShiftType
 from flyday.sites.access import SiteAccess
+from flyday.sites.member_filter import match_members
 from flyday.sites.models import CrewMember
 
 GapLinks = dict[UUID, GapLinkResponse]

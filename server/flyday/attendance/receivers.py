@@ -3,12 +3,11 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import delete
-
 from flyday.attendance.absent_members import list_absences
 from flyday.attendance.answers import store_answer
 from flyday.attendance.cancellation import cancel_member_attendance, cancel_requests, list_open_gaps
-from flyday.attendance.models import ABSENT_STATUSES, AttendanceRequest, AttendanceRun
+from flyday.attendance.jobs import repeat_scheduled_send
+from flyday.attendance.models import ABSENT_STATUSES, AttendanceRequest
 from flyday.attendance.requests import ensure_request, find_request, get_send_time, list_requests
 from flyday.backfill.gaps import cancel_gap, change_gap_shift
 from flyday.backfill.models import Gap
@@ -19,8 +18,8 @@ from flyday.database import db
 from flyday.rosters.effective_roster import get_effective_day_codes
 from flyday.rosters.quarters import get_quarter_end
 from flyday.rosters.signals import absences_requested, roster_published
-from flyday.rosters.versions import match_members
 from flyday.schemas import MAX_DATE
+from flyday.sites.member_filter import match_members
 from flyday.sites.models import CrewMember, Site
 from flyday.sites.signals import member_archived
 
@@ -56,10 +55,7 @@ def handle_roster_published(site: Site, *, quarter_start: date, member_ids: set[
         match_members(AttendanceRequest.member_id, member_ids),
     )
     reconcile_requests(site, requests)
-    # The scheduler then asks anyone who was rostered on for tomorrow after the 18:00 send.
-    db.session.execute(
-        delete(AttendanceRun).where(AttendanceRun.site_id == site.id, AttendanceRun.date > today)
-    )
+    repeat_scheduled_send(site)
 
 
 def handle_member_archived(member: CrewMember, *, actor_id: UUID) -> None:

@@ -29,8 +29,8 @@ from flyday.notifications.creation import notify_users
 from flyday.realtime import emit_site_event
 from flyday.rosters.effective_roster import get_effective_day_codes
 from flyday.rosters.quarters import ONE_DAY
-from flyday.rosters.versions import match_members
 from flyday.schemas import ShiftType
+from flyday.sites.member_filter import match_members
 from flyday.sites.models import CrewMember, Site
 
 SEND_TIME = time(18)

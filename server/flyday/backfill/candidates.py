@@ -19,7 +19,7 @@ from flyday.backfill.eligibility import (
 from flyday.backfill.models import Gap
 from flyday.database import db
 from flyday.rosters.effective_roster import get_draft_day_codes, get_effective_day_codes
-from flyday.rosters.versions import match_members
+from flyday.sites.member_filter import match_members
 from flyday.sites.member_tickets import get_member_tickets
 from flyday.sites.models import CrewMember
 
@@ -58,9 +58,10 @@ def assess_candidates(gap: Gap, member_ids: Collection[UUID] | None = None) -> C
         if day_codes[margin.days] == "O"
     }
     draft_day_codes = get_draft_day_codes(site.id, start_date, end_date, off_member_ids)
-    tickets = get_member_tickets(site.id)
+    tickets = get_member_tickets(site.id, {gap.member_id, *off_member_ids})
     requirement = CoverRequirement(
-        date=gap.date,
+        today=site.get_today(),
+        gap_date=gap.date,
         shift_type=gap.shift_type,
         role=gap.member.role,
         same_role_only=site.same_role_only,

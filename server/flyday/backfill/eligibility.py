@@ -5,7 +5,6 @@ from datetime import date
 from typing import Literal, NamedTuple
 from uuid import UUID
 
-from flyday.formatting import format_date
 from flyday.rosters.day_codes import ON_DAY_CODES
 from flyday.schemas import ShiftType
 from flyday.sites.member_tickets import MemberTickets
@@ -17,7 +16,8 @@ ExclusionKind = Literal["draft", "role", "ticket", "fatigue", "rest"]
 
 @dataclass(frozen=True)
 class CoverRequirement:
-    date: date
+    today: date
+    gap_date: date
     shift_type: ShiftType
     role: str
     same_role_only: bool
@@ -66,9 +66,10 @@ def find_ticket_exclusion(requirement: CoverRequirement, candidate: Candidate) -
     for name in requirement.ticket_names:
         if name not in candidate.tickets.expiry_dates:
             return Exclusion("ticket", f"No {name} on record")
-        if not candidate.tickets.is_valid_on(name, requirement.date):
-            expiry_text = format_date(candidate.tickets.get_last_valid_date(name))
-            return Exclusion("ticket", f"{name} not valid after {expiry_text}")
+        if not candidate.tickets.is_valid_on(name, requirement.gap_date):
+            expiry_date = candidate.tickets.get_last_valid_date(name)
+            verb = "expired" if expiry_date < requirement.today else "expires"
+            return Exclusion("ticket", f"{name} {verb} {expiry_date.day} {expiry_date:%b %Y}")
     return None
 
 

@@ -15,13 +15,12 @@ from flyday.backfill.schemas import (
 )
 from flyday.database import db
 from flyday.messaging.outbox import has_message_channel
-from flyday.rosters.versions import match_members
 from flyday.sites.access import SiteAccess
+from flyday.sites.member_filter import match_members
 from flyday.sites.models import CrewMember
 
 
-def build_gap_response(access: SiteAccess, gap: Gap) -> GapResponse:
-    cover = gap.cover_member
+def build_gap_response(gap: Gap) -> GapResponse:
     return GapResponse(
         id=gap.id,
         date=gap.date,
@@ -32,7 +31,6 @@ def build_gap_response(access: SiteAccess, gap: Gap) -> GapResponse:
         member_name=gap.member.name,
         role=gap.member.role,
         crew_name=gap.member.crew_name,
-        cover_member_name=cover.name if cover and access.can_see_member(cover.id) else None,
         is_member_returning=gap.is_member_returning,
         is_dismissed=gap.is_dismissed,
         is_offering=gap.offering_since is not None,
@@ -52,7 +50,7 @@ def list_unresolved_gaps(access: SiteAccess) -> list[GapResponse]:
         )
         .order_by(Gap.date, Gap.shift_type, Gap.opened_at)
     )
-    return [build_gap_response(access, gap) for gap in db.session.scalars(statement)]
+    return [build_gap_response(gap) for gap in db.session.scalars(statement)]
 
 
 def build_member_response(member: CrewMember) -> CoverMemberResponse:
@@ -72,7 +70,6 @@ def build_offer_response(offer: CoverOffer) -> CoverOfferResponse:
         id=offer.id,
         status=offer.status,
         expires_at=None if is_queued else offer.get_expiry_time(),
-        answered_at=offer.answered_at,
         failure_cause=offer.message.failure_cause if offer.message else None,
     )
 
@@ -88,11 +85,11 @@ def build_candidate_response(candidate: Candidate) -> CoverCandidateResponse:
     )
 
 
-def build_backfill_response(access: SiteAccess, gap: Gap) -> BackfillResponse:
+def build_backfill_response(gap: Gap) -> BackfillResponse:
     assessment = assess_candidates(gap, member_ids=None if gap.status == "open" else [])
     latest_offers = {offer.member_id: offer for offer in list_offers(Gap.id == gap.id)}
     return BackfillResponse(
-        gap=build_gap_response(access, gap),
+        gap=build_gap_response(gap),
         cover=build_member_response(gap.cover_member) if gap.cover_member else None,
         required_tickets=assessment.requirement.ticket_names,
         has_message_channel=has_message_channel(),

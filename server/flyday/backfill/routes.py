@@ -39,8 +39,8 @@ def list_gaps(site_id: UUID) -> GapListResponse:
 @blueprint.auth_required(token_auth)
 @blueprint.output(BackfillResponse)
 def get_backfill(site_id: UUID, gap_id: UUID) -> BackfillResponse:
-    access = require_superintendent(site_id)
-    return build_backfill_response(access, get_site_gap(site_id, gap_id))
+    require_superintendent(site_id)
+    return build_backfill_response(get_site_gap(site_id, gap_id))
 
 
 @blueprint.post("/offers")
@@ -51,7 +51,7 @@ def send_offers(site_id: UUID, body: SendOffersRequest) -> BackfillResponse:
     access, gap = lock_gap(site_id, body.gap_id)
     start_offers(gap, body.skipped_member_ids, access.user)
     db.session.commit()
-    return build_backfill_response(access, gap)
+    return build_backfill_response(gap)
 
 
 @blueprint.delete("/gaps/<uuid:gap_id>/offers")
@@ -61,7 +61,7 @@ def delete_offers(site_id: UUID, gap_id: UUID) -> BackfillResponse:
     access, gap = lock_gap(site_id, gap_id)
     withdraw_offers(gap, access.user)
     db.session.commit()
-    return build_backfill_response(access, gap)
+    return build_backfill_response(gap)
 
 
 @blueprint.put("/gaps/<uuid:gap_id>/cover")
@@ -72,7 +72,7 @@ def set_cover(site_id: UUID, gap_id: UUID, body: AssignCoverRequest) -> Backfill
     access, gap = lock_gap(site_id, gap_id)
     assign_cover(gap, get_active_member(site_id, body.member_id), access.user)
     db.session.commit()
-    return build_backfill_response(access, gap)
+    return build_backfill_response(gap)
 
 
 @blueprint.delete("/gaps/<uuid:gap_id>/cover")
@@ -82,7 +82,7 @@ def delete_cover(site_id: UUID, gap_id: UUID) -> BackfillResponse:
     access, gap = lock_gap(site_id, gap_id)
     cancel_cover(gap, access.user)
     db.session.commit()
-    return build_backfill_response(access, gap)
+    return build_backfill_response(gap)
 
 
 @blueprint.post("/gaps/<uuid:gap_id>/dismissal")
@@ -92,4 +92,4 @@ def create_dismissal(site_id: UUID, gap_id: UUID) -> BackfillResponse:
     access, gap = lock_gap(site_id, gap_id)
     dismiss_gap(gap, access.user)
     db.session.commit()
-    return build_backfill_response(access, gap)
+    return build_backfill_response(gap)

@@ -28,8 +28,6 @@ class GapResponse(ApiModel):
     member_name: str
     role: str
     crew_name: str
-    # Null for a supervisor if the cover is from another crew.
-    cover_member_name: str | None
     is_member_returning: bool
     is_dismissed: bool
     is_offering: bool
@@ -56,7 +54,6 @@ class CoverOfferResponse(CoverMemberResponse):
     status: OfferStatus
     # Null until the offer's message has been sent.
     expires_at: datetime.datetime | None
-    answered_at: datetime.datetime | None
     failure_cause: str | None
 
 

@@ -109,6 +109,8 @@ def deliver_due_messages() -> None:
             record_success(message, future.result())
         except DeliveryError as error:
             record_failure(message, error)
+        # Locking one row at a time cannot deadlock with a transaction that cancels several.
+        db.session.commit()
     emit_delivery_events(messages)
     db.session.commit()
 

@@ -95,7 +95,7 @@ def dispatch_reply(reply: Reply) -> None:
         queue_text_message(questions[0].phone, apply_answer(questions[0], intent, reply))
     elif questions:
         ask_again(questions)
-    elif reply.phone and list_phone_members(reply.phone):
+    elif reply.phone and not reply.is_reaction and list_phone_members(reply.phone):
         queue_text_message(reply.phone, NO_QUESTION_RESPONSE)
 
 

@@ -47,4 +47,5 @@ def match_questions(reply: Reply, question_id: UUID | None) -> list[OutboxMessag
         quoted := list_questions(OutboxMessage.provider_message_id == reply.context_message_id)
     ):
         return quoted
-    return list_phone_questions(reply) if reply.phone else []
+    # A thumbs-up on our acknowledgement of a No is not a Yes.
+    return list_phone_questions(reply) if reply.phone and not reply.is_reaction else []

@@ -1,9 +1,16 @@
 import pytest
 
-from flyday.attendance.cancellation import cancel_member_attendance
+from flyday.attendance.answers import record_sick_days
+from flyday.attendance.cancellation import cancel_member_attendance, withdraw_sick_days
 from flyday.attendance.requests import find_request
 from flyday.database import db
-from tests.attendance.factories import SHIFT_DATE, list_gaps
+from tests.attendance.factories import (
+    SHIFT_DATE,
+    create_rostered_member,
+    get_request,
+    list_gaps,
+    set_no_show,
+)
 from tests.backfill.factories import (
     assign_cover,
     create_candidate,
@@ -73,3 +80,35 @@ def test_publishing_the_absent_member_onto_nights_moves_the_gap(client, site):
     publish_roster(site, SHIFT_DATE, {gap.member: "N"})
 
     assert [each["shiftType"] for each in list_gaps(client, site)] == ["night"]
+
+
+def test_publishing_other_days_keeps_a_sick_gap(client, site):
+    member = create_rostered_member(site)
+    record_sick_days(site, member, {SHIFT_DATE: "day"})
+    create_override(member, "S", SHIFT_DATE)
+
+    publish_roster(site, SHIFT_DATE, {member: "DDD"})
+
+    assert [gap["reason"] for gap in list_gaps(client, site)] == ["sick"]
+
+
+def test_withdrawing_a_sick_day_closes_its_gap(client, site):
+    member = create_rostered_member(site)
+    record_sick_days(site, member, {SHIFT_DATE: "day"})
+
+    withdraw_sick_days(member, SHIFT_DATE, SHIFT_DATE)
+    db.session.commit()
+
+    assert (get_request(client, member), list_gaps(client, site)) == (None, [])
+
+
+def test_withdrawing_a_sick_day_keeps_a_no_show(client, site, set_time):
+    set_time("2027-03-09 06:00")
+    member = create_rostered_member(site)
+    set_no_show(client, member)
+    record_sick_days(site, member, {SHIFT_DATE: "day"})
+
+    withdraw_sick_days(member, SHIFT_DATE, SHIFT_DATE)
+    db.session.commit()
+
+    assert [gap["reason"] for gap in list_gaps(client, site)] == ["noshow"]

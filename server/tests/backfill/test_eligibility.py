@@ -57,7 +57,7 @@ def test_ticket_that_is_valid_today_but_not_on_the_date_excludes(client, gap):
     create_required_ticket(gap.member, "CPR")
     create_crew_ticket(create_candidate(gap), "CPR", date(2027, 3, 8))
 
-    assert list_exclusion_reasons(client, gap) == ["CPR not valid after Mon 8 Mar"]
+    assert list_exclusion_reasons(client, gap) == ["CPR expires 8 Mar 2027"]
 
 
 def test_ticket_that_expires_on_the_date_counts(client, gap):

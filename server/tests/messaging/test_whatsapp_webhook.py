@@ -106,7 +106,7 @@ def test_malformed_body_is_refused(webhook_client):
 def test_delivery_failure_shows_its_cause(webhook_client, client, member):
     post_webhook(webhook_client, build_failure_body(member, 131026))
 
-    assert get_request(client, member)["failureCause"] == "This number can't get WhatsApp messages"
+    assert get_request(client, member)["failureCause"] == "Not on WhatsApp"
 
 
 @pytest.mark.parametrize(("error_code", "expected_send_count"), [(131016, 2), (131026, 1)])

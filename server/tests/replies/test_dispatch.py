@@ -106,6 +106,14 @@ def test_quoted_reply_answers_the_quoted_request(client, twice_asked_member):
     assert get_statuses(client, twice_asked_member) == ["yes", "pending"]
 
 
+def test_reaction_to_an_acknowledgement_changes_nothing(client, member):
+    press_button(member, "No")
+
+    deliver_reply(build_reply(member, "👍", context_message_id="acknowledgement", is_reaction=True))
+
+    assert get_status(client, member) == "no"
+
+
 def test_button_reply_needs_no_phone(client, member):
     deliver_reply(build_button_reply(member, "Yes", phone=None))
 

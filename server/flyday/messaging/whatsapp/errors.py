@@ -8,7 +8,7 @@ RATE_LIMIT_CODES = {4, 80007, 130429, 131056}
 OUTAGE_CODES = {131000, 131016, 131057}
 CONFIGURATION_CODES = {190, 368, 131031, 131042, 132000, 132001, 132015, 132016, 133010}
 RECIPIENT_CAUSES = {
-    131026: "This number can't get WhatsApp messages",
+    131026: "Not on WhatsApp",
     131047: "They haven't written in the last 24 hours",
     131049: "WhatsApp held the message back",
 }

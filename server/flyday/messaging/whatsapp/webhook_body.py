@@ -91,4 +91,5 @@ def build_reply(message: InboundMessage) -> Reply:
         text=message.text,
         payload=message.payload,
         context_message_id=message.context_message_id,
+        is_reaction=message.type == "reaction",
     )
