@@ -17,7 +17,7 @@ async function confirmRestore(siteId: string, version: RosterVersion): Promise<b
   if (draftNumber === null) return true;
   return requestConfirmation({
     title: `Replace draft ${draftNumber}?`,
-    message: `It becomes a copy of version ${version.number}, and its unpublished edits are lost. Leave, sick days and cover stay.`,
+    message: `It becomes a copy of version ${version.number}, and its unpublished edits are lost. Approved leave, sick reports and cover stay.`,
     confirmLabel: 'Replace draft',
     isDestructive: true,
   });

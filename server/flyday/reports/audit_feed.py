@@ -14,8 +14,8 @@ from flyday.reports.schemas import (
     AuditFeedResponse,
     AuditPersonResponse,
 )
-from flyday.rosters.versions import match_members
 from flyday.sites.access import SiteAccess
+from flyday.sites.member_filter import match_members
 from flyday.sites.models import CrewMember
 
 PAGE_SIZE = 100

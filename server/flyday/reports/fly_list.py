@@ -14,8 +14,9 @@ from flyday.rosters.day_codes import LABELS_BY_DAY_CODE, ON_DAY_CODES
 from flyday.rosters.effective_roster import get_effective_day_codes
 from flyday.rosters.headcounts import get_absent_dates
 from flyday.rosters.quarters import ONE_DAY, get_quarter_start
-from flyday.rosters.versions import find_published_version, match_members
+from flyday.rosters.versions import find_published_version
 from flyday.sites.access import SiteAccess
+from flyday.sites.member_filter import match_members
 from flyday.sites.models import CrewMember
 from flyday.spreadsheets import CsvValue
 

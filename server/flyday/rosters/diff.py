@@ -30,15 +30,17 @@ class ChangeRun(NamedTuple):
 
 def list_row_changes(from_rows: list[MemberRow], to_rows: list[MemberRow]) -> list[RowChange]:
     """Return the rows that differ, sorted by name. A missing row counts as not rostered."""
-    from_day_codes = {row.member_id: row.day_codes for row in from_rows}
-    to_day_codes = {row.member_id: row.day_codes for row in to_rows}
+    unmatched_rows = {row.member_id: row for row in from_rows}
     row_changes = []
-    for member_id, row in {row.member_id: row for row in from_rows + to_rows}.items():
+    for row in to_rows:
+        from_row = unmatched_rows.pop(row.member_id, None)
+        from_day_codes = from_row.day_codes if from_row else NOT_ROSTERED * len(row.day_codes)
+        if from_day_codes != row.day_codes:
+            row_changes.append(RowChange(row.member_id, row.name, from_day_codes, row.day_codes))
+    for row in unmatched_rows.values():
         empty_row = NOT_ROSTERED * len(row.day_codes)
-        old = from_day_codes.get(member_id, empty_row)
-        new = to_day_codes.get(member_id, empty_row)
-        if old != new:
-            row_changes.append(RowChange(member_id, row.name, old, new))
+        if row.day_codes != empty_row:
+            row_changes.append(RowChange(row.member_id, row.name, row.day_codes, empty_row))
     return sorted(row_changes, key=lambda row_change: row_change.name.casefold())
 
 

@@ -22,8 +22,9 @@ from flyday.rosters.overrides import get_active_overrides, read_overrides
 from flyday.rosters.presets import Preset, apply_presets
 from flyday.rosters.quarters import format_quarter, get_quarter_end, get_quarter_start
 from flyday.rosters.schemas import RosterEdit
-from flyday.rosters.versions import find_working_version, match_members, read_planned_day_codes
+from flyday.rosters.versions import find_working_version, read_planned_day_codes
 from flyday.sites.access import SiteAccess
+from flyday.sites.member_filter import match_members
 from flyday.sites.models import CrewMember
 
 

@@ -4,7 +4,7 @@ The readers return one code per date from start_date to end_date inclusive, with
 nothing is rostered. They return every member in member_ids, or every active member by default.
 """
 
-from collections.abc import Callable, Collection
+from collections.abc import Callable
 from datetime import date
 from uuid import UUID
 
@@ -18,14 +18,14 @@ from flyday.rosters.quarters import get_quarter_start, list_quarter_starts
 from flyday.rosters.versions import (
     find_published_version,
     find_working_version,
-    match_members,
     select_planned_day_codes,
 )
+from flyday.sites.member_filter import MemberIds, match_members
 from flyday.sites.models import CrewMember
 
 
 def get_effective_day_codes(
-    site_id: UUID, start_date: date, end_date: date, member_ids: Collection[UUID] | None = None
+    site_id: UUID, start_date: date, end_date: date, member_ids: MemberIds = None
 ) -> DayCodesByMember:
     """Read the latest published versions, with overrides on top. This is what workers see."""
     planned = get_published_day_codes(site_id, start_date, end_date, member_ids)
@@ -33,14 +33,14 @@ def get_effective_day_codes(
 
 
 def get_published_day_codes(
-    site_id: UUID, start_date: date, end_date: date, member_ids: Collection[UUID] | None = None
+    site_id: UUID, start_date: date, end_date: date, member_ids: MemberIds = None
 ) -> DayCodesByMember:
     """Read the latest published versions, without overrides."""
     return read_date_range(find_published_version, site_id, start_date, end_date, member_ids)
 
 
 def get_draft_day_codes(
-    site_id: UUID, start_date: date, end_date: date, member_ids: Collection[UUID] | None = None
+    site_id: UUID, start_date: date, end_date: date, member_ids: MemberIds = None
 ) -> DayCodesByMember:
     """Read what the grid shows: each quarter's draft where it has one, with overrides on top."""
     planned = read_date_range(find_working_version, site_id, start_date, end_date, member_ids)
@@ -52,7 +52,7 @@ def read_date_range(
     site_id: UUID,
     start_date: date,
     end_date: date,
-    member_ids: Collection[UUID] | None,
+    member_ids: MemberIds,
 ) -> DayCodesByMember:
     quarter_columns = [
         select_planned_day_codes(find_version(site_id, quarter_start), quarter_start)

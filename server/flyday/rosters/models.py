@@ -51,11 +51,12 @@ class RosterRow(Base):
     # The last preset applied, which the next quarter continues.
     anchor_date: Mapped[datetime.date | None]
     cycle_day_codes: Mapped[str | None]
-    # Copied at publication. overridden_day_codes is day_codes with the overrides of that time.
+    # Copied at publication.
     name: Mapped[str] = mapped_column(server_default="")
     role: Mapped[str] = mapped_column(server_default="")
     crew_name: Mapped[str] = mapped_column(server_default="")
-    overridden_day_codes: Mapped[str] = mapped_column(server_default="")
+    # day_codes with the overrides in force at publication, or null if there were none.
+    overridden_day_codes: Mapped[str | None]
 
 
 class RosterOverride(Base):

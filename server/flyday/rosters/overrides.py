@@ -5,7 +5,6 @@ under them is an on day, so they also reach on days that are rostered later.
 """
 
 from collections import defaultdict
-from collections.abc import Collection
 from datetime import date, timedelta
 from typing import NamedTuple
 from uuid import UUID
@@ -18,7 +17,7 @@ from flyday.rosters.day_codes import ON_DAY_CODES, DayCodesByMember
 from flyday.rosters.drafts import open_draft
 from flyday.rosters.models import OverrideDayCode, RosterOverride
 from flyday.rosters.quarters import get_quarter_start, list_quarter_starts
-from flyday.rosters.versions import match_members
+from flyday.sites.member_filter import MemberIds, match_members
 
 
 class OverrideCell(NamedTuple):
@@ -71,7 +70,7 @@ def cancel_override(site_id: UUID, source_id: UUID) -> None:
 
 
 def read_overrides(
-    site_id: UUID, start_date: date, end_date: date, member_ids: Collection[UUID] | None = None
+    site_id: UUID, start_date: date, end_date: date, member_ids: MemberIds = None
 ) -> OverridesByMember:
     """Return cells indexed from start_date, in the order to apply them: cover, sick, leave."""
     rows = db.session.execute(
@@ -84,7 +83,7 @@ def read_overrides(
         .order_by(case({"S": 1, "L": 2}, value=RosterOverride.day_code, else_=0))
     )
     overrides = defaultdict(list)
-    for member_id, override_date, day_code in rows:
+    for member_id, override_date, day_code in rows.all():
         overrides[member_id].append(OverrideCell((override_date - start_date).days, day_code))
     return dict(overrides)
 

@@ -1,6 +1,7 @@
 from datetime import date, datetime
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, literal, select
+from sqlalchemy.dialects.postgresql import insert
 
 from flyday.audit.recording import record_audit_event
 from flyday.database import db
@@ -20,8 +21,7 @@ from flyday.sites.access import SiteAccess
 from flyday.sites.models import CrewMember
 
 
-def snapshot_rows(draft: RosterVersion, rows: list[MemberRow]) -> None:
-    """Store exactly rows in draft, with the names and overrides that the grid shows."""
+def delete_archived_rows(draft: RosterVersion) -> None:
     archived_member_ids = select(CrewMember.id).where(
         CrewMember.site_id == draft.site_id, CrewMember.archived_at.is_not(None)
     )
@@ -30,31 +30,53 @@ def snapshot_rows(draft: RosterVersion, rows: list[MemberRow]) -> None:
             RosterRow.version_id == draft.id, RosterRow.member_id.in_(archived_member_ids)
         )
     )
-    snapshots = [
+
+
+def snapshot_members(draft: RosterVersion) -> None:
+    """Give every active member a row with a copy of their name, role and crew."""
+    copied_columns = ("name", "role", "crew_name")
+    members = select(
+        CrewMember.id,
+        literal(draft.id),
+        literal(build_empty_quarter(draft.quarter_start)),
+        CrewMember.name,
+        CrewMember.role,
+        CrewMember.crew_name,
+    ).filter_by(site_id=draft.site_id, archived_at=None)
+    statement = insert(RosterRow).from_select(
+        ["member_id", "version_id", "day_codes", *copied_columns], members
+    )
+    db.session.execute(
+        statement.on_conflict_do_update(
+            index_elements=["version_id", "member_id"],
+            set_={column: statement.excluded[column] for column in copied_columns},
+        )
+    )
+
+
+def snapshot_overrides(draft: RosterVersion, rows: list[MemberRow]) -> None:
+    overridden_rows = [
         {
             "member_id": row.member_id,
             "day_codes": row.planned_day_codes,
             "overridden_day_codes": row.day_codes,
-            "name": row.name,
-            "role": row.role,
-            "crew_name": row.crew_name,
         }
         for row in rows
+        if row.day_codes != row.planned_day_codes
     ]
-    save_rows(draft, snapshots)
+    if overridden_rows:
+        save_rows(draft, overridden_rows)
 
 
 def list_effective_changes(roster: QuarterRoster) -> list[RowChange]:
     """Return how publishing changes the effective roster, which already has the overrides."""
-    planned = dict.fromkeys(
-        (row.member_id for row in roster.rows), build_empty_quarter(roster.quarter_start)
-    )
-    planned |= {row.member_id: row.planned_day_codes for row in roster.published_rows}
-    effective = apply_overrides(planned, roster.overrides)
+    published = {row.member_id: row.planned_day_codes for row in roster.published_rows}
+    effective = apply_overrides(published, roster.overrides)
+    empty_quarter = build_empty_quarter(roster.quarter_start)
     return [
-        RowChange(row.member_id, row.name, effective[row.member_id], row.day_codes)
+        RowChange(row.member_id, row.name, old_day_codes, row.day_codes)
         for row in roster.rows
-        if effective[row.member_id] != row.day_codes
+        if (old_day_codes := effective.get(row.member_id, empty_quarter)) != row.day_codes
     ]
 
 
@@ -74,7 +96,9 @@ def publish_version(
         raise ApiError(409, "empty_roster", "Roster at least one day before you publish.")
 
     version = open_draft(site.id, quarter_start)
-    snapshot_rows(version, roster.rows)
+    delete_archived_rows(version)
+    snapshot_members(version)
+    snapshot_overrides(version, roster.rows)
     version.status = "published"
     version.published_at = published_at
     version.published_by_name = user.display_name

@@ -14,10 +14,10 @@ from flyday.rosters.quarters import get_quarter_end
 from flyday.rosters.versions import (
     find_published_version,
     find_working_version,
-    match_members,
     select_planned_day_codes,
 )
 from flyday.sites.access import SiteAccess
+from flyday.sites.member_filter import match_members
 from flyday.sites.models import CrewMember
 
 
@@ -61,7 +61,7 @@ def read_published_rows(access: SiteAccess, version: RosterVersion) -> list[Memb
             RosterRow.role,
             RosterRow.crew_name,
             RosterRow.day_codes,
-            RosterRow.overridden_day_codes,
+            func.coalesce(RosterRow.overridden_day_codes, RosterRow.day_codes),
         )
         .where(
             RosterRow.version_id == version.id,

@@ -5,35 +5,22 @@ from datetime import date
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
     Integer,
     Text,
-    Uuid,
-    any_,
     func,
     literal,
     select,
-    true,
     type_coerce,
 )
-from sqlalchemy.orm import InstrumentedAttribute
 
 from flyday.database import db
 from flyday.errors import NotFoundError
 from flyday.rosters.day_codes import DayCodesByMember, build_empty_quarter
 from flyday.rosters.models import RosterRow, RosterVersion
 from flyday.rosters.quarters import count_quarter_days, get_quarter_end
+from flyday.sites.member_filter import match_members
 from flyday.sites.models import CrewMember
-
-
-def match_members(
-    column: InstrumentedAttribute[UUID | None], member_ids: Collection[UUID] | None
-) -> ColumnElement[bool]:
-    """Build a filter with one array parameter. None matches every member."""
-    if member_ids is None:
-        return true()
-    return column == any_(literal(list(member_ids), ARRAY(Uuid)))
 
 
 def list_versions(site_id: UUID, quarter_start: date) -> list[RosterVersion]:

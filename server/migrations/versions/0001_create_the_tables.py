@@ -654,7 +654,7 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), server_default="", nullable=False),
         sa.Column("role", sa.Text(), server_default="", nullable=False),
         sa.Column("crew_name", sa.Text(), server_default="", nullable=False),
-        sa.Column("overridden_day_codes", sa.Text(), server_default="", nullable=False),
+        sa.Column("overridden_day_codes", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["member_id"],
             ["crew_members.id"],

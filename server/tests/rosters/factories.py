@@ -3,9 +3,6 @@
 from datetime import date, timedelta
 from uuid import uuid4
 
-from sqlalchemy import select
-
-from flyday.audit.models import AuditEvent
 from flyday.auth.models import User
 from flyday.clock import get_current_time
 from flyday.database import db
@@ -18,10 +15,6 @@ from flyday.rosters.schemas import RosterEdit
 from flyday.sites.access import find_site_access
 
 JANUARY_1 = date(2027, 1, 1)
-
-
-def list_audit_texts():
-    return db.session.scalars(select(AuditEvent.text).order_by(AuditEvent.id)).all()
 
 
 def get_owner_access(site):

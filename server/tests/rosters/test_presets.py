@@ -1,4 +1,4 @@
-from tests.rosters.factories import list_audit_texts
+from tests.sites.factories import list_audit_texts
 
 TWO_ONE_CYCLE = "D" * 14 + "O" * 7
 
@@ -37,6 +37,12 @@ def test_next_quarter_continues_preset_in_phase(roster, member):
     roster.apply_preset(member, TWO_ONE_CYCLE, "2027-03-01")
 
     assert roster.select_quarter("2027-04-01").read_day_codes(member)[:12] == "DDDDOOOOOOOD"
+
+
+def test_next_quarter_continues_preset_anchored_after_its_start(roster, member):
+    roster.apply_preset(member, "DDNO", "2027-04-03")
+
+    assert roster.select_quarter("2027-04-01").read_day_codes(member) == ("NODD" * 23)[:91]
 
 
 def test_first_edit_of_next_quarter_keeps_continued_preset(roster, member):

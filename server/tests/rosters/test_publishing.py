@@ -9,8 +9,8 @@ from flyday.notifications.models import Notification
 from flyday.rosters.effective_roster import get_effective_day_codes
 from flyday.rosters.member_changes import find_latest_member_changes
 from tests.factories import create_user
-from tests.rosters.factories import JANUARY_1, create_override, list_audit_texts, publish_roster
-from tests.sites.factories import create_linked_member
+from tests.rosters.factories import JANUARY_1, create_override, publish_roster
+from tests.sites.factories import create_linked_member, list_audit_texts
 
 
 def list_notification_bodies(user):
