@@ -2,6 +2,7 @@
 
 import re
 from datetime import date, timedelta
+from functools import lru_cache
 
 from flyday.cell_text import quote_text
 from flyday.imports.errors import CellError
@@ -46,6 +47,8 @@ def build_date(year: str, month: str, day: str) -> date | None:
         return None
 
 
+# Crews share first days and course dates.
+@lru_cache(maxsize=4096)
 def find_date(text: str) -> date | None:
     if len(text) > MAX_DATE_TEXT_LENGTH:
         return None

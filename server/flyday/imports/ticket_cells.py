@@ -1,6 +1,7 @@
 import re
 from dataclasses import dataclass
 from datetime import date
+from functools import lru_cache
 
 from flyday.cell_text import is_blank, quote_text
 from flyday.imports.dates import parse_date
@@ -19,12 +20,13 @@ class TicketCell:
     expiry_date: date | None = None
 
 
-def split_ticket_names(text: str) -> list[str]:
-    return [
+@lru_cache
+def split_ticket_names(text: str) -> tuple[str, ...]:
+    return tuple(
         quoted_name.replace('""', '"').strip() or plain_name.strip()
         for quoted_name, plain_name in TICKET_NAME_PATTERN.findall(text)
         if quoted_name.strip() or not is_blank(plain_name.strip())
-    ]
+    )
 
 
 def parse_ticket_cell(text: str) -> TicketCell:

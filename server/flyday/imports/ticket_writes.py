@@ -8,7 +8,7 @@ from flyday.bulk_writes import upsert_rows
 from flyday.cooperation import iterate_cooperatively
 from flyday.database import db
 from flyday.imports.rows import CrewRow
-from flyday.rosters.versions import match_members
+from flyday.sites.member_filter import match_members
 from flyday.sites.models import CrewTicket, RequiredTicket
 from flyday.sites.ticket_types import ensure_ticket_types
 
