@@ -121,3 +121,29 @@ test('a downloaded crew workbook previews as updates', async ({ page }) => {
 
   await expect(page.getByRole('group', { name: 'Row 2' })).toContainText('=1+1Update');
 });
+
+test('an unrecognized swing imports once a pattern is chosen for it', async ({ page }) => {
+  const { site } = await openImportScreen(page, []);
+  await uploadCsv(page, [`${HEADER},Swing,First day`, `${createLine('Amy')},2-Jan,${site.today}`]);
+
+  await clickButton(page, /Excel turned this swing into a date/);
+  await clickButton(page, 'Use this pattern');
+  await clickButton(page, 'Preview rows');
+
+  await expect(page.getByText('1 row ready')).toBeVisible();
+});
+
+test('a commit of 2,000 rows shows its progress', async ({ page }) => {
+  await openImportScreen(page, []);
+  const lines = Array.from({ length: 2000 }, (_, index) =>
+    createLine(`Member ${index}`, `0${413_000_000 + index}`),
+  );
+  await uploadCsv(page, [HEADER, ...lines]);
+  await clickButton(page, 'Preview rows');
+  // The request is never answered, so the commit stays in progress.
+  await page.route('**/import/commit', () => {});
+
+  await clickButton(page, 'Commit import');
+
+  await expect(page.getByText('Saving 2,000 rows')).toBeVisible();
+});
