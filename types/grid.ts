@@ -33,6 +33,12 @@ export interface GridDay {
   holidayName: string | undefined;
 }
 
+/** The day indexes from startIndex up to, but not including, endIndex. */
+export interface DayWindow {
+  startIndex: number;
+  endIndex: number;
+}
+
 export interface CrewGroup {
   crewName: string;
   rows: RosterRow[];

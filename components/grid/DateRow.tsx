@@ -10,7 +10,7 @@ import { getWeekdayIndex } from '@/domain/calendarDate';
 import { findTodayIndex } from '@/domain/grid/days';
 import { type GridMetrics, MAX_GRID_FONT_SCALE } from '@/domain/grid/metrics';
 import { listQuarterWeeks } from '@/domain/quarter';
-import type { GridDay } from '@/types/grid';
+import type { DayWindow, GridDay } from '@/types/grid';
 
 const MIN_ONE_LINE_WEEK_WIDTH = 56;
 const MARKER_SIZE = 6;
@@ -18,11 +18,12 @@ const TODAY_ICON_SIZE = 26;
 
 interface DateRowProps {
   days: GridDay[];
+  dayWindow: DayWindow;
   metrics: GridMetrics;
 }
 
-function DayHeadings({ days, metrics }: DateRowProps): ReactNode {
-  return days.map(({ date, isToday }) => (
+function DayHeadings({ days, dayWindow, metrics }: DateRowProps): ReactNode {
+  return days.slice(dayWindow.startIndex, dayWindow.endIndex).map(({ date, isToday }) => (
     <Text
       key={date}
       maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
@@ -68,15 +69,22 @@ function WeekHeadings({ days, metrics }: DateRowProps): ReactNode {
   });
 }
 
-export const DateRow = memo(function DateRow({ days, metrics }: DateRowProps): ReactNode {
+export const DateRow = memo(function DateRow({
+  days,
+  dayWindow,
+  metrics,
+}: DateRowProps): ReactNode {
   const Headings = metrics.zoom === 'days' ? DayHeadings : WeekHeadings;
   const todayIndex = findTodayIndex(days);
   return (
     <View
       className="flex-row border-b border-border bg-surface"
-      style={{ height: metrics.dateRowHeight }}
+      style={{
+        height: metrics.dateRowHeight,
+        paddingLeft: dayWindow.startIndex * metrics.cellWidth,
+      }}
     >
-      <Headings days={days} metrics={metrics} />
+      <Headings days={days} dayWindow={dayWindow} metrics={metrics} />
       {days.map(
         ({ date, label, holidayName }, dayIndex) =>
           holidayName !== undefined && (

@@ -4,28 +4,35 @@ import { View } from 'react-native';
 import { findTodayIndex } from '@/domain/grid/days';
 import { type GridMetrics, MIN_LEGIBLE_CELL_WIDTH } from '@/domain/grid/metrics';
 import { useThemeColors } from '@/hooks/ui/useTheme';
-import type { GridDay } from '@/types/grid';
+import type { DayWindow, GridDay } from '@/types/grid';
 
 interface DayLinesProps {
   days: GridDay[];
+  dayWindow: DayWindow;
   metrics: GridMetrics;
 }
 
 /** The vertical lines of every row, drawn once. The quarter zoom also marks today with one. */
-export const DayLines = memo(function DayLines({ days, metrics }: DayLinesProps): ReactNode {
+export const DayLines = memo(function DayLines({
+  days,
+  dayWindow,
+  metrics,
+}: DayLinesProps): ReactNode {
   const colors = useThemeColors();
-  const { cellWidth, dayCount, zoom } = metrics;
+  const { cellWidth, zoom } = metrics;
   const daysPerLine = cellWidth < MIN_LEGIBLE_CELL_WIDTH ? 7 : 1;
-  const lineCount = Math.round(dayCount / daysPerLine) - 1;
+  const lineDayIndexes = [...days.keys()]
+    .slice(dayWindow.startIndex + 1, dayWindow.endIndex)
+    .filter((dayIndex) => dayIndex % daysPerLine === 0);
   const todayIndex = findTodayIndex(days);
   return (
     <View className="pointer-events-none absolute inset-0">
-      {Array.from({ length: lineCount }, (_, lineIndex) => (
+      {lineDayIndexes.map((dayIndex) => (
         <View
-          key={lineIndex}
+          key={dayIndex}
           className="absolute bottom-0 top-0 w-px"
           style={{
-            left: (lineIndex + 1) * daysPerLine * cellWidth,
+            left: dayIndex * cellWidth,
             backgroundColor: colors['grid-line'],
           }}
         />

@@ -5,6 +5,7 @@ import { Text, View } from 'react-native';
 import { FONT_FAMILIES } from '@/constants/theme';
 import { type DayMask, getMaskRuns } from '@/domain/grid/days';
 import { getRunBounds, type GridMetrics, MIN_LEGIBLE_CELL_WIDTH } from '@/domain/grid/metrics';
+import type { DayWindow } from '@/types/grid';
 import type { RosterHeadcounts } from '@/types/rosters';
 
 const MAX_BAR_HEIGHT_RATIO = 0.7;
@@ -55,12 +56,14 @@ interface HeadcountRowProps {
   headcounts: RosterHeadcounts;
   /** Marks the days that are below a minimum. */
   shortageMask: DayMask;
+  dayWindow: DayWindow;
   metrics: GridMetrics;
 }
 
 export const HeadcountRow = memo(function HeadcountRow({
   headcounts,
   shortageMask,
+  dayWindow: { startIndex, endIndex },
   metrics,
 }: HeadcountRowProps): ReactNode {
   const totals = headcounts.day.map(
@@ -73,7 +76,7 @@ export const HeadcountRow = memo(function HeadcountRow({
       role="img"
       aria-label={`On site: ${Math.min(...totals)} to ${maxTotal} a day`}
       className="flex-row items-end border-b border-border bg-surface"
-      style={{ height: metrics.headcountRowHeight }}
+      style={{ height: metrics.headcountRowHeight, paddingLeft: startIndex * metrics.cellWidth }}
     >
       {getMaskRuns(shortageMask).map((run) => (
         <View
@@ -83,12 +86,12 @@ export const HeadcountRow = memo(function HeadcountRow({
           style={getRunBounds(run, metrics)}
         />
       ))}
-      {totals.map((total, dayIndex) => (
+      {totals.slice(startIndex, endIndex).map((total, dayOffset) => (
         <HeadcountCell
-          key={dayIndex}
+          key={startIndex + dayOffset}
           headcount={total}
           maxHeadcount={Math.max(maxTotal, 1)}
-          isShort={shortageMask[dayIndex] === '1'}
+          isShort={shortageMask[startIndex + dayOffset] === '1'}
           metrics={metrics}
         />
       ))}

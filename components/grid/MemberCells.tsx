@@ -16,7 +16,7 @@ import {
 } from '@/domain/grid/days';
 import { getRunBounds, type GridMetrics, MIN_LEGIBLE_CELL_WIDTH } from '@/domain/grid/metrics';
 import type { DayCode } from '@/types/calendar';
-import type { GridDay } from '@/types/grid';
+import type { DayWindow, GridDay } from '@/types/grid';
 import type { RosterRow } from '@/types/rosters';
 
 // Leaves room for the change mark above a bar and the warning mark below it.
@@ -27,6 +27,7 @@ interface MemberCellsProps {
   top: number;
   warningMask: DayMask;
   days: GridDay[];
+  dayWindow: DayWindow;
   metrics: GridMetrics;
 }
 
@@ -80,11 +81,18 @@ export const MemberCells = memo(function MemberCells({
   top,
   warningMask,
   days,
+  dayWindow,
   metrics,
 }: MemberCellsProps): ReactNode {
   const runs = getDayCodeRuns(row.dayCodes);
   // A run longer than a week and than the viewport is split, so that a letter stays in view.
   const maxBarLength = Math.max(7, Math.floor(metrics.viewportWidth / metrics.cellWidth));
+  const bars = runs
+    .flatMap((run) => splitRun(run, maxBarLength))
+    .filter(
+      (bar) =>
+        bar.startIndex < dayWindow.endIndex && bar.startIndex + bar.length > dayWindow.startIndex,
+    );
   return (
     <View
       accessible
@@ -93,7 +101,7 @@ export const MemberCells = memo(function MemberCells({
       className="absolute left-0 right-0 border-b border-border bg-surface"
       style={{ top, height: metrics.rowHeight }}
     >
-      {runs.flatMap((run) => splitRun(run, maxBarLength)).map((run) => renderRun(run, metrics))}
+      {bars.map((bar) => renderRun(bar, metrics))}
       {getMaskRuns(createSpanMask(days, row.overrides)).map((run) => (
         <View
           key={run.startIndex}

@@ -13,12 +13,12 @@ import { SelectionOutline } from '@/components/grid/SelectionOutline';
 import { createSpanMask } from '@/domain/grid/days';
 import { buildGridLayout, getSelectionRectangle } from '@/domain/grid/layout';
 import { countGroupRows } from '@/domain/grid/rows';
-import { getLayoutWindow } from '@/domain/grid/scrolling';
 import type { GridCommands } from '@/hooks/grid/gridCommands';
 import { useGridGestures } from '@/hooks/grid/useGridGestures';
 import { useGridMetrics } from '@/hooks/grid/useGridMetrics';
 import { type GridScrollerHandle, useGridScroll } from '@/hooks/grid/useGridScroll';
 import type { GridView } from '@/hooks/grid/useGridView';
+import { useMountedWindow } from '@/hooks/grid/useMountedWindow';
 import type { RosterHeadcounts } from '@/types/rosters';
 
 export interface RosterGridProps {
@@ -49,7 +49,8 @@ export function RosterGrid({
   const scroll = useGridScroll(scrollerRef, view, layout);
   const { drag, gestureHandlers } = useGridGestures(view, commands, scroll, layout);
 
-  const mounted = getLayoutWindow(layout, scroll.windowTop);
+  const mounted = useMountedWindow(layout, scroll, isMeasured);
+  const { dayWindow } = mounted;
   const selection = drag?.selection ?? view.selection;
   const rectangle = selection && getSelectionRectangle(selection, layout);
   const getWarningMask = (memberId: string | null): string =>
@@ -66,8 +67,13 @@ export function RosterGrid({
   );
   const frozenHeader = (
     <View>
-      <DateRow days={days} metrics={metrics} />
-      <HeadcountRow headcounts={headcounts} shortageMask={getWarningMask(null)} metrics={metrics} />
+      <DateRow days={days} dayWindow={dayWindow} metrics={metrics} />
+      <HeadcountRow
+        headcounts={headcounts}
+        shortageMask={getWarningMask(null)}
+        dayWindow={dayWindow}
+        metrics={metrics}
+      />
       {rectangle && (
         <View
           className="absolute h-[3px] bg-accent"
@@ -112,10 +118,11 @@ export function RosterGrid({
           top={top}
           warningMask={getWarningMask(row.memberId)}
           days={days}
+          dayWindow={dayWindow}
           metrics={metrics}
         />
       ))}
-      <DayLines days={days} metrics={metrics} />
+      <DayLines days={days} dayWindow={dayWindow} metrics={metrics} />
       {rectangle && <SelectionOutline rectangle={rectangle} hasFillHandle={commands !== null} />}
     </>
   );

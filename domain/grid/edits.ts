@@ -2,6 +2,7 @@ import { createSpanMask } from '@/domain/grid/days';
 import { getRangeRows, type GridExtent } from '@/domain/grid/selection';
 import type { CellRange, DayCodeBlock, GridDay, RowEdit } from '@/types/grid';
 import type { RosterRow } from '@/types/rosters';
+import { groupItems } from '@/utils/groupItems';
 
 /** Returns the one edit that spans every day on which row differs from dayCodes, or no edit. */
 export function diffRow(row: RosterRow, dayCodes: string): RowEdit[] {
@@ -26,21 +27,24 @@ export function diffRows(previousRows: RosterRow[], rows: RosterRow[]): RowEdit[
   );
 }
 
+function spliceEdit(rowDayCodes: string, { startIndex, dayCodes }: RowEdit): string {
+  const endIndex = startIndex + dayCodes.length;
+  return rowDayCodes.slice(0, startIndex) + dayCodes + rowDayCodes.slice(endIndex);
+}
+
 /** A row without an edit keeps its identity, so that the grid does not render it again. */
 export function applyEdits(rows: RosterRow[], edits: RowEdit[], isPublished: boolean): RosterRow[] {
   if (edits.length === 0) return rows;
-  const rowsByMemberId = new Map(rows.map((row) => [row.memberId, row]));
-  for (const { memberId, startIndex, dayCodes } of edits) {
-    const row = rowsByMemberId.get(memberId);
-    if (!row) continue;
-    const endIndex = startIndex + dayCodes.length;
-    rowsByMemberId.set(memberId, {
+  const editsByMemberId = groupItems(edits, ({ memberId }) => memberId);
+  return rows.map((row) => {
+    const rowEdits = editsByMemberId.get(row.memberId);
+    if (!rowEdits) return row;
+    return {
       ...row,
-      dayCodes: row.dayCodes.slice(0, startIndex) + dayCodes + row.dayCodes.slice(endIndex),
+      dayCodes: rowEdits.reduce(spliceEdit, row.dayCodes),
       publishedDayCodes: isPublished ? (row.publishedDayCodes ?? row.dayCodes) : null,
-    });
-  }
-  return [...rowsByMemberId.values()];
+    };
+  });
 }
 
 export function readBlock(rows: RosterRow[], range: CellRange): DayCodeBlock {

@@ -1,9 +1,9 @@
 import type { GridLayout } from '@/domain/grid/layout';
 import type { GridMetrics } from '@/domain/grid/metrics';
 import { clampNumber } from '@/domain/grid/selection';
-import type { GridCell, Point } from '@/types/grid';
+import type { DayWindow, GridCell, Point } from '@/types/grid';
 
-const OVERSCAN_ROW_COUNT = 6;
+const OVERSCAN_ROW_COUNT = 7;
 const WINDOW_STEP_ROW_COUNT = 2;
 // A finger cannot pass the right edge of the screen, so scrolling starts just inside it.
 const RIGHT_EDGE_WIDTH = 20;
@@ -14,19 +14,29 @@ export function getWindowTop(scrollY: number, { rowHeight }: GridMetrics): numbe
   return Math.max(0, Math.floor(scrollY / stepHeight) * stepHeight);
 }
 
-/** Returns the part of layout to mount: the viewport at windowTop and a margin on both sides. */
-export function getLayoutWindow(
+export type RowWindow = Pick<GridLayout, 'crews' | 'rows'>;
+
+/** Returns the viewport at windowTop, with overscanRowCount rows on both sides. */
+export function getRowWindow(
   layout: GridLayout,
   windowTop: number,
-): Pick<GridLayout, 'crews' | 'rows'> {
-  const { rowHeight } = layout.metrics;
+  overscanRowCount = OVERSCAN_ROW_COUNT,
+): RowWindow {
+  const overscanHeight = overscanRowCount * layout.metrics.rowHeight;
   // After a filter shortens layout, windowTop is stale until the next scroll event.
   const viewportTop = clampNumber(windowTop, 0, layout.height - layout.viewportHeight);
-  const minTop = viewportTop - OVERSCAN_ROW_COUNT * rowHeight;
-  const maxTop =
-    viewportTop + layout.viewportHeight + (OVERSCAN_ROW_COUNT + WINDOW_STEP_ROW_COUNT) * rowHeight;
+  const minTop = viewportTop - overscanHeight;
+  const maxTop = viewportTop + layout.viewportHeight + overscanHeight;
   const isMounted = ({ top }: { top: number }): boolean => top >= minTop && top < maxTop;
   return { crews: layout.crews.filter(isMounted), rows: layout.rows.filter(isMounted) };
+}
+
+export function getVisibleDayWindow(scrollX: number, metrics: GridMetrics): DayWindow {
+  const { cellWidth, viewportWidth, dayCount } = metrics;
+  return {
+    startIndex: Math.floor(scrollX / cellWidth),
+    endIndex: Math.min(dayCount, Math.ceil((scrollX + viewportWidth) / cellWidth)),
+  };
 }
 
 function clampScrollOffset(offset: Point, layout: GridLayout): Point {

@@ -48,9 +48,13 @@ export function summarizeSelection(
     startDate <= lastDay.date && endDate >= firstDay.date;
 
   const override = selectedRows.flatMap((row) => row.overrides).find(isSelected);
-  const warning = [...selectedRows.map((row) => row.memberId), null]
+  const warnings = [...selectedRows.map((row) => row.memberId), null]
     .flatMap((memberId) => warningsByMemberId.get(memberId) ?? [])
-    .find(isSelected);
+    .filter(isSelected);
+  // The warnings list selects exactly the days of the warning that was pressed.
+  const exactWarning = warnings.find(
+    ({ startDate, endDate }) => startDate === firstDay.date && endDate === lastDay.date,
+  );
   const isOneRow = selectedRows.length === 1;
   return {
     title: isOneRow ? selectedRows[0].name : formatCount(selectedRows.length, 'person', 'people'),
@@ -58,7 +62,7 @@ export function summarizeSelection(
       dayCount === 1
         ? formatDate(firstDay.date)
         : `${formatDateRange(firstDay.date, lastDay.date)} · ${dayCount} days`,
-    warningMessage: warning?.message,
+    warningMessage: (exactWarning ?? warnings.at(0))?.message,
     overrideNote: override && OVERRIDE_NOTES[override.kind],
     cellNote:
       isOneRow && dayCount === 1

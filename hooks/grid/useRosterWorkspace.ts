@@ -24,6 +24,7 @@ export interface RosterWorkspace {
   /** The open sheets, with the topmost last. */
   sheetNames: GridSheetName[];
   openSheet: (sheetName: GridSheetName) => void;
+  closeTopSheet: () => void;
   closeSheets: () => void;
 }
 
@@ -43,6 +44,7 @@ export function useRosterWorkspace(quarterStart: CalendarDate): RosterWorkspace 
     isSuperintendent: site.accessLevel === 'superintendent',
     sheetNames,
     openSheet: (sheetName) => setSheetNames([...new Set([...sheetNames, sheetName])]),
+    closeTopSheet: () => setSheetNames(sheetNames.slice(0, -1)),
     closeSheets: () => setSheetNames([]),
   };
 }

@@ -23,7 +23,7 @@ export function WarningsSheet({ workspace, warnings }: WarningsSheetProps): Reac
       overline={formatQuarter(workspace.rosterKey.quarterStart)}
       title={formatCount(warnings.length, 'warning')}
       hasOwnScroll
-      onClose={workspace.closeSheets}
+      onClose={workspace.closeTopSheet}
     >
       <FlashList
         data={warnings}

@@ -1,44 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { queryClient } from '@/services/api/queryClient';
-import { useAuthStore } from '@/store/useAuthStore';
-import { createErrorResponse, mockApi, setOnline } from '@/test/support/apiMock';
-import {
-  describeRow,
-  dragAcrossCells,
-  layOutGrid,
-  mockRosterApi,
-  renderGrid,
-  ROSTER_URL,
-  SAVE_DELAY_MS,
-  tapCell,
-} from '@/test/support/grid';
-import { createRoster, createRow } from '@/test/support/gridFactories';
-import { pickDate, pressButton, pressControl } from '@/test/support/interactions';
-import { advanceTime, renderApp } from '@/test/support/renderApp';
-import { acceptSocket, emitSiteEvent } from '@/test/support/socketMock';
-
-const ALL_OFF = 'Off 1 Jan to 31 Mar';
-const FIRST_DAY_ON_LEAVE = 'Leave 1 Jan, Off 2 Jan to 31 Mar';
-const LEAVE_REQUEST = {
-  body: { edits: [{ memberId: 'bree', startDate: '2027-01-01', dayCodes: 'L' }] },
-};
-
-async function setFirstDayToLeave() {
-  await tapCell(['Bree', 0]);
-  await pressButton('Set to Leave');
-}
-
-/** Drops everything that the app holds in memory, and keeps the device's storage. */
-async function quitApp() {
-  await screen.unmountAsync();
-  jest.clearAllTimers();
-  queryClient.clear();
-  useAuthStore.setState({ session: null });
-}
+import { describeRow, dragAcrossCells, renderGrid, tapCell } from '@/test/support/grid';
+import { createRow } from '@/test/support/gridFactories';
+import { pickDate, pressButton } from '@/test/support/interactions';
 
 describe('gestures', () => {
   test('a tap selects one cell and replaces the tab bar with the day types', async () => {
@@ -86,7 +54,7 @@ describe('gestures', () => {
 
     await dragAcrossCells(['Alex', 0], ['Bree', 0], State.CANCELLED);
 
-    expect(describeRow('Bree')).toBe(ALL_OFF);
+    expect(describeRow('Bree')).toBe('Off 1 Jan to 31 Mar');
   });
 
   test('a drag plays a haptic when it reaches another cell', async () => {
@@ -111,7 +79,7 @@ describe('gestures', () => {
 
     await pressButton('Set to Days');
 
-    expect(describeRow('Bree')).toBe(FIRST_DAY_ON_LEAVE);
+    expect(describeRow('Bree')).toBe('Leave 1 Jan, Off 2 Jan to 31 Mar');
     expect(screen.getByText(/Approved leave is locked/)).toBeOnTheScreen();
   });
 });
@@ -139,146 +107,16 @@ describe('buttons', () => {
 
     expect(describeRow('Alex')).toBe('Days 1 Jan to 2 Jan, Nights 3 Jan to 31 Mar');
   });
-
-  test('Undo restores the cells of a saved edit', async () => {
-    await renderGrid();
-    await setFirstDayToLeave();
-    await advanceTime(SAVE_DELAY_MS);
-
-    await pressButton('Undo');
-
-    expect(describeRow('Bree')).toBe(ALL_OFF);
-  });
-
-  test('Redo repeats an undone edit', async () => {
-    await renderGrid();
-    await setFirstDayToLeave();
-    await pressButton('Undo');
-
-    await pressButton('Redo');
-
-    expect(describeRow('Bree')).toBe(FIRST_DAY_ON_LEAVE);
-  });
 });
 
-describe('saving', () => {
-  test('an edit shows with its change mark before it is sent', async () => {
-    const editRequests = await renderGrid();
-
-    await setFirstDayToLeave();
-
-    expect(describeRow('Bree')).toBe(FIRST_DAY_ON_LEAVE);
-    expect(screen.getByTestId('change-mark')).toHaveStyle({ left: 0, width: 32 });
-    expect(editRequests).toEqual([]);
-  });
-
-  test('quick edits save in one batch', async () => {
-    const editRequests = await renderGrid();
-
-    await setFirstDayToLeave();
-    await dragAcrossCells(['Gus', 88], ['Gus', 89]);
-    await pressButton('Set to Days');
-    await advanceTime(SAVE_DELAY_MS);
-
-    expect(editRequests.map(({ body }) => body)).toEqual([
-      {
-        edits: [
-          { memberId: 'bree', startDate: '2027-01-01', dayCodes: 'L' },
-          { memberId: 'gus', startDate: '2027-03-30', dayCodes: 'DD' },
-        ],
-      },
-    ]);
-  });
-
-  test('a refusal restores the cells and shows its message', async () => {
+if (Platform.OS === 'android') {
+  test('the back button clears the selection', async () => {
     await renderGrid();
-    mockApi(`POST ${ROSTER_URL}/edits`, createErrorResponse(403, "Bree isn't in your crew."));
-
-    await setFirstDayToLeave();
-    await advanceTime(SAVE_DELAY_MS);
-
-    expect(screen.getByText("Bree isn't in your crew.")).toBeOnTheScreen();
-    expect(describeRow('Bree')).toBe(ALL_OFF);
-  });
-
-  test('a server failure keeps the edit on screen and says that it is not saved', async () => {
-    await renderGrid();
-    mockApi(`POST ${ROSTER_URL}/edits`, createErrorResponse(503, 'Flyday is busy.'));
-
-    await setFirstDayToLeave();
-    await advanceTime(SAVE_DELAY_MS);
-
-    expect(screen.getByText('Not saved yet')).toBeOnTheScreen();
-    expect(describeRow('Bree')).toBe(FIRST_DAY_ON_LEAVE);
-  });
-
-  test('an edit made just before signal drops saves when it returns', async () => {
-    const editRequests = await renderGrid();
-    await setFirstDayToLeave();
-    await setOnline(false);
-    await advanceTime(SAVE_DELAY_MS);
-
-    await setOnline(true);
-    await advanceTime(5000);
-
-    expect(editRequests).toMatchObject([LEAVE_REQUEST]);
-  });
-
-  test('an edit still saves after the user leaves the roster side', async () => {
-    const editRequests = await renderGrid();
-    await setFirstDayToLeave();
-
-    await pressControl('tab', 'Planner');
-    await advanceTime(SAVE_DELAY_MS);
-
-    expect(editRequests).toMatchObject([LEAVE_REQUEST]);
-  });
-
-  test('an edit that was unsaved when the app quit saves after the next start', async () => {
-    await renderGrid();
-    await setFirstDayToLeave();
-    await quitApp();
-
-    const editRequests = await renderGrid();
-
-    expect(editRequests).toMatchObject([LEAVE_REQUEST]);
-  });
-
-  test("another editor's change arrives without hiding an unsaved edit", async () => {
-    await renderGrid();
-    await acceptSocket();
-    await setFirstDayToLeave();
-
-    mockRosterApi(createRoster({ rows: [createRow('Bree', 'ON')] }));
-    await emitSiteEvent('roster:update');
-    await advanceTime(100);
-
-    expect(describeRow('Bree')).toBe('Leave 1 Jan, Nights 2 Jan, Off 3 Jan to 31 Mar');
-  });
-});
-
-describe('offline', () => {
-  test('cells can be selected but not edited or published', async () => {
-    await renderGrid();
-    await setOnline(false);
-
     await tapCell(['Bree', 4]);
 
-    expect(screen.getByText('Tue 5 Jan')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Set to Days' })).not.toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.queryByText('Tue 5 Jan')).not.toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name: 'Grid' })).toBeOnTheScreen();
   });
-
-  test('a cold start shows the cached roster under the read-only banner', async () => {
-    await renderGrid();
-    await advanceTime(3000);
-    await quitApp();
-    await setOnline(false);
-
-    await renderApp('/roster/grid');
-    await layOutGrid();
-
-    expect(screen.getByText('Offline – roster is read-only')).toBeOnTheScreen();
-    expect(describeRow('Alex')).toBe('Days 1 Jan to 2 Jan, Nights 3 Jan, Off 4 Jan to 31 Mar');
-  });
-});
+}

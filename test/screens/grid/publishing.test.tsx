@@ -30,7 +30,6 @@ const DRAFT_DIFF: RosterDiff = {
   changedCellCount: 1,
   addedCellCount: 0,
   removedCellCount: 0,
-  memberCount: 1,
   nextOffset: null,
   changes: [
     {
@@ -158,6 +157,17 @@ describe('publishing', () => {
     expect(await screen.findByText('Sun 3 Jan')).toBeOnTheScreen();
     expect(screen.getByText('Gus is on for 22 days straight.')).toBeOnTheScreen();
     expect(requests).toEqual([]);
+  });
+
+  test('closing the full warnings list returns to the review', async () => {
+    await renderGrid({ warnings: Array(4).fill(createWarning()) });
+    await pressButton('Publish');
+    await pressButton('See all warnings');
+
+    await fireEventAsync.press(screen.getAllByRole('button', { name: 'Close' })[1]);
+
+    expect(screen.getByText('Review and publish')).toBeOnTheScreen();
+    expect(screen.queryByText('4 warnings')).not.toBeOnTheScreen();
   });
 
   test('a pending edit is saved first, and its revision is published', async () => {
