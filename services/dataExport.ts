@@ -9,6 +9,7 @@ import type { RecordsByKind } from '@/types/planner';
 const BYTE_ORDER_MARK = '\uFEFF';
 // Papa Parse's default pattern misses a formula that contains a line break.
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+const LEADING_COLUMNS = ['id', 'date', 'effectiveFromDate', 'name', 'habitName', 'type'];
 
 interface DataExport {
   content: ArrayBuffer;
@@ -45,11 +46,18 @@ function formatCell(value: unknown): unknown {
   return typeof value === 'object' && value !== null ? JSON.stringify(value) : value;
 }
 
+/** The key order of a record depends on whether it has synced, so it is not used. */
+function listColumns(row: object): string[] {
+  const leadingColumns = LEADING_COLUMNS.filter((column) => column in row);
+  return [...new Set([...leadingColumns, ...Object.keys(row).sort()])];
+}
+
 function formatCsv(rows: object[]): string {
   const flatRows = rows.map((row) =>
     Object.fromEntries(Object.entries(row).map(([column, value]) => [column, formatCell(value)])),
   );
-  return BYTE_ORDER_MARK + unparse(flatRows, { escapeFormulae: FORMULA_PATTERN });
+  const options = { columns: listColumns(rows[0]), escapeFormulae: FORMULA_PATTERN };
+  return BYTE_ORDER_MARK + unparse(flatRows, options);
 }
 
 /** Builds a zip of flyday.json, a CSV file per kind that has records, and the ticket photos. */

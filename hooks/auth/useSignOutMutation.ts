@@ -35,8 +35,9 @@ export function useSignOutMutation(): ApiMutation<void> {
         isDestructive: true,
       }));
     if (!isConfirmed) return;
-    // Without signal the session cannot be revoked. It expires unused, since its token is deleted.
-    await Promise.allSettled([apiClient.POST('/auth/logout')]);
+    // Not awaited, so that sign-out is immediate on a weak signal. If the request fails, the
+    // session expires unused, because the device deletes its token.
+    void Promise.allSettled([apiClient.POST('/auth/logout')]);
     await removeUserFromDevice(userId);
   }
 

@@ -1,0 +1,76 @@
+import { readFile } from 'node:fs/promises';
+
+import JSZip from 'jszip';
+
+import {
+  callApi,
+  createAccount,
+  createEmailAddress,
+  openApp,
+  readSignInCode,
+} from '@/test/e2e/support/accounts';
+import { expect, test } from '@/test/e2e/support/fixtures';
+import { writePlannerRecords } from '@/test/e2e/support/plannerRecords';
+import { createSiteWithMembers } from '@/test/e2e/support/sites';
+import { createDayEntryWrite } from '@/test/support/patterns';
+
+test('a new user creates an account with a password and reaches onboarding', async ({ page }) => {
+  const credentials = { email: createEmailAddress(), password: 'correct horse' };
+  await page.goto('/');
+
+  await page.getByRole('button', { name: 'Create an account' }).click();
+  await expect(page.getByRole('heading', { name: 'Create an account' })).toBeVisible();
+  await page.getByRole('textbox', { name: 'Email' }).fill(credentials.email);
+  await page.getByRole('button', { name: 'Send my code' }).click();
+  await expect(page.getByLabel('6-digit code')).toBeVisible();
+  await page.getByLabel('6-digit code').fill(await readSignInCode(credentials.email));
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByLabel('Your name').fill('Jamie Lee');
+  await page.getByLabel('Password (optional)').fill(credentials.password);
+  await page.getByRole('button', { name: 'Get started' }).click();
+
+  await expect(page.getByRole('button', { name: 'Use this swing' })).toBeVisible();
+  const { user } = await callApi(null, 'POST /auth/login', credentials);
+  expect(user.displayName).toBe('Jamie Lee');
+});
+
+test('acceptance 12: with the default side set to Roster, a relaunch opens the Roster tab', async ({
+  page,
+  context,
+}) => {
+  const { session } = await createSiteWithMembers([{ name: 'Priya Nair' }]);
+  await openApp(page, session, '/settings');
+  await page.getByRole('radio', { name: 'Roster' }).click();
+  await expect(page.getByRole('radio', { name: 'Roster' })).toBeChecked();
+
+  await page.close();
+  const relaunchedPage = await context.newPage();
+  await relaunchedPage.goto('/');
+
+  await expect(relaunchedPage.getByRole('tab', { name: 'Roster', selected: true })).toBeVisible();
+  await expect(relaunchedPage).toHaveURL(/\/roster\/grid/);
+});
+
+test('the data export downloads as a zip', async ({ page }) => {
+  const session = await createAccount();
+  await writePlannerRecords(session, [createDayEntryWrite('2027-03-10', { type: 'sick' })]);
+  await openApp(page, session, '/settings');
+
+  const downloading = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Export my data' }).click();
+
+  const zip = await JSZip.loadAsync(await readFile(await (await downloading).path()));
+  expect(await zip.file('csv/dayEntries.csv')!.async('string')).toContain('2027-03-10,sick');
+});
+
+test('deleting the account returns to Sign-in and revokes the token', async ({ page }) => {
+  const session = await createAccount();
+  await openApp(page, session, '/settings');
+
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await page.getByRole('checkbox', { name: 'I understand' }).click();
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect(callApi(session, 'GET /me')).rejects.toThrow('401');
+});
