@@ -26,7 +26,7 @@ TICKET_NAMES_BY_ROLE = {
 }
 # Days from today. None means that the member does not hold the ticket.
 EXPIRY_OFFSET_OVERRIDES = {
-    ("Erin Moss", "High Risk Work Licence"): -4,
+    ("Erin Moss", "CPR"): -4,
     ("Pia Novak", "Working at Heights"): -7,
     ("Cody Ngata", "Confined Space"): 12,
     ("Dev Patel", "First Aid"): 21,

@@ -8,7 +8,7 @@ from flyday.database import db
 from flyday.dependencies import get_dependencies, get_settings
 from flyday.errors import ApiError
 
-blueprint = APIBlueprint("billing", __name__)
+blueprint = APIBlueprint("billing", __name__, cli_group="billing")
 blueprint.cli.add_command(set_plan)
 
 

@@ -5,6 +5,7 @@ from apiflask import APIBlueprint, EmptySchema
 from flyday.auth.sessions import token_auth
 from flyday.database import db
 from flyday.sites.access import require_superintendent, require_supervisor
+from flyday.sites.crews import rename_crew
 from flyday.sites.locking import lock_site
 from flyday.sites.member_removal import archive_member, unlink_member
 from flyday.sites.members import (
@@ -14,7 +15,12 @@ from flyday.sites.members import (
     list_members,
     update_member,
 )
-from flyday.sites.schemas import MemberListResponse, MemberRequest, MemberResponse
+from flyday.sites.schemas import (
+    CrewRenameRequest,
+    MemberListResponse,
+    MemberRequest,
+    MemberResponse,
+)
 from flyday.sites.ticket_types import list_ticket_types
 
 blueprint = APIBlueprint("members", __name__)
@@ -72,5 +78,17 @@ def delete_member_link(site_id: UUID, member_id: UUID) -> str:
     access = require_superintendent(site_id)
     lock_site(site_id)
     unlink_member(access, get_manageable_member(access, member_id))
+    db.session.commit()
+    return ""
+
+
+@blueprint.post("/sites/<uuid:site_id>/crews/rename")
+@blueprint.auth_required(token_auth)
+@blueprint.input(CrewRenameRequest, arg_name="body")
+@blueprint.output(EmptySchema, status_code=204)
+def post_crew_rename(site_id: UUID, body: CrewRenameRequest) -> str:
+    access = require_superintendent(site_id)
+    lock_site(site_id)
+    rename_crew(access, body.crew_name, body.new_name)
     db.session.commit()
     return ""

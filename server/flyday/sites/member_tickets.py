@@ -7,7 +7,8 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from flyday.database import db
-from flyday.sites.models import CrewMember, CrewTicket, TicketType
+from flyday.sites.member_filter import MemberIds, match_members
+from flyday.sites.models import CrewMember, CrewTicket, RequiredTicket, TicketType
 from flyday.sites.required_tickets import get_required_ticket_names
 from flyday.sites.ticket_types import list_ticket_types, normalize_ticket_name
 from flyday.sites.wallet_tickets import get_shared_tickets
@@ -29,7 +30,9 @@ class MemberTickets:
         return on_date <= self.get_last_valid_date(name)
 
 
-def get_recorded_expiry_dates(site_id: UUID) -> dict[UUID, ExpiryDates]:
+def get_recorded_expiry_dates(
+    site_id: UUID, member_ids: MemberIds = None
+) -> dict[UUID, ExpiryDates]:
     """Return the site's own records by member id. A member with none has no entry."""
     statement = (
         select(
@@ -38,7 +41,7 @@ def get_recorded_expiry_dates(site_id: UUID) -> dict[UUID, ExpiryDates]:
             func.array_agg(CrewTicket.expiry_date),
         )
         .join(TicketType)
-        .where(TicketType.site_id == site_id)
+        .where(TicketType.site_id == site_id, match_members(CrewTicket.member_id, member_ids))
         .group_by(CrewTicket.member_id)
     )
     return {
@@ -47,25 +50,67 @@ def get_recorded_expiry_dates(site_id: UUID) -> dict[UUID, ExpiryDates]:
     }
 
 
-def get_member_tickets(site_id: UUID) -> dict[UUID, MemberTickets]:
-    """Return an entry for every member of the site, archived ones included.
-
-    Of a site record and the shared wallet tickets with a matching name, the latest expiry counts.
-    """
-    required_names = get_required_ticket_names(site_id)
-    expiry_dates = get_recorded_expiry_dates(site_id)
-    tickets_by_member_id = {
-        member_id: MemberTickets(required_names.get(member_id, []), expiry_dates.get(member_id, {}))
-        for member_id in db.session.scalars(select(CrewMember.id).filter_by(site_id=site_id))
-    }
-
+def get_shared_last_valid_dates(
+    site_id: UUID, member_ids: MemberIds = None
+) -> dict[UUID, dict[str, date]]:
+    """Return, by member id and type name, the latest expiry among the shared wallet tickets."""
     names_by_key = {
         ticket_type.name_key: ticket_type.name for ticket_type in list_ticket_types(site_id)
     }
-    shared_tickets_by_member_id = get_shared_tickets(site_id)
-    for member_id, tickets in tickets_by_member_id.items():
-        for shared_ticket in shared_tickets_by_member_id.get(member_id, []):
-            name = names_by_key.get(normalize_ticket_name(shared_ticket.name))
-            if name and not tickets.is_valid_on(name, shared_ticket.expiry_date or date.max):
-                tickets.expiry_dates[name] = shared_ticket.expiry_date
+    last_valid_dates: dict[UUID, dict[str, date]] = {}
+    for member_id, tickets in get_shared_tickets(site_id, member_ids).items():
+        dates = last_valid_dates[member_id] = {}
+        for ticket in tickets:
+            if name := names_by_key.get(normalize_ticket_name(ticket.name)):
+                dates[name] = max(dates.get(name, date.min), ticket.expiry_date or date.max)
+    return last_valid_dates
+
+
+def get_member_tickets(site_id: UUID, member_ids: MemberIds = None) -> dict[UUID, MemberTickets]:
+    """Return an entry for each of member_ids, by default every member, archived ones included.
+
+    Of a site record and the shared wallet tickets with a matching name, the latest expiry counts.
+    """
+    required_names = get_required_ticket_names(site_id, member_ids)
+    expiry_dates = get_recorded_expiry_dates(site_id, member_ids)
+    shared_dates = get_shared_last_valid_dates(site_id, member_ids)
+    if member_ids is None:
+        member_ids = db.session.scalars(select(CrewMember.id).filter_by(site_id=site_id)).all()
+    tickets_by_member_id = {
+        member_id: MemberTickets(required_names.get(member_id, []), expiry_dates.get(member_id, {}))
+        for member_id in member_ids
+    }
+    for member_id, dates in shared_dates.items():
+        tickets = tickets_by_member_id[member_id]
+        for name, last_date in dates.items():
+            if not tickets.is_valid_on(name, last_date):
+                tickets.expiry_dates[name] = None if last_date == date.max else last_date
     return tickets_by_member_id
+
+
+def list_lapsing_tickets(site_id: UUID, end_date: date) -> list[tuple[UUID, str, date]]:
+    """Return (member id, name, last valid date) per required ticket that is invalid on end_date.
+
+    The date is date.min for a ticket that is not held. Unlike get_member_tickets, this leaves the
+    valid records in the database.
+    """
+    statement = (
+        select(RequiredTicket.member_id, TicketType.name, CrewTicket.expiry_date)
+        .join(TicketType, TicketType.id == RequiredTicket.ticket_type_id)
+        .outerjoin(
+            CrewTicket,
+            (CrewTicket.member_id == RequiredTicket.member_id)
+            & (CrewTicket.ticket_type_id == RequiredTicket.ticket_type_id),
+        )
+        .where(TicketType.site_id == site_id)
+        .where(CrewTicket.member_id.is_(None) | (CrewTicket.expiry_date < end_date))
+        .order_by(TicketType.name)
+    )
+    shared_dates = get_shared_last_valid_dates(site_id)
+    lapsing_tickets = []
+    for member_id, name, expiry_date in db.session.execute(statement):
+        shared_date = shared_dates.get(member_id, {}).get(name, date.min)
+        last_valid_date = max(expiry_date or date.min, shared_date)
+        if last_valid_date < end_date:
+            lapsing_tickets.append((member_id, name, last_valid_date))
+    return lapsing_tickets

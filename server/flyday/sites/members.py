@@ -10,6 +10,7 @@ from flyday.database import db
 from flyday.errors import FieldError, ForbiddenError, NotFoundError
 from flyday.sites.access import SiteAccess, select_subtree_ids
 from flyday.sites.changes import record_site_change
+from flyday.sites.member_filter import MemberIds, match_members
 from flyday.sites.models import AccessLevel, CrewMember, Invitation
 from flyday.sites.phones import InvalidPhoneError, normalize_phone
 from flyday.sites.plans import require_member_capacity
@@ -51,8 +52,8 @@ def get_manageable_member(access: SiteAccess, member_id: UUID) -> CrewMember:
     return member
 
 
-def list_members(access: SiteAccess, member_id: UUID | None = None) -> list[MemberResponse]:
-    """Return the active members that access can see, or only member_id, sorted by name."""
+def list_members(access: SiteAccess, member_ids: MemberIds = None) -> list[MemberResponse]:
+    """Return the active members among member_ids that access can see, sorted by name."""
     has_invitation = exists().where(
         Invitation.member_id == CrewMember.id, Invitation.expires_at > get_current_time()
     )
@@ -69,11 +70,10 @@ def list_members(access: SiteAccess, member_id: UUID | None = None) -> list[Memb
             has_invitation.label("is_invited"),
         )
         .where(CrewMember.site_id == access.site.id, CrewMember.archived_at.is_(None))
+        .where(match_members(CrewMember.id, member_ids))
         .order_by(func.lower(CrewMember.name), CrewMember.id)
     )
-    if member_id is not None:
-        statement = statement.where(CrewMember.id == member_id)
-    required_names = get_required_ticket_names(access.site.id)
+    required_names = get_required_ticket_names(access.site.id, member_ids)
     return [
         MemberResponse(
             id=row.id,
@@ -155,7 +155,7 @@ def add_member(access: SiteAccess, request: MemberRequest) -> MemberResponse:
     if member.access_level != "worker":
         action += f" with {member.access_level} access"
     record_site_change(access, "crew", action, member.id)
-    return list_members(access, member.id)[0]
+    return list_members(access, [member.id])[0]
 
 
 def describe_member_changes(site_id: UUID, old: MemberResponse, new: MemberResponse) -> list[str]:
@@ -173,7 +173,7 @@ def describe_member_changes(site_id: UUID, old: MemberResponse, new: MemberRespo
 
 
 def update_member(access: SiteAccess, member: CrewMember, request: MemberRequest) -> MemberResponse:
-    [old] = list_members(access, member.id)
+    [old] = list_members(access, [member.id])
     save_member(access, member, request)
     if member.access_level != old.access_level:
         if member.access_level == "superintendent":
@@ -181,7 +181,7 @@ def update_member(access: SiteAccess, member: CrewMember, request: MemberRequest
             db.session.execute(delete(Invitation).filter_by(member_id=member.id))
         if member.user_id is not None:
             close_site_sockets(member.site_id, member.user_id)
-    [new] = list_members(access, member.id)
+    [new] = list_members(access, [member.id])
     if changes := describe_member_changes(member.site_id, old, new):
         record_site_change(access, "crew", f"changed {old.name}'s {', '.join(changes)}", member.id)
     return new

@@ -3,16 +3,17 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 
 from flyday.database import db
+from flyday.sites.member_filter import MemberIds, match_members
 from flyday.sites.models import CrewMember, RequiredTicket, TicketType
 from flyday.sites.ticket_types import ensure_ticket_types
 
 
-def get_required_ticket_names(site_id: UUID) -> dict[UUID, list[str]]:
+def get_required_ticket_names(site_id: UUID, member_ids: MemberIds = None) -> dict[UUID, list[str]]:
     """Return sorted ticket type names by member id. A member who needs none has no entry."""
     statement = (
         select(RequiredTicket.member_id, func.array_agg(TicketType.name))
         .join(TicketType)
-        .where(TicketType.site_id == site_id)
+        .where(TicketType.site_id == site_id, match_members(RequiredTicket.member_id, member_ids))
         .group_by(RequiredTicket.member_id)
     )
     return {member_id: sorted(names) for member_id, names in db.session.execute(statement)}

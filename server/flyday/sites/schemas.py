@@ -120,6 +120,11 @@ class MemberListResponse(ApiModel):
     ticket_names: list[str]
 
 
+class CrewRenameRequest(ApiModel):
+    crew_name: Name
+    new_name: Name
+
+
 class InvitationResponse(ApiModel):
     url: str
     expires_at: datetime
@@ -166,7 +171,7 @@ class SharedTicketResponse(ApiModel):
 
 
 class CrewTicketRowResponse(ApiModel):
-    """recorded_expiry_dates has the site's records; expiry_dates also counts shared_tickets."""
+    """expiry_dates merges the site's records with shared_tickets."""
 
     member_id: UUID
     name: str
@@ -174,7 +179,9 @@ class CrewTicketRowResponse(ApiModel):
     crew_name: str
     required_tickets: list[str]
     expiry_dates: dict[str, date | None]
-    recorded_expiry_dates: dict[str, date | None]
+    recorded_expiry_dates: dict[str, date | None] | None = Field(
+        description="The site's records alone. Null without shared tickets: use expiryDates."
+    )
     shared_tickets: list[SharedTicketResponse]
 
 

@@ -51,7 +51,10 @@ def connect_socket(auth: object = None) -> bool:
     return True
 
 
-def disconnect_socket(_reason: str) -> None:
+def disconnect_socket(reason: str) -> None:
+    # close_sockets has deleted the row, and calls this while its session is still committing.
+    if reason == socketio.reason.SERVER_DISCONNECT:
+        return
     db.session.execute(delete(SocketConnection).filter_by(socket_id=get_socket_id()))
     db.session.commit()
 

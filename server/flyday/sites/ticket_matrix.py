@@ -38,9 +38,9 @@ def build_ticket_matrix(access: SiteAccess) -> CrewTicketMatrixResponse:
     ).all()
     ticket_types = list_ticket_types(site_id)
     names_by_key = {ticket_type.name_key: ticket_type.name for ticket_type in ticket_types}
-    member_tickets = get_member_tickets(site_id)
-    recorded_expiry_dates = get_recorded_expiry_dates(site_id)
-    shared_tickets = get_shared_tickets(site_id)
+    member_tickets = get_member_tickets(site_id, access.visible_member_ids)
+    shared_tickets = get_shared_tickets(site_id, access.visible_member_ids)
+    recorded_dates = get_recorded_expiry_dates(site_id, shared_tickets.keys())
 
     def build_shared_ticket(ticket: TicketData) -> SharedTicketResponse:
         name = names_by_key.get(normalize_ticket_name(ticket.name), ticket.name)
@@ -56,7 +56,9 @@ def build_ticket_matrix(access: SiteAccess) -> CrewTicketMatrixResponse:
                 crew_name=crew_name,
                 required_tickets=member_tickets[member_id].required_names,
                 expiry_dates=member_tickets[member_id].expiry_dates,
-                recorded_expiry_dates=recorded_expiry_dates.get(member_id, {}),
+                recorded_expiry_dates=(
+                    recorded_dates.get(member_id, {}) if member_id in shared_tickets else None
+                ),
                 shared_tickets=list(map(build_shared_ticket, shared_tickets.get(member_id, []))),
             )
             for member_id, name, role, crew_name in members

@@ -10,16 +10,18 @@ from flyday.planner.models import PlannerRecord
 from flyday.planner.mutations import save_records
 from flyday.planner.reading import get_records
 from flyday.planner.record_schemas import TicketData
+from flyday.sites.member_filter import MemberIds, match_members
 from flyday.sites.models import CrewMember
 
 
-def get_shared_tickets(site_id: UUID) -> dict[UUID, list[TicketData]]:
+def get_shared_tickets(site_id: UUID, member_ids: MemberIds = None) -> dict[UUID, list[TicketData]]:
     """Return the tickets by member id. A member who shares none has no entry."""
     statement = (
         select(CrewMember.id, PlannerRecord.data)
         .join(PlannerRecord, PlannerRecord.user_id == CrewMember.user_id)
         .where(
             CrewMember.site_id == site_id,
+            match_members(CrewMember.id, member_ids),
             PlannerRecord.kind == "ticket",
             PlannerRecord.data["sharedWithSiteId"].astext == str(site_id),
         )

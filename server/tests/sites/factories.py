@@ -1,3 +1,7 @@
+from sqlalchemy import select
+
+from flyday.audit.models import AuditEvent
+from flyday.database import db
 from flyday.sites.models import CrewTicket, RequiredTicket
 from flyday.sites.ticket_types import ensure_ticket_types
 from tests.factories import create_crew_member, create_user, save_row
@@ -23,3 +27,31 @@ def create_linked_member(site, **columns):
     """Return a new user and their crew record on site."""
     user = create_user()
     return user, create_crew_member(site, user_id=user.id, **columns)
+
+
+def build_member_body(**fields):
+    defaults = {
+        "name": "Bree Walsh",
+        "phone": "0498 765 432",
+        "role": "Fitter",
+        "crewName": "A crew",
+    }
+    return defaults | fields
+
+
+def build_site_body(**fields):
+    defaults = {
+        "name": "Red Hill Mine",
+        "timezone": "Australia/Perth",
+        "country": "AU",
+        "hasMessagingConsent": True,
+    }
+    return defaults | fields
+
+
+def get_member_path(member):
+    return f"/sites/{member.site_id}/members/{member.id}"
+
+
+def list_audit_texts():
+    return list(db.session.scalars(select(AuditEvent.text).order_by(AuditEvent.id)))
