@@ -8,7 +8,7 @@ export const ACCESS_LEVELS: Record<AccessLevel, { label: string; description: st
   supervisor: { label: 'Supervisor', description: 'Edits the draft roster for their own crew' },
   superintendent: {
     label: 'Superintendent',
-    description: 'Runs the whole site: crew, publishing and cover',
+    description: 'Runs the crew, publishing and cover',
   },
 };
 

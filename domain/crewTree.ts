@@ -1,4 +1,5 @@
 import type { Member } from '@/types/sites';
+import { groupItems } from '@/utils/groupItems';
 
 export type LinkStatus = 'linked' | 'invited' | 'uninvited';
 
@@ -41,20 +42,10 @@ export function listSuggestions(names: string[], text: string): string[] {
     .slice(0, MAX_SUGGESTION_COUNT);
 }
 
-function groupMembers<Key>(members: Member[], getKey: (member: Member) => Key): Map<Key, Member[]> {
-  const groups = new Map<Key, Member[]>();
-  for (const member of members) {
-    const group = groups.get(getKey(member));
-    if (group) group.push(member);
-    else groups.set(getKey(member), [member]);
-  }
-  return groups;
-}
-
 /** Lists members depth first. A member whose parent is not among members is a root. */
 function listMemberRows(members: Member[]): CrewTreeRow[] {
   const memberIds = new Set<string | null>(members.map(({ id }) => id));
-  const childrenByParentId = groupMembers(members, ({ parentId }) =>
+  const childrenByParentId = groupItems(members, ({ parentId }) =>
     memberIds.has(parentId) ? parentId : null,
   );
   const rows: CrewTreeRow[] = [];
@@ -69,7 +60,7 @@ function listMemberRows(members: Member[]): CrewTreeRow[] {
 }
 
 export function buildCrewTree(members: Member[], collapsedCrewNames: string[]): CrewTreeRow[] {
-  const crews = [...groupMembers(members, ({ crewName }) => crewName)];
+  const crews = [...groupItems(members, ({ crewName }) => crewName)];
   crews.sort(([firstName], [secondName]) => compareNames(firstName, secondName));
   return crews.flatMap(([crewName, crewMembers]) => {
     const isCollapsed = collapsedCrewNames.includes(crewName);

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
 import { InvitationContent } from '@/components/sites/InvitationContent';
@@ -15,13 +15,16 @@ import { useDeviceStore } from '@/store/useDeviceStore';
 export default function InvitationRoute(): ReactNode {
   const { token } = useLocalSearchParams<{ token: string }>();
   const invitationQuery = useInvitationQuery(token);
-  const exitPath = useAuthStore((state) => (state.session ? '/' : '/sign-in'));
+  const user = useAuthStore((state) => state.session?.user);
+  const isSigningUp = user?.displayName === '';
+  const exitPath = user ? '/' : '/sign-in';
 
   // The opening route redirects here for as long as a token is pending.
   useEffect(() => {
-    useDeviceStore.setState({ pendingInvitationToken: null });
-  }, []);
+    useDeviceStore.setState({ pendingInvitationToken: isSigningUp ? token : null });
+  }, [isSigningUp, token]);
 
+  if (isSigningUp) return <Redirect href="/welcome" />;
   return (
     <Screen header={<ScreenHeader overline="Flyday" title="Invitation" backPath={exitPath} />}>
       {hasErrorCode(invitationQuery.error, 'invitation_not_found') ? (

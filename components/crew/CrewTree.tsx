@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { BulkCrewActions } from '@/components/crew/BulkCrewActions';
 import { CrewRow, MemberRow } from '@/components/crew/CrewTreeRows';
 import { MemberSheet } from '@/components/crew/MemberSheet';
+import { RenameCrewSheet } from '@/components/crew/RenameCrewSheet';
 import { SiteSummary } from '@/components/crew/SiteSummary';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCardItem } from '@/components/ui/ListCard';
@@ -16,7 +17,9 @@ import {
   type LinkStatus,
   matchesMemberSearch,
 } from '@/domain/crewTree';
+import { useCanManageSite } from '@/hooks/sites/useCanManageSite';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
+import { useListScrollReset } from '@/hooks/ui/useListScrollReset';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { invalidateSiteQueries } from '@/services/api/queryClient';
 import type { MemberList } from '@/types/sites';
@@ -30,10 +33,13 @@ interface CrewTreeProps {
 export function CrewTree({ memberList, searchText }: CrewTreeProps): ReactNode {
   const { members } = memberList;
   const site = useCurrentSite();
+  const canManageSite = useCanManageSite();
+  const listRef = useListScrollReset<CrewTreeRow>(searchText);
   const refreshControl = usePullToRefresh(invalidateSiteQueries);
   const [statusFilter, setStatusFilter] = useState<LinkStatus | null>(null);
   const [collapsedCrewNames, setCollapsedCrewNames] = useState<string[]>([]);
   const [openMemberId, setOpenMemberId] = useState<string | null>(null);
+  const [renamedCrewName, setRenamedCrewName] = useState<string | null>(null);
   const openMember = members.find(({ id }) => id === openMemberId);
   const isSearching = searchText.trim() !== '';
 
@@ -56,6 +62,7 @@ export function CrewTree({ memberList, searchText }: CrewTreeProps): ReactNode {
         memberCount={row.memberCount}
         isCollapsed={row.isCollapsed}
         onPress={() => setCollapsedCrewNames((names) => toggleItem(names, row.crewName))}
+        onRename={canManageSite ? () => setRenamedCrewName(row.crewName) : undefined}
       />
     );
   }
@@ -70,6 +77,7 @@ export function CrewTree({ memberList, searchText }: CrewTreeProps): ReactNode {
   return (
     <>
       <FlashList
+        ref={listRef}
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
@@ -95,6 +103,9 @@ export function CrewTree({ memberList, searchText }: CrewTreeProps): ReactNode {
           </View>
         )}
       />
+      {renamedCrewName !== null && (
+        <RenameCrewSheet crewName={renamedCrewName} onClose={() => setRenamedCrewName(null)} />
+      )}
       {openMember && (
         <MemberSheet
           member={openMember}

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { ACCESS_LEVELS } from '@/constants/sites';
 import type { Member } from '@/types/sites';
@@ -17,23 +18,40 @@ interface CrewRowProps {
   memberCount: number;
   isCollapsed: boolean;
   onPress: () => void;
+  onRename?: () => void;
 }
 
-export function CrewRow({ crewName, memberCount, isCollapsed, onPress }: CrewRowProps): ReactNode {
+export function CrewRow({
+  crewName,
+  memberCount,
+  isCollapsed,
+  onPress,
+  onRename,
+}: CrewRowProps): ReactNode {
   return (
-    <Touchable
-      aria-expanded={!isCollapsed}
-      className="min-h-11 flex-row items-center gap-1.5 bg-muted pl-2.5 pr-3.5"
-      onPress={onPress}
-    >
-      <Icon name={isCollapsed ? 'chevron-right' : 'chevron-down'} size={20} color="secondary" />
-      <AppText variant="overline" numberOfLines={1} className="flex-1">
-        {crewName}
-      </AppText>
-      <AppText variant="caption" weight="semibold" color="secondary">
-        {memberCount}
-      </AppText>
-    </Touchable>
+    <View className="flex-row bg-muted">
+      <Touchable
+        aria-expanded={!isCollapsed}
+        className="min-h-11 flex-1 flex-row items-center gap-1.5 px-2.5"
+        onPress={onPress}
+      >
+        <Icon name={isCollapsed ? 'chevron-right' : 'chevron-down'} size={20} color="secondary" />
+        <AppText variant="overline" numberOfLines={1} className="shrink">
+          {crewName}
+        </AppText>
+        <AppText variant="overline" color="secondary" className="shrink-0">
+          · {memberCount}
+        </AppText>
+      </Touchable>
+      {onRename && (
+        <IconButton
+          icon="pencil-outline"
+          label={`Rename ${crewName}`}
+          color="secondary"
+          onPress={onRename}
+        />
+      )}
+    </View>
   );
 }
 

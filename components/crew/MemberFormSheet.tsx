@@ -65,7 +65,8 @@ export function MemberFormSheet({ member, memberList, onClose }: MemberFormSheet
   const saveAndClose = useFormSubmit(form, (values) => saveMember(values).then(onClose));
   const saveAndAddAnother = useFormSubmit(form, async (values) => {
     await saveMember(values);
-    form.reset({ ...values, name: '', phone: '', accessLevel: 'worker' });
+    form.reset({ ...values, name: '', phone: '', accessLevel: 'worker' }, { keepFieldsRef: true });
+    form.setFocus('name');
   });
 
   function renderSuggestions(fieldName: 'role' | 'crewName', text: string): ReactNode {
@@ -124,9 +125,14 @@ export function MemberFormSheet({ member, memberList, onClose }: MemberFormSheet
         hint="The number they use for WhatsApp."
         inputMode="tel"
       />
-      <FormTextField control={control} name="role" label="Role" placeholder="Fitter" />
+      <FormTextField control={control} name="role" label="Role" placeholder="e.g. Fitter" />
       {renderSuggestions('role', role)}
-      <FormTextField control={control} name="crewName" label="Crew name" placeholder="A crew" />
+      <FormTextField
+        control={control}
+        name="crewName"
+        label="Crew name"
+        placeholder="e.g. A crew"
+      />
       {renderSuggestions('crewName', crewName)}
       <Controller
         control={control}

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { matchesMemberSearch } from '@/domain/crewTree';
+import { useListScrollReset } from '@/hooks/ui/useListScrollReset';
 import type { Member } from '@/types/sites';
 
 type Person = Pick<Member, 'id' | 'name' | 'role' | 'crewName'>;
@@ -32,6 +33,7 @@ export function MemberPickerSheet<Item extends Person>({
   onClose,
 }: MemberPickerSheetProps<Item>): ReactNode {
   const [searchText, setSearchText] = useState('');
+  const listRef = useListScrollReset<Item>(searchText);
   return (
     <Sheet title={title} onClose={onClose} hasOwnScroll>
       <SearchField
@@ -44,6 +46,7 @@ export function MemberPickerSheet<Item extends Person>({
         <View className="px-4">{fallback}</View>
       ) : (
         <FlashList
+          ref={listRef}
           data={members.filter((member) => matchesMemberSearch(member, searchText))}
           keyExtractor={(member) => member.id}
           keyboardShouldPersistTaps="handled"

@@ -80,7 +80,7 @@ export function MemberSheet({ member, memberList, onClose }: MemberSheetProps): 
           subtitle="Call mobile"
           onPress={() => openExternalUrl(`tel:${member.phone}`)}
         />
-        {parent && <ListRow icon="file-tree-outline" title={parent.name} subtitle="Their lead" />}
+        {parent && <ListRow icon="file-tree-outline" title="Reports to" subtitle={parent.name} />}
         <ListRow
           icon="card-account-details-outline"
           title="Required tickets"

@@ -18,11 +18,12 @@ import type { CrewTicketRequest, CrewTicketRow, TicketType } from '@/types/sites
 import { describeCrewTicket } from '@/utils/describeCrewTicket';
 
 function getDefaultValues(row: CrewTicketRow, ticketName: string): Required<CrewTicketRequest> {
-  const isHeld = Object.hasOwn(row.recordedExpiryDates, ticketName);
+  const recordedDates = row.recordedExpiryDates ?? row.expiryDates;
+  const isHeld = Object.hasOwn(recordedDates, ticketName);
   return {
     isRequired: row.requiredTickets.includes(ticketName),
     isHeld,
-    expiryDate: isHeld ? row.recordedExpiryDates[ticketName] : null,
+    expiryDate: isHeld ? recordedDates[ticketName] : null,
   };
 }
 

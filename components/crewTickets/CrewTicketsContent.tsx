@@ -80,6 +80,7 @@ export function CrewTicketsContent({ matrix }: { matrix: CrewTicketMatrix }): Re
         <TicketMatrix
           key={statusFilter}
           matrix={visibleMatrix}
+          searchText={searchText}
           onCellPress={(memberId, ticketType) => setSelection({ memberId, ticketType })}
           onHeadingPress={canManageSite ? setEditedTicketType : undefined}
         />

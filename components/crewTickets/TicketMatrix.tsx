@@ -8,9 +8,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
+import { useListScrollReset } from '@/hooks/ui/useListScrollReset';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { invalidateSiteQueries } from '@/services/api/queryClient';
-import type { CrewTicketMatrix, TicketType } from '@/types/sites';
+import type { CrewTicketMatrix, CrewTicketRow, TicketType } from '@/types/sites';
 
 const PHONE_WIDTHS = { nameColumnWidth: 120, minColumnWidth: 76 };
 const WIDE_WIDTHS = { nameColumnWidth: 220, minColumnWidth: 104 };
@@ -32,6 +33,8 @@ function ColumnHeading({ name, onPress }: { name: string; onPress?: () => void }
 
 interface TicketMatrixProps {
   matrix: CrewTicketMatrix;
+  /** The text that matrix is already filtered by. */
+  searchText: string;
   onCellPress: (memberId: string, ticketType?: TicketType) => void;
   onHeadingPress?: (ticketType: TicketType) => void;
 }
@@ -39,10 +42,12 @@ interface TicketMatrixProps {
 /** Members by ticket types. Columns that do not fit are paged, so that names stay in view. */
 export function TicketMatrix({
   matrix,
+  searchText,
   onCellPress,
   onHeadingPress,
 }: TicketMatrixProps): ReactNode {
   const { today } = useCurrentSite();
+  const listRef = useListScrollReset<CrewTicketRow>(searchText);
   const refreshControl = usePullToRefresh(invalidateSiteQueries);
   const { nameColumnWidth, minColumnWidth } = useIsWideLayout() ? WIDE_WIDTHS : PHONE_WIDTHS;
   const [width, setWidth] = useState(useWindowDimensions().width);
@@ -86,6 +91,7 @@ export function TicketMatrix({
         ))}
       </View>
       <FlashList
+        ref={listRef}
         data={matrix.rows}
         keyExtractor={(row) => row.memberId}
         keyboardShouldPersistTaps="handled"

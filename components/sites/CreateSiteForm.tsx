@@ -38,7 +38,7 @@ export function CreateSiteForm(): ReactNode {
         control={form.control}
         name="name"
         label="Site name"
-        placeholder="Red Hill Mine"
+        placeholder="e.g. Red Hill Mine"
         autoCapitalize="words"
       />
       <Controller

@@ -24,7 +24,7 @@ export function SiteLocationFields({
     <>
       <SelectField
         label="Country"
-        hint="Mobile numbers without a country code are read as local."
+        hint="For mobiles that have no country code."
         options={SITE_COUNTRIES}
         value={value.country}
         onChange={(country) => onChange(createSiteLocation(country))}

@@ -37,3 +37,12 @@ export function useUnlinkMemberMutation(memberId: string): ApiMutation<unknown> 
     }),
   );
 }
+
+export function useRenameCrewMutation(crewName: string): ApiMutation<unknown, string> {
+  return useSiteMutation((siteId, newName) =>
+    apiClient.POST('/sites/{siteId}/crews/rename', {
+      params: { path: { siteId } },
+      body: { crewName, newName },
+    }),
+  );
+}

@@ -41,6 +41,7 @@ test('crew', async ({ page, context }) => {
   await clickButton(page, 'Close');
 
   await page.getByLabel('Search').fill('c crew');
+  await expect(page.getByText('Mick Shaw')).toBeVisible();
   await context.setOffline(true);
   await expect(page.getByText('Offline – roster is read-only')).toBeVisible();
   await captureScreen(page, 'crew-offline');

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { CrewTree } from '@/components/crew/CrewTree';
@@ -18,7 +18,6 @@ export default function CrewRoute(): ReactNode {
   const isOnline = useIsOnline();
   const membersQuery = useMembersQuery();
   const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText);
   const isAdding = useLocalSearchParams().sheet === 'add';
   const hasMembers = Boolean(membersQuery.data?.members.length);
   const isSuperintendent = site.accessLevel === 'superintendent';
@@ -51,7 +50,7 @@ export default function CrewRoute(): ReactNode {
         <QueryContent query={membersQuery}>
           {(memberList) =>
             hasMembers ? (
-              <CrewTree memberList={memberList} searchText={deferredSearchText} />
+              <CrewTree memberList={memberList} searchText={searchText} />
             ) : (
               <EmptyCrew onAddMember={startAdding} />
             )
