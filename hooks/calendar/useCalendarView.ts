@@ -28,6 +28,11 @@ interface CalendarViewOptions {
   maxDate?: CalendarDate;
 }
 
+function clampDate(date: CalendarDate, minDate: CalendarDate, maxDate: CalendarDate): CalendarDate {
+  if (date < minDate) return minDate;
+  return date > maxDate ? maxDate : date;
+}
+
 export function useCalendarView({
   initialDate,
   minDate = MIN_DATE,
@@ -37,14 +42,15 @@ export function useCalendarView({
   const [mode, setMode] = useState<CalendarMode>('month');
   // While it is undefined the view follows today, also into a new month.
   const [selectedDate, setSelectedDate] = useState(initialDate);
-  const [, clampedDate] = [minDate, selectedDate ?? today, maxDate].sort();
-  const monthStartDate = getMonthStartDate(clampedDate);
+  const monthStartDate = getMonthStartDate(clampDate(selectedDate ?? today, minDate, maxDate));
   const pagePrefix = monthStartDate.slice(0, mode === 'year' ? 'YYYY'.length : 'YYYY-MM'.length);
 
   const movePage = useCallback(
     (step: number) =>
-      setSelectedDate(getMonthStartDate(monthStartDate, step * MONTHS_PER_PAGE[mode])),
-    [monthStartDate, mode],
+      setSelectedDate((date = today) =>
+        getMonthStartDate(clampDate(date, minDate, maxDate), step * MONTHS_PER_PAGE[mode]),
+      ),
+    [today, minDate, maxDate, mode],
   );
 
   function showMonth(date: CalendarDate): void {
