@@ -1,15 +1,12 @@
 import type { Schemas } from '@/types/schemas';
 
 export type Roster = Schemas['RosterResponse'];
-export type RosterDraft = Schemas['RosterDraftResponse'];
 export type RosterRow = Schemas['RosterRowResponse'];
-export type RosterOverride = Schemas['RosterOverrideResponse'];
 export type RosterWarning = Schemas['RosterWarningResponse'];
 export type RosterHeadcounts = Schemas['RosterHeadcountsResponse'];
 export type RosterEdit = Schemas['RosterEdit'];
 export type RosterPreset = Schemas['RosterPresetRequest'];
 export type RosterMinimum = Schemas['RosterMinimum'];
-export type RosterMinimumStatus = Schemas['RosterMinimumResponse'];
 export type RosterVersion = Schemas['RosterVersionResponse'];
 export type RosterVersionList = Schemas['RosterVersionListResponse'];
 export type RosterVersionDetail = Schemas['RosterVersionDetailResponse'];

@@ -70,10 +70,6 @@ def find_published_until_date(site_id: UUID) -> date | None:
     return get_quarter_end(quarter_start) if quarter_start else None
 
 
-def has_published_version(site_id: UUID) -> bool:
-    return find_published_until_date(site_id) is not None
-
-
 def build_day_codes_column(version: RosterVersion, quarter_start: date) -> ColumnElement[str]:
     """Build the expression for the codes that a row of version gives in the quarter.
 
