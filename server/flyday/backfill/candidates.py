@@ -43,20 +43,20 @@ def assess_candidates(gap: Gap, member_ids: Collection[UUID] | None = None) -> C
     site = gap.site
     margin = timedelta(days=site.fatigue_limit_days + RANKING_DAY_COUNT)
     start_date, end_date = gap.date - margin, gap.date + margin
-    members = db.session.execute(
-        select(
-            CrewMember.id, CrewMember.name, CrewMember.phone, CrewMember.role, CrewMember.crew_name
-        )
-        .filter_by(site_id=site.id, archived_at=None)
-        .where(match_members(CrewMember.id, member_ids))
-        .order_by(func.lower(CrewMember.name))
-    ).all()
     effective_day_codes = get_effective_day_codes(site.id, start_date, end_date, member_ids)
     off_member_ids = {
         member_id
         for member_id, day_codes in effective_day_codes.items()
         if day_codes[margin.days] == "O"
     }
+    members = db.session.execute(
+        select(
+            CrewMember.id, CrewMember.name, CrewMember.phone, CrewMember.role, CrewMember.crew_name
+        )
+        .filter_by(site_id=site.id, archived_at=None)
+        .where(match_members(CrewMember.id, off_member_ids))
+        .order_by(func.lower(CrewMember.name))
+    ).all()
     draft_day_codes = get_draft_day_codes(site.id, start_date, end_date, off_member_ids)
     tickets = get_member_tickets(site.id, {gap.member_id, *off_member_ids})
     requirement = CoverRequirement(
@@ -71,8 +71,6 @@ def assess_candidates(gap: Gap, member_ids: Collection[UUID] | None = None) -> C
 
     eligible, excluded = [], []
     for member_id, name, phone, role, crew_name in members:
-        if member_id not in off_member_ids:
-            continue
         candidate = Candidate(
             member_id=member_id,
             name=name,
