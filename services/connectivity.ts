@@ -13,8 +13,9 @@ export function startConnectivityMonitor(): () => void {
     useNativeReachability: false,
   });
   const removeNetworkListener = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    // Both flags are null until they are known.
-    onlineManager.setOnline(isConnected !== false && isInternetReachable !== false);
+    // isInternetReachable is null while a probe runs, and the last known state then stays.
+    if (isConnected === false || isInternetReachable === false) onlineManager.setOnline(false);
+    else if (isInternetReachable) onlineManager.setOnline(true);
   });
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     focusManager.setFocused(appState === 'active');

@@ -1,19 +1,27 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useNotificationPermission } from '@/hooks/tickets/useNotificationPermission';
+import { apiClient } from '@/services/api/client';
 import { registerPushDevice } from '@/services/push/registerPushDevice';
 
+async function updateRegistration(isPermitted: boolean): Promise<boolean> {
+  if (isPermitted) return registerPushDevice();
+  // The server e-mails a user who has no registered device.
+  await apiClient.DELETE('/me/push-device');
+  return false;
+}
+
 /**
- * Registers this device at launch and on foreground, because its push token can change. Returns
- * whether it receives push notifications.
+ * Updates this device's registration at launch and on foreground, because its push token and
+ * permission can change. Returns whether it receives push notifications.
  */
 export function usePushRegistration(): boolean {
-  const isPermitted = useNotificationPermission() === 'granted';
+  const permission = useNotificationPermission();
   const { data: isRegistered = false } = useQuery({
-    queryKey: ['push-registration'],
-    queryFn: registerPushDevice,
-    enabled: isPermitted,
+    queryKey: ['push-registration', permission],
+    queryFn: () => updateRegistration(permission === 'granted'),
+    enabled: permission === 'granted' || permission === 'denied',
     staleTime: 0,
   });
-  return isPermitted && isRegistered;
+  return isRegistered;
 }

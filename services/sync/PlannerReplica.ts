@@ -74,7 +74,13 @@ export class PlannerReplica {
         );
         return { kind, key, data, updatedAtMs: Math.max(now, previousTime + 1) };
       });
-      await storage.writeMutations('local', mutations);
+      try {
+        await storage.writeMutations('local', mutations);
+      } catch (error) {
+        // Storage that runs out of space can keep part of a batch.
+        await storage.removeMutations('local', mutations);
+        throw error;
+      }
       await this.addPendingMutations(mutations);
       return mutations;
     });

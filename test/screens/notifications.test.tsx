@@ -107,12 +107,12 @@ test('a phone that allows notifications registers for push', async () => {
   });
 });
 
-test('a phone that refuses notifications does not register for push', async () => {
+test('a phone that refuses notifications unregisters from push', async () => {
   notificationState.permissionStatus = 'denied';
-  const requests = mockApi('PUT /me/push-device', { isRegistered: true });
+  const requests = mockApi('DELETE /me/push-device');
 
   await renderApp('/settings');
   await advanceTime(100);
 
-  expect(requests).toEqual([]);
+  expect(requests).toHaveLength(1);
 });

@@ -62,7 +62,32 @@ test('settings offline with a long name', async ({ page, context }) => {
 });
 
 test('notifications', async ({ page }) => {
-  await openApp(page, await signInSeedUser('worker'), '/notifications');
+  const notifications = [
+    ['gap', 'Gap on Wed 10 Mar', "Priya Nair (Fitter, A crew) can't make the night shift."],
+    ['roster', 'Red Hill Mine changed your roster', '3 days changed, from Mon 15 Mar.'],
+    ['leave', 'Leave approved', '5–18 Jul at Red Hill Mine.'],
+    [
+      'ticket',
+      'High Risk Work Licence (Forklift, Dogging and Rigging) expires in 30 days',
+      'Renew it, then update the date in your wallet.',
+    ],
+  ].map(([kind, title, body], index) => {
+    const createdAt = `2027-03-0${9 - index}T10:12:00Z`;
+    return {
+      id: kind,
+      siteId: null,
+      kind,
+      title,
+      body,
+      path: '/',
+      createdAt,
+      readAt: index < 2 ? null : createdAt,
+    };
+  });
+  await page.route(`${API_URL}/notifications`, (route) =>
+    route.fulfill({ json: { notifications, unreadCount: 2 } }),
+  );
+  await openApp(page, await createAccount(), '/notifications');
   await captureWithText(page, 'Mark all read', 'notifications');
 });
 

@@ -34,6 +34,21 @@ test('a write that storage refuses is not published', async () => {
   expect(device.getNotes()).toEqual({});
 });
 
+test('a batch that only partly fits in storage leaves nothing behind', async () => {
+  const device = await startDevice();
+  jest.spyOn(device.storage, 'writeEntries').mockImplementationOnce(async ([[key, value]]) => {
+    device.storedValues.set(key, value);
+    throw new Error('Disk full');
+  });
+  const writes = listDates('2027-03-01', '2027-03-02').map((date) =>
+    createDayEntryWrite(date, { type: 'leave' }),
+  );
+
+  await expect(device.replica.writeRecords(writes)).rejects.toThrow('Disk full');
+
+  expect(device.storedValues.size).toBe(0);
+});
+
 test('repeated edits of one day leave one stored mutation', async () => {
   const device = await startDevice();
 

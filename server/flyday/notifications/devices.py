@@ -27,5 +27,9 @@ def register_device(push_sender: PushSender, session_id: UUID, request: PushDevi
     db.session.add(PushDevice(session_id=session_id, **request.model_dump()))
 
 
+def unregister_device(session_id: UUID) -> None:
+    db.session.execute(delete(PushDevice).filter_by(session_id=session_id))
+
+
 def list_devices(user_id: UUID) -> list[PushDevice]:
     return list(db.session.scalars(select(PushDevice).join(UserSession).filter_by(user_id=user_id)))

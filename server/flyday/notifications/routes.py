@@ -1,9 +1,9 @@
-from apiflask import APIBlueprint
+from apiflask import APIBlueprint, EmptySchema
 
 from flyday.auth.sessions import get_current_session, get_current_user, token_auth
 from flyday.database import db
 from flyday.dependencies import get_dependencies
-from flyday.notifications.devices import register_device
+from flyday.notifications.devices import register_device, unregister_device
 from flyday.notifications.inbox import mark_notifications_read, read_inbox
 from flyday.notifications.schemas import (
     NotificationListResponse,
@@ -43,3 +43,12 @@ def save_push_device(body: PushDeviceRequest) -> PushDeviceResponse:
         register_device(push_sender, get_current_session().id, body)
         db.session.commit()
     return PushDeviceResponse(is_registered=push_sender is not None)
+
+
+@blueprint.delete("/me/push-device")
+@blueprint.auth_required(token_auth)
+@blueprint.output(EmptySchema, status_code=204)
+def delete_push_device() -> str:
+    unregister_device(get_current_session().id)
+    db.session.commit()
+    return ""

@@ -2,7 +2,7 @@ import datetime
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, AwareDatetime, Field
+from pydantic import AfterValidator, AwareDatetime, Field, SkipValidation
 
 from flyday.planner.record_schemas import AnyRecordData, DayEntryData, RecordKind, TicketData
 from flyday.schemas import MAX_DATE, MIN_DATE, ApiModel, CalendarDate
@@ -47,7 +47,8 @@ class SyncRequest(ApiModel):
 class SyncRecord(ApiModel):
     kind: RecordKind
     key: str
-    data: AnyRecordData | None
+    # Callers validate data with the schema of kind. Trying each union member again is slow.
+    data: SkipValidation[AnyRecordData | None]
     updated_at: datetime.datetime
 
 

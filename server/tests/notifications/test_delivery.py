@@ -95,6 +95,16 @@ def test_gap_is_sent_before_an_older_roster_change(user, fakes):
     assert subjects == ["Gap opened", "Roster changed"]
 
 
+def test_unregistering_the_only_device_switches_to_email(client, user, fakes):
+    register_device(client)
+    client.delete("/me/push-device")
+    create_notification(user)
+
+    deliver_due_notifications()
+
+    assert (get_pushed_device_tokens(fakes), len(fakes.email_sender.sent_emails)) == ([], 1)
+
+
 def test_signing_out_stops_pushes_to_that_device(client, user, fakes):
     register_device(client)
     client.post("/auth/logout")
