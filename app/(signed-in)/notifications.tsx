@@ -7,6 +7,7 @@ import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListCardItem } from '@/components/ui/ListCard';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { CONTENT_COLUMN_STYLE, Screen } from '@/components/ui/Screen';
@@ -21,12 +22,11 @@ function NotificationsHeader({ unreadCount }: { unreadCount: number }): ReactNod
   const isOnline = useIsOnline();
   const { mutate: markRead, isPending } = useMarkReadMutation();
   const markAllButton = (
-    <Button
+    <IconButton
+      icon="check-all"
       label="Mark all read"
-      variant="secondary"
-      isCompact
-      disabled={!isOnline}
-      isLoading={isPending}
+      isOutlined
+      disabled={!isOnline || isPending}
       onPress={() => markRead({ notificationIds: null }, { onError: showErrorToast })}
     />
   );

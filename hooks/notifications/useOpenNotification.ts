@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useCallback } from 'react';
 
 import { useMarkReadMutation } from '@/hooks/notifications/useNotifications';
-import { invalidateSiteQueries } from '@/services/api/queryClient';
+import { queryClient } from '@/services/api/queryClient';
 import { selectSite } from '@/store/useDeviceStore';
 import type { UserNotification } from '@/types/notifications';
 
@@ -12,10 +12,11 @@ export function useOpenNotification(): (notification: UserNotification) => void 
   return useCallback(
     ({ id, siteId, path, readAt }) => {
       if (!readAt) markRead({ notificationIds: [id] });
-      if (siteId) {
-        selectSite(siteId);
-        void invalidateSiteQueries();
-      }
+      if (siteId) selectSite(siteId);
+      // The notification reports a change that cached responses may not include yet.
+      void queryClient.invalidateQueries({
+        predicate: ({ queryKey }) => queryKey[1] !== '/notifications',
+      });
       router.navigate(path);
     },
     [markRead],

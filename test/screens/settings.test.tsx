@@ -12,6 +12,7 @@ import { notificationState } from '@/test/support/fakeNotifications';
 import { fillField, pickOption, pressButton, pressControl } from '@/test/support/interactions';
 import { getPlannerRecords, seedPlannerRecords } from '@/test/support/plannerRecords';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { createTicketWrite } from '@/test/support/ticketRecords';
 
 jest.mock('@/services/files/saveFile', () => ({ saveFile: jest.fn() }));
 
@@ -24,17 +25,9 @@ async function listUserStorageKeys() {
 }
 
 async function seedTicketWithPhoto() {
-  const data = {
-    name: 'First Aid',
-    issuer: null,
-    number: null,
-    issueDate: null,
-    expiryDate: '2027-12-01',
-    expirySetAt: null,
-    photoId: 'photo-1',
-    sharedWithSiteId: null,
-  };
-  await seedPlannerRecords([{ kind: 'ticket', key: 'ticket-1', data }]);
+  await seedPlannerRecords([
+    createTicketWrite('ticket-1', { expiryDate: '2027-12-01', photoId: 'photo-1' }),
+  ]);
   await writeStoredPhoto('user-1', 'photo-1', new Uint8Array([1]));
 }
 

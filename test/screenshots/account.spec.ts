@@ -88,7 +88,7 @@ test('notifications', async ({ page }) => {
     route.fulfill({ json: { notifications, unreadCount: 2 } }),
   );
   await openApp(page, await createAccount(), '/notifications');
-  await captureWithText(page, 'Mark all read', 'notifications');
+  await captureWithText(page, '2 unread', 'notifications');
 });
 
 test('first sync, then an empty notification list', async ({ page }) => {

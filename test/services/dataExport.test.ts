@@ -5,7 +5,8 @@ import { buildDataExport } from '@/services/dataExport';
 import { writeStoredPhoto } from '@/services/photos/photoStorage';
 import { createSession } from '@/test/support/factories';
 import { createDayEntry } from '@/test/support/patterns';
-import type { RecordsByKind, Ticket } from '@/types/planner';
+import { createTicket } from '@/test/support/ticketRecords';
+import type { RecordsByKind } from '@/types/planner';
 
 const { user } = createSession();
 
@@ -18,17 +19,7 @@ async function exportRecords(records: Partial<RecordsByKind>) {
 }
 
 function createTicketsWithPhoto(photoId: string) {
-  const ticket: Ticket = {
-    name: 'First Aid',
-    issuer: null,
-    number: null,
-    issueDate: null,
-    expiryDate: null,
-    expirySetAt: null,
-    photoId,
-    sharedWithSiteId: null,
-  };
-  return new Map([['ticket-1', ticket]]);
+  return new Map([['ticket-1', createTicket({ photoId })]]);
 }
 
 test('flyday.json holds the account, and names the habit of each log', async () => {
