@@ -121,3 +121,8 @@ export function getRosterEditStore(
   storesByStorageKey.set(storageKey, store);
   return store;
 }
+
+/** Covers the rosters that were opened since the app started. */
+export function hasPendingRosterEdits(): boolean {
+  return [...storesByStorageKey.values()].some((store) => store.getState().pendingEdits.length > 0);
+}
