@@ -37,7 +37,7 @@ export default function RootLayout(): ReactNode {
             <Stack.Screen name="code" />
           </Stack.Protected>
         </Stack>
-        <OverlayHost toastPosition="bottom" />
+        <OverlayHost hostId="root" toastPosition="bottom" />
       </AppTheme>
     </QueryClientProvider>
   );

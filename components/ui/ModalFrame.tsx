@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { clsx } from 'clsx';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ThemeScope } from '@/components/ui/ThemeScope';
@@ -9,17 +9,27 @@ import { usePreferredThemeName } from '@/hooks/ui/useTheme';
 interface ModalFrameProps {
   label: string;
   isCentered: boolean;
+  /** Whether another modal is open above this one. */
+  isCovered?: boolean;
   onDismiss: () => void;
   children: ReactNode;
 }
 
 /** A modal over a scrim. The scrim, Escape and Android's back button call onDismiss. */
-export function ModalFrame({ label, isCentered, onDismiss, children }: ModalFrameProps): ReactNode {
+export function ModalFrame({
+  label,
+  isCentered,
+  isCovered,
+  onDismiss,
+  children,
+}: ModalFrameProps): ReactNode {
   const themeName = usePreferredThemeName();
   const insets = useSafeAreaInsets();
   return (
     <Modal
       aria-label={label}
+      // A phone hides a covered modal from screen readers by itself.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

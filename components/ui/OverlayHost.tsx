@@ -1,16 +1,20 @@
-import { type ReactNode, useEffect, useId } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
 import { Toast, type ToastPosition } from '@/components/ui/Toast';
 import { useOverlayStore } from '@/store/useOverlayStore';
 import { useTabBarStore } from '@/store/useTabBarStore';
 
+interface OverlayHostProps {
+  hostId: string;
+  toastPosition: ToastPosition;
+}
+
 /**
  * Shows the current toast and confirmation. A modal covers everything outside it, so the root and
  * each sheet mount a host, and only the topmost one renders.
  */
-export function OverlayHost({ toastPosition }: { toastPosition: ToastPosition }): ReactNode {
-  const hostId = useId();
+export function OverlayHost({ hostId, toastPosition }: OverlayHostProps): ReactNode {
   const { toast, confirmation, hostIds } = useOverlayStore();
   // The tab bar is hidden only for a taller bar, which a toast would cover.
   const isBottomOccupied = useTabBarStore((state) => state.isHidden);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +8,7 @@ import { ModalFrame } from '@/components/ui/ModalFrame';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useEntranceProgress } from '@/hooks/ui/useEntranceProgress';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
-import { confirmDiscard } from '@/store/useOverlayStore';
+import { confirmDiscard, useOverlayStore } from '@/store/useOverlayStore';
 
 const PANEL_STYLE = { width: '100%', maxWidth: 560, flexShrink: 1 } as const;
 const ENTRANCE_DISTANCE = 160;
@@ -39,6 +39,10 @@ export function Sheet({
   footer,
   children,
 }: SheetProps): ReactNode {
+  const hostId = useId();
+  const isCovered = useOverlayStore(
+    ({ confirmation, hostIds }) => confirmation !== null || hostIds.slice(0, -1).includes(hostId),
+  );
   const isWide = useIsWideLayout();
   const insets = useSafeAreaInsets();
   const progress = useEntranceProgress();
@@ -52,7 +56,7 @@ export function Sheet({
   }
 
   return (
-    <ModalFrame label={title} isCentered={isWide} onDismiss={requestClose}>
+    <ModalFrame label={title} isCentered={isWide} isCovered={isCovered} onDismiss={requestClose}>
       <Animated.View
         style={{ ...PANEL_STYLE, flexGrow: hasOwnScroll ? 1 : 0, transform: [{ translateY }] }}
       >
@@ -87,7 +91,7 @@ export function Sheet({
           {footer ? <View className="gap-2 border-t border-border px-4 py-3">{footer}</View> : null}
         </View>
       </Animated.View>
-      <OverlayHost toastPosition="top" />
+      <OverlayHost hostId={hostId} toastPosition="top" />
     </ModalFrame>
   );
 }
