@@ -4,6 +4,7 @@ import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { usePhotoTransferQuery } from '@/hooks/tickets/useTicketPhotos';
 import { apiClient } from '@/services/api/client';
 import { removeUserFromDevice } from '@/store/removeUserFromDevice';
+import { hasPendingRosterEdits } from '@/store/rosterEditStore';
 import { requestConfirmation, showErrorToast } from '@/store/useOverlayStore';
 import { usePlannerStore } from '@/store/usePlannerStore';
 import type { ApiMutation } from '@/types/schemas';
@@ -14,6 +15,7 @@ function getSignOutWarning(hasUnfinishedPhotoTransfer: boolean): string | null {
   if (pendingCount > 0) {
     return `You'll lose ${formatCount(pendingCount, 'edit')} still waiting to sync.`;
   }
+  if (hasPendingRosterEdits()) return "You'll lose the roster edits that haven't saved yet.";
   if (hasUnfinishedPhotoTransfer) return "You'll lose any ticket photo that hasn't uploaded yet.";
   return onlineManager.isOnline() ? null : "You'll need signal to sign back in.";
 }

@@ -5,6 +5,7 @@ import JSZip from 'jszip';
 import { SINGLETON_KEY } from '@/constants/planner';
 import { saveFile } from '@/services/files/saveFile';
 import { listStoredPhotoIds, writeStoredPhoto } from '@/services/photos/photoStorage';
+import { getRosterEditStore } from '@/store/rosterEditStore';
 import { useDeviceStore } from '@/store/useDeviceStore';
 import { createErrorResponse, mockApi, setOnline } from '@/test/support/apiMock';
 import { createSession, createSite } from '@/test/support/factories';
@@ -169,6 +170,17 @@ describe('signing out', () => {
     await pressButton('Stay signed in');
 
     expect(getSavedPreferences()?.defaultSide).toBe('roster');
+  });
+
+  test('with an unsaved roster edit asks first', async () => {
+    await renderApp('/settings');
+    const store = getRosterEditStore('user-1', { siteId: 'site-1', quarterStart: '2027-01-01' });
+    await advanceTime(0);
+    store.setState({ pendingEdits: [{ memberId: 'member-1', startIndex: 0, dayCodes: 'D' }] });
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/roster edits that haven't saved/)).toBeOnTheScreen();
   });
 
   test('with a photo that has not uploaded asks first', async () => {
