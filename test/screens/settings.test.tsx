@@ -176,7 +176,9 @@ describe('signing out', () => {
     await renderApp('/settings');
     const store = getRosterEditStore('user-1', { siteId: 'site-1', quarterStart: '2027-01-01' });
     await advanceTime(0);
-    store.setState({ pendingEdits: [{ memberId: 'member-1', startIndex: 0, dayCodes: 'D' }] });
+    store.setState({
+      pendingEdits: [{ memberId: 'member-1', startIndex: 0, previousDayCodes: 'O', dayCodes: 'D' }],
+    });
 
     await pressButton('Sign out');
 
