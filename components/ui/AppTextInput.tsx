@@ -20,7 +20,7 @@ export function AppTextInput({ className, ...inputProps }: AppTextInputProps): R
       maxFontSizeMultiplier={1.6}
       {...inputProps}
       className={clsx(
-        'min-w-0 flex-1 self-stretch text-[16px] text-foreground web:outline-none web:placeholder:text-placeholder',
+        'min-w-0 flex-1 self-stretch text-[16px] text-foreground web:outline-none web:placeholder-shown:text-foreground',
         className,
       )}
       style={{ fontFamily: FONT_FAMILIES.regular }}
