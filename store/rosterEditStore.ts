@@ -5,11 +5,12 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { type EditHistory, EMPTY_EDIT_HISTORY } from '@/domain/grid/history';
 import { ApiError } from '@/services/api/errors';
 import { sendRosterEdits } from '@/services/api/rosters';
-import { getUserStorageKey } from '@/services/storage/userStorage';
-import { useAuthStore } from '@/store/useAuthStore';
+import { getUserStorageKey, listUserKeySuffixes } from '@/services/storage/userStorage';
+import { isUserSignedIn, subscribeToUserChange } from '@/store/useAuthStore';
 import { showErrorToast, showToast } from '@/store/useOverlayStore';
 import type { RosterKey, RowEdit } from '@/types/grid';
 
+const STORAGE_NAME_PREFIX = 'roster-edits:';
 const SAVE_DELAY_MS = 800;
 const RETRY_DELAY_MS = 5000;
 // Keeps a batch of whole rows under the API's 2 MB body limit.
@@ -60,15 +61,16 @@ function createEditState(userId: string, rosterKey: RosterKey): StateCreator<Ros
 
     async function sendPendingEdits(): Promise<boolean> {
       while (get().pendingEdits.length > 0) {
-        if (useAuthStore.getState().session?.user.id !== userId) return false;
+        if (!isUserSignedIn(userId)) return false;
         const batch = get().pendingEdits.slice(0, MAX_BATCH_EDIT_COUNT);
         try {
           await sendRosterEdits(rosterKey, batch);
         } catch (error) {
-          handleSaveError(error, batch);
+          if (isUserSignedIn(userId)) handleSaveError(error, batch);
           return false;
         }
-        removeBatch(batch);
+        // Every state change is persisted, which must not happen after sign-out clears storage.
+        if (isUserSignedIn(userId)) removeBatch(batch);
       }
       return true;
     }
@@ -93,9 +95,7 @@ function createEditState(userId: string, rosterKey: RosterKey): StateCreator<Ros
 
 const storesByStorageKey = new Map<string, StoreApi<RosterEditState>>();
 
-useAuthStore.subscribe(({ session }) => {
-  if (!session) storesByStorageKey.clear();
-});
+subscribeToUserChange(() => storesByStorageKey.clear());
 
 /**
  * Returns the unsaved edits and the undo history of one roster. The store outlives the screen and
@@ -106,7 +106,7 @@ export function getRosterEditStore(
   rosterKey: RosterKey,
 ): StoreApi<RosterEditState> {
   const { siteId, quarterStart } = rosterKey;
-  const storageKey = getUserStorageKey(userId, `roster-edits:${siteId}:${quarterStart}`);
+  const storageKey = getUserStorageKey(userId, `${STORAGE_NAME_PREFIX}${siteId}:${quarterStart}`);
   const existingStore = storesByStorageKey.get(storageKey);
   if (existingStore) return existingStore;
 
@@ -122,7 +122,14 @@ export function getRosterEditStore(
   return store;
 }
 
-/** Covers the rosters that were opened since the app started. */
+/** Loads and sends the edits that an earlier run of the app left on the device. */
+export async function resumeRosterEdits(userId: string): Promise<void> {
+  for (const keySuffix of await listUserKeySuffixes(userId, STORAGE_NAME_PREFIX)) {
+    const [siteId, quarterStart] = keySuffix.split(':');
+    getRosterEditStore(userId, { siteId, quarterStart });
+  }
+}
+
 export function hasPendingRosterEdits(): boolean {
   return [...storesByStorageKey.values()].some((store) => store.getState().pendingEdits.length > 0);
 }

@@ -3,8 +3,12 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { setSessionCallbacks } from '@/services/api/client';
 import { queryClient } from '@/services/api/queryClient';
-import { secureStorage } from '@/services/storage/secureStorage';
+import { secureStorage, subscribeToExternalWrites } from '@/services/storage/secureStorage';
+import { dismissNestedModals } from '@/store/modalStack';
+import { dismissOverlays } from '@/store/useOverlayStore';
 import type { Session, User } from '@/types/auth';
+
+const SESSION_STORAGE_KEY = 'flyday.session';
 
 interface AuthState {
   session: Session | null;
@@ -12,11 +16,15 @@ interface AuthState {
 
 export const useAuthStore = create<AuthState>()(
   persist((): AuthState => ({ session: null }), {
-    name: 'flyday.session',
+    name: SESSION_STORAGE_KEY,
     version: 1,
     storage: createJSONStorage(() => secureStorage),
   }),
 );
+
+export function isUserSignedIn(userId: string): boolean {
+  return useAuthStore.getState().session?.user.id === userId;
+}
 
 export function startSession(session: Session): void {
   useAuthStore.setState({ session });
@@ -29,10 +37,24 @@ export function setSessionUser(user: User): void {
 /** Returns to Sign-in. The user's stored records stay on the device for their next sign-in. */
 export function endSession(): void {
   useAuthStore.setState({ session: null });
-  queryClient.clear();
 }
+
+/** Calls onChange after each sign-in and sign-out, so that it can drop per-user state. */
+export function subscribeToUserChange(onChange: () => void): void {
+  useAuthStore.subscribe((state, previousState) => {
+    if (state.session?.user.id !== previousState.session?.user.id) onChange();
+  });
+}
+
+subscribeToUserChange(() => {
+  queryClient.clear();
+  // An Undo or a confirmation would otherwise act on the next user's data.
+  dismissOverlays();
+});
+
+subscribeToExternalWrites(SESSION_STORAGE_KEY, useAuthStore.persist.rehydrate);
 
 setSessionCallbacks({
   getAccessToken: () => useAuthStore.getState().session?.token,
-  handleUnauthorized: endSession,
+  handleUnauthorized: () => void dismissNestedModals().then(endSession),
 });

@@ -45,6 +45,12 @@ export function hideToast(): void {
   useOverlayStore.setState({ toast: null });
 }
 
+/** Hides the toast and cancels the confirmation. */
+export function dismissOverlays(): void {
+  hideToast();
+  useOverlayStore.getState().confirmation?.onAnswer(false);
+}
+
 /** Opens a dialog and resolves to whether the user confirmed. */
 export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
   return new Promise((resolve) => {

@@ -3,10 +3,9 @@ import createQueryHooks from 'openapi-react-query';
 
 import { API_URL } from '@/config/serverUrl';
 import { ApiError } from '@/services/api/errors';
+import { fetchWithTimeout } from '@/services/api/fetchWithTimeout';
 import { recheckConnectivity } from '@/services/connectivity';
 import type { paths } from '@/types/api';
-
-const REQUEST_TIMEOUT_MS = 45_000;
 
 interface SessionCallbacks {
   getAccessToken(): string | undefined;
@@ -19,33 +18,28 @@ export function setSessionCallbacks(callbacks: SessionCallbacks): void {
   sessionCallbacks = callbacks;
 }
 
-async function fetchWithTimeout(request: Request): Promise<Response> {
-  const controller = new AbortController();
-  const timeoutId = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-  try {
-    return await fetch(request, { signal: controller.signal });
-  } catch {
-    recheckConnectivity();
-    throw new ApiError(0, {
-      code: 'network_error',
-      message: "Can't reach Flyday. Check your signal and try again.",
-    });
-  } finally {
-    clearTimeout(timeoutId);
-  }
+function throwNetworkError(): never {
+  recheckConnectivity();
+  throw new ApiError(0, {
+    code: 'network_error',
+    message: "Can't reach Flyday. Check your signal and try again.",
+  });
 }
 
 async function sendRequest(request: Request): Promise<Response> {
   const token = sessionCallbacks?.getAccessToken();
   if (token) request.headers.set('Authorization', `Bearer ${token}`);
 
-  const response = await fetchWithTimeout(request);
+  const response = await fetchWithTimeout(request).catch(throwNetworkError);
+
+  // A late response must neither reach the next user's cache nor end their session.
+  const currentToken = sessionCallbacks?.getAccessToken();
+  if (token && currentToken && token !== currentToken) {
+    throw new ApiError(401, { code: 'session_replaced' });
+  }
   if (response.ok) return response;
 
-  // A late 401 for an earlier token must not end the current session.
-  if (response.status === 401 && token && token === sessionCallbacks?.getAccessToken()) {
-    sessionCallbacks.handleUnauthorized();
-  }
+  if (response.status === 401 && token) sessionCallbacks?.handleUnauthorized();
   // A proxy's error page is not JSON.
   throw new ApiError(response.status, await response.json().catch(() => ({})));
 }

@@ -5,7 +5,7 @@ import { ApiError } from '@/services/api/errors';
 export const QUERY_CACHE_LIFETIME_MS = 21 * 24 * 60 * 60 * 1000;
 const MAX_RETRY_COUNT = 1;
 
-function isRefusal(error: Error): boolean {
+function isRefusal(error: unknown): boolean {
   return error instanceof ApiError && error.status >= 400 && error.status < 500;
 }
 
@@ -18,6 +18,10 @@ export const queryClient = new QueryClient({
     },
     // An offline mutation fails at once with a message, instead of waiting unseen for signal.
     mutations: { networkMode: 'always' },
+    // The default drops a query whose last refetch failed, as it does when signal fades.
+    dehydrate: {
+      shouldDehydrateQuery: ({ state }) => state.data !== undefined && !isRefusal(state.error),
+    },
   },
 });
 

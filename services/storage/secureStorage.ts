@@ -8,3 +8,6 @@ export const secureStorage: StateStorage = {
     SecureStore.setItem(key, value, { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK }),
   removeItem: (key) => SecureStore.deleteItemAsync(key),
 };
+
+/** On a phone, nothing else writes to the app's keychain. */
+export function subscribeToExternalWrites(_key: string, _onWrite: () => void): void {}

@@ -7,8 +7,14 @@ export function getUserStorageKey(userId: string, name: string): string {
   return `flyday:v${STORAGE_FORMAT_VERSION}:${userId}:${name}`;
 }
 
-export async function clearUserStorage(userId: string): Promise<void> {
-  const keyPrefix = getUserStorageKey(userId, '');
+/** Returns the rest of each of the user's key names that starts with namePrefix. */
+export async function listUserKeySuffixes(userId: string, namePrefix: string): Promise<string[]> {
+  const keyPrefix = getUserStorageKey(userId, namePrefix);
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(keyPrefix)));
+  return keys.filter((key) => key.startsWith(keyPrefix)).map((key) => key.slice(keyPrefix.length));
+}
+
+export async function clearUserStorage(userId: string): Promise<void> {
+  const names = await listUserKeySuffixes(userId, '');
+  await AsyncStorage.multiRemove(names.map((name) => getUserStorageKey(userId, name)));
 }

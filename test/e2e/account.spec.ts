@@ -74,3 +74,18 @@ test('deleting the account returns to Sign-in and revokes the token', async ({ p
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await expect(callApi(session, 'GET /me')).rejects.toThrow('401');
 });
+
+test('signing out without signal also signs out the other tab', async ({ page, context }) => {
+  await openApp(page, await createAccount(), '/settings');
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  const secondTab = await context.newPage();
+  await secondTab.goto('/settings');
+  await expect(secondTab.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  await context.setOffline(true);
+  await expect(page.getByText('Offline · edits save on this device')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Sign out anyway' }).click();
+
+  await expect(secondTab.getByRole('button', { name: 'Sign in' })).toBeVisible();
+});

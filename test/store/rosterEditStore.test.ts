@@ -1,7 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { EMPTY_EDIT_HISTORY } from '@/domain/grid/history';
+import { removeUserFromDevice } from '@/store/removeUserFromDevice';
 import { getRosterEditStore, hasPendingRosterEdits } from '@/store/rosterEditStore';
 import { useAuthStore } from '@/store/useAuthStore';
-import { mockApi } from '@/test/support/apiMock';
+import { createErrorResponse, mockApi } from '@/test/support/apiMock';
 import { createSession } from '@/test/support/factories';
 import { createRoster, QUARTER_START } from '@/test/support/gridFactories';
 
@@ -57,4 +60,16 @@ test("a user's edits are never sent with another user's session", async () => {
 
   expect(await saveEdits()).toBe(false);
   expect(requests).toEqual([]);
+});
+
+test('a save that fails after sign-out leaves no edit on the device', async () => {
+  mockApi(EDITS_ROUTE, async () => {
+    await removeUserFromDevice('user-1');
+    return createErrorResponse(503, 'Flyday is busy.');
+  });
+  const { saveEdits } = await queueEdits(1);
+
+  await saveEdits();
+
+  expect(await AsyncStorage.getAllKeys()).toEqual(['flyday.device']);
 });

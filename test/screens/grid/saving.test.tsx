@@ -132,14 +132,26 @@ describe('saving', () => {
     expect(editRequests).toMatchObject([LEAVE_REQUEST]);
   });
 
-  test('an edit that was unsaved when the app quit saves after the next start', async () => {
-    await renderGrid();
+  test('an edit that was unsaved when the app quit saves after a start on any screen', async () => {
+    const editRequests = await renderGrid();
     await setFirstDayToLeave();
     await quitApp();
 
-    const editRequests = await renderGrid();
+    await renderApp('/settings');
 
     expect(editRequests).toMatchObject([LEAVE_REQUEST]);
+  });
+
+  test('signing out warns about an edit that was unsaved when the app quit', async () => {
+    await renderGrid();
+    await setFirstDayToLeave();
+    await quitApp();
+    await setOnline(false);
+    await renderApp('/settings');
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/roster edits that haven't saved/)).toBeOnTheScreen();
   });
 
   test("another editor's change arrives without hiding an unsaved edit", async () => {
@@ -165,6 +177,20 @@ describe('offline', () => {
     expect(screen.getByText('Tue 5 Jan')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Set to Days' })).not.toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+  });
+
+  test('a cold start shows a roster whose last refresh failed', async () => {
+    await renderGrid();
+    mockApi(`GET ${ROSTER_URL}`, createErrorResponse(503, 'Flyday is busy.'));
+    await acceptSocket();
+    await advanceTime(5000);
+    await quitApp();
+    await setOnline(false);
+
+    await renderApp('/roster/grid');
+    await layOutGrid();
+
+    expect(describeRow('Bree')).toBe(ALL_OFF);
   });
 
   test('a cold start shows the cached roster under the read-only banner', async () => {
