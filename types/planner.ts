@@ -50,6 +50,8 @@ export type PlannerWrite<Kind extends RecordKind = RecordKind> = {
 /** One version of a record, as the device holds it. Null data is a tombstone. */
 export interface RecordVersion extends Omit<SyncRecord, 'updatedAt'> {
   updatedAtMs: number;
+  /** In a pending preferences mutation, the value that each edited setting had before. */
+  replacedSettings?: Partial<Preferences>;
 }
 
 export interface RejectedMutation extends RecordVersion {

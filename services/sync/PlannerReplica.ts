@@ -1,4 +1,5 @@
-import { EMPTY_RECORDS } from '@/constants/planner';
+import { EMPTY_RECORDS, SINGLETON_KEY } from '@/constants/planner';
+import { addReplacedSettings, mergePreferences } from '@/services/sync/preferencesMerge';
 import { applyVersions, getRecordId, isNewerVersion } from '@/services/sync/recordVersions';
 import {
   INITIAL_CHECKPOINT,
@@ -6,6 +7,8 @@ import {
   type SyncCheckpoint,
 } from '@/services/sync/ReplicaStorage';
 import type { RecordsByKind, RecordVersion, RejectedMutation } from '@/types/planner';
+
+const PREFERENCES_ID = getRecordId({ kind: 'preferences', key: SINGLETON_KEY });
 
 export interface ReplicaSnapshot {
   /** The synced records with the pending mutations on top. */
@@ -48,6 +51,10 @@ export class PlannerReplica {
     );
   }
 
+  hasPendingPreferences(): boolean {
+    return this.pendingMutations.has(PREFERENCES_ID);
+  }
+
   /** Reads storage into memory. A repeated call picks up what another browser tab has stored. */
   loadRecords(): Promise<void> {
     return this.runExclusively(async (storage) => {
@@ -72,7 +79,10 @@ export class PlannerReplica {
           this.syncedRecords.get(recordId)?.updatedAtMs ?? 0,
           this.pendingMutations.get(recordId)?.updatedAtMs ?? 0,
         );
-        return { kind, key, data, updatedAtMs: Math.max(now, previousTime + 1) };
+        const mutation = { kind, key, data, updatedAtMs: Math.max(now, previousTime + 1) };
+        return recordId === PREFERENCES_ID
+          ? addReplacedSettings(mutation, this.getVisibleVersion(recordId))
+          : mutation;
       });
       try {
         await storage.writeMutations('local', mutations);
@@ -83,6 +93,19 @@ export class PlannerReplica {
       }
       await this.addPendingMutations(mutations);
       return mutations;
+    });
+  }
+
+  /** Adds the settings that other devices have changed to a pending preferences mutation. */
+  mergePendingPreferences(): Promise<void> {
+    return this.runExclusively(async (storage) => {
+      const pending = this.pendingMutations.get(PREFERENCES_ID);
+      const synced = this.syncedRecords.get(PREFERENCES_ID);
+      const merged = pending && synced && mergePreferences(pending, synced);
+      if (!merged) return [];
+      await storage.writeMutations('local', [merged]);
+      await this.addPendingMutations([merged]);
+      return [merged];
     });
   }
 
@@ -128,6 +151,10 @@ export class PlannerReplica {
     await this.lastOperation;
   }
 
+  private getVisibleVersion(recordId: string): RecordVersion | undefined {
+    return this.pendingMutations.get(recordId) ?? this.syncedRecords.get(recordId);
+  }
+
   private addSyncedRecords(records: RecordVersion[]): void {
     for (const record of records) {
       const recordId = getRecordId(record);
@@ -163,11 +190,9 @@ export class PlannerReplica {
   }
 
   private publishSnapshot(affectedRecords: RecordVersion[]): void {
-    const visibleVersions = affectedRecords.map((record) => {
-      const recordId = getRecordId(record);
-      const version = this.pendingMutations.get(recordId) ?? this.syncedRecords.get(recordId);
-      return version ?? { ...record, data: null };
-    });
+    const visibleVersions = affectedRecords.map(
+      (record) => this.getVisibleVersion(getRecordId(record)) ?? { ...record, data: null },
+    );
     this.recordsByKind = applyVersions(this.recordsByKind, visibleVersions);
     this.options.onChange({
       recordsByKind: this.recordsByKind,

@@ -33,7 +33,7 @@ export function takeBatch(versions: RecordVersion[], maxCount: number): RecordVe
   return batch;
 }
 
-function isEqualJson(first: unknown, second: unknown): boolean {
+export function isEqualJson(first: unknown, second: unknown): boolean {
   return replaceEqualDeep(first, second) === first;
 }
 

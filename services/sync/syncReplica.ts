@@ -73,11 +73,21 @@ async function pushVersions(
   return needsPull;
 }
 
+async function pullChanges(context: SyncContext): Promise<void> {
+  let hasMore = true;
+  while (hasMore) hasMore = await exchangeBatch(context, []);
+}
+
 /** Pushes the pending mutations and pulls every change. A failure leaves the rest queued. */
 export async function syncReplica(context: SyncContext): Promise<void> {
   const { replica } = context;
-  let needsPull = await pushVersions(context, replica.listPendingMutations());
-  while (needsPull) needsPull = await exchangeBatch(context, []);
+  if (replica.hasPendingPreferences()) {
+    await pullChanges(context);
+    await replica.mergePendingPreferences();
+  }
+
+  const needsPull = await pushVersions(context, replica.listPendingMutations());
+  if (needsPull) await pullChanges(context);
 
   if (replica.getCheckpoint().needsFullPush) {
     // The server was restored from a backup, so it may lack records that it had acknowledged.

@@ -1,0 +1,56 @@
+/**
+ * The server keeps the newest version of a whole record. Preferences hold unrelated settings, so a
+ * device merges its edits into the server's version before it sends them.
+ */
+import { DEFAULT_PREFERENCES } from '@/constants/planner';
+import { isEqualJson, isNewerVersion } from '@/services/sync/recordVersions';
+import type { Preferences, RecordVersion } from '@/types/planner';
+
+const SETTING_NAMES = Object.keys(DEFAULT_PREFERENCES) as (keyof Preferences)[];
+
+function getSettings(version: RecordVersion | undefined): Preferences {
+  return (version?.data ?? DEFAULT_PREFERENCES) as Preferences;
+}
+
+function pickSettings(settings: Preferences, names: (keyof Preferences)[]): Partial<Preferences> {
+  return Object.fromEntries(names.map((name) => [name, settings[name]]));
+}
+
+/** Returns mutation with the replacedSettings that it and a pending previous version have. */
+export function addReplacedSettings(
+  mutation: RecordVersion,
+  previous: RecordVersion | undefined,
+): RecordVersion {
+  const previousSettings = getSettings(previous);
+  const editedNames = SETTING_NAMES.filter(
+    (name) => !isEqualJson(previousSettings[name], getSettings(mutation)[name]),
+  );
+  return {
+    ...mutation,
+    replacedSettings: {
+      ...pickSettings(previousSettings, editedNames),
+      ...previous?.replacedSettings,
+    },
+  };
+}
+
+/**
+ * Returns a mutation that applies the edits of pending to synced, or null if the newer of the two
+ * already equals the result. Where both changed a setting, the newer one wins.
+ */
+export function mergePreferences(
+  pending: RecordVersion,
+  synced: RecordVersion,
+): RecordVersion | null {
+  const { replacedSettings = {} } = pending;
+  const syncedSettings = getSettings(synced);
+  const isPendingNewer = isNewerVersion(pending, synced);
+  const appliedNames = SETTING_NAMES.filter((name) => name in replacedSettings).filter(
+    (name) => isPendingNewer || isEqualJson(syncedSettings[name], replacedSettings[name]),
+  );
+  const data = { ...syncedSettings, ...pickSettings(getSettings(pending), appliedNames) };
+
+  const newer = isPendingNewer ? pending : synced;
+  if (isEqualJson(newer.data, data)) return null;
+  return { ...pending, data, updatedAtMs: newer.updatedAtMs + 1 };
+}
