@@ -15,6 +15,15 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
   return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
 }
 
+export function clampDate(
+  date: CalendarDate,
+  minDate: CalendarDate,
+  maxDate: CalendarDate,
+): CalendarDate {
+  if (date < minDate) return minDate;
+  return date > maxDate ? maxDate : date;
+}
+
 /** Includes both startDate and endDate. */
 export function listDates(startDate: CalendarDate, endDate: CalendarDate): CalendarDate[] {
   const length = countDaysBetween(startDate, endDate) + 1;

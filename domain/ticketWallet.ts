@@ -48,11 +48,14 @@ export function getTimeSpan(firstDate: CalendarDate, secondDate: CalendarDate): 
   return { count: Math.floor(dayCount / DAYS_PER_YEAR), unit: 'year' };
 }
 
-/** Returns the first date of the last run of off or leave days. dayCodes begins on startDate. */
+/**
+ * Returns the first date of the last run of off or leave days. As in the Calendar's countdown, the
+ * travel day home starts it. dayCodes begins on startDate.
+ */
 export function findLastHomeBreakStart(
   dayCodes: string,
   startDate: CalendarDate,
 ): CalendarDate | null {
-  const lastRun = Array.from(dayCodes.matchAll(/[OL]+/g)).at(-1);
+  const lastRun = Array.from(dayCodes.matchAll(/T?[OL]+/g)).at(-1);
   return lastRun ? addDays(startDate, lastRun.index) : null;
 }

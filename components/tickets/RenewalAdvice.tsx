@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
+import { addDays, clampDate } from '@/domain/calendarDate';
 import { findLastHomeBreakStart } from '@/domain/ticketWallet';
 import { useDayCodes } from '@/hooks/calendar/useSchedule';
 import type { CalendarDate } from '@/types/calendar';
 import { formatDate } from '@/utils/formatDate';
+
+const LOOKBACK_DAY_COUNT = 365;
 
 function describeLastBreak(startDate: CalendarDate | null, today: CalendarDate): string {
   if (!startDate) return 'No break at home before it expires. Ask about renewing on site.';
@@ -19,7 +22,12 @@ interface RenewalAdviceProps {
   today: CalendarDate;
 }
 
+/** Renders only if the worker's calendar is rostered on expiryDate. */
 export function RenewalAdvice({ expiryDate, today }: RenewalAdviceProps): ReactNode {
-  const breakStartDate = findLastHomeBreakStart(useDayCodes(today, expiryDate), today);
+  const startDate = clampDate(addDays(expiryDate, -LOOKBACK_DAY_COUNT), today, expiryDate);
+  const dayCodes = useDayCodes(startDate, expiryDate);
+  if (dayCodes.endsWith('-')) return null;
+
+  const breakStartDate = findLastHomeBreakStart(dayCodes, startDate);
   return <Banner icon="home-outline" message={describeLastBreak(breakStartDate, today)} />;
 }

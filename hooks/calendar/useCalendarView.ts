@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import { MAX_DATE, MIN_DATE } from '@/constants/limits';
+import { clampDate } from '@/domain/calendarDate';
 import { getMonthStartDate } from '@/domain/calendarMonth';
 import { useToday } from '@/hooks/useToday';
 import type { CalendarDate } from '@/types/calendar';
@@ -26,11 +27,6 @@ interface CalendarViewOptions {
   initialDate?: CalendarDate;
   minDate?: CalendarDate;
   maxDate?: CalendarDate;
-}
-
-function clampDate(date: CalendarDate, minDate: CalendarDate, maxDate: CalendarDate): CalendarDate {
-  if (date < minDate) return minDate;
-  return date > maxDate ? maxDate : date;
 }
 
 export function useCalendarView({

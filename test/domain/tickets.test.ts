@@ -46,6 +46,7 @@ test.each([
 test.each([
   ['DOODDOLD', '2027-03-14'],
   ['OODD', '2027-03-09'],
+  ['DDTOOTD', '2027-03-11'],
   ['DDNT', null],
 ])('the last break at home in %s starts on %s', (dayCodes, expectedDate) => {
   expect(findLastHomeBreakStart(dayCodes, TODAY)).toBe(expectedDate);

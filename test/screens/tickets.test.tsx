@@ -59,6 +59,14 @@ test('a due-soon ticket names the last break at home before it expires', async (
   expect(await screen.findByText('Your last break to renew starts 15 Mar.')).toBeOnTheScreen();
 });
 
+test('a user with no swing gets no advice about breaks', async () => {
+  await seedPlannerRecords([HEIGHTS_WRITE]);
+  await renderApp('/planner/tickets');
+  await screen.findByText('Heights');
+
+  expect(screen.queryByText(/break/)).toBeNull();
+});
+
 test('suggestions fill the name and the usual expiry date', async () => {
   await openWallet();
 
