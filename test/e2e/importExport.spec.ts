@@ -122,6 +122,18 @@ test('a downloaded crew workbook previews as updates', async ({ page }) => {
   await expect(page.getByRole('group', { name: 'Row 2' })).toContainText('=1+1Update');
 });
 
+test("choosing a workbook's second sheet previews its rows", async ({ page }) => {
+  await openImportScreen(page, []);
+  const workbook = await readFile('test/fixtures/mineAndPortSheets.xlsx');
+  await chooseFile(page, 'Choose a file', 'Crew.xlsx', workbook);
+
+  await page.getByRole('combobox', { name: 'Sheet' }).selectOption('Port');
+  await expect(page.getByText('Rigger')).toBeVisible();
+  await clickButton(page, 'Preview rows');
+
+  await expect(page.getByRole('group', { name: 'Row 2' })).toContainText('Bob');
+});
+
 test('an unrecognized swing imports once a pattern is chosen for it', async ({ page }) => {
   const { site } = await openImportScreen(page, []);
   await uploadCsv(page, [`${HEADER},Swing,First day`, `${createLine('Amy')},2-Jan,${site.today}`]);

@@ -13,6 +13,13 @@ async function startTicket(page: Page, name: string) {
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
 }
 
+async function choosePhoto(page: Page) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose photo' }).click();
+  await (await fileChooser).setFiles('assets/icon.png');
+  await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
+}
+
 async function expectFullScreenPhoto(page: Page) {
   await page.getByRole('button', { name: 'Open photo full screen' }).click();
   await expect(page.getByAltText('Forklift, full size')).toHaveJSProperty('naturalWidth', 1024);
@@ -41,10 +48,7 @@ test('a photo added offline opens offline, and then on a second device', async (
   await startTicket(page, 'Forklift');
   await page.context().setOffline(true);
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose photo' }).click();
-  await (await fileChooser).setFiles('assets/icon.png');
-  await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
+  await choosePhoto(page);
   await page.getByRole('button', { name: 'Save ticket' }).click();
   await page.getByRole('button', { name: /Forklift/ }).click();
   await expectFullScreenPhoto(page);
@@ -60,6 +64,20 @@ test('a photo added offline opens offline, and then on a second device', async (
   await expect(secondPage.getByAltText('Photo of Forklift')).toBeVisible();
   await secondPage.context().setOffline(true);
   await expectFullScreenPhoto(secondPage);
+});
+
+test('Zoom in enlarges a full-screen photo by half', async ({ page }) => {
+  await openApp(page, await createWorker(), '/planner/tickets');
+  await startTicket(page, 'Forklift');
+  await choosePhoto(page);
+  await expectFullScreenPhoto(page);
+  const photo = page.getByAltText('Forklift, full size');
+  const getPhotoWidth = async () => (await photo.boundingBox())!.width;
+  const initialWidth = await getPhotoWidth();
+
+  await page.getByRole('button', { name: 'Zoom in' }).click();
+
+  await expect.poll(getPhotoWidth).toBe(initialWidth * 1.5);
 });
 
 test('swiping deletes a ticket, and Undo restores it', async ({ page }) => {

@@ -116,6 +116,21 @@ test("a member's sheet shows a wallet ticket that the site does not track", asyn
   expect(screen.getByText('No expiry · OPITO · B-12')).toBeVisible();
 });
 
+test("a cell's sheet shows the photo of a shared wallet ticket", async () => {
+  const jpegResponse = new Response(new Uint8Array([255, 216, 255]));
+  mockApi('GET /sites/site-1/members/alex/ticket-photos/photo-1', jpegResponse);
+  const sharedTickets = [
+    { name: 'CPR', issuer: null, number: null, expiryDate: null, photoId: 'photo-1' },
+  ];
+  await openCrewTickets({
+    rows: [createTicketRow('Alex Tan', { sharedTickets, expiryDates: { CPR: null } })],
+  });
+
+  await pressButton('Alex Tan, CPR: No expiry');
+
+  expect(await screen.findByLabelText('Photo of CPR')).toBeOnTheScreen();
+});
+
 test('a supervisor cannot edit a ticket', async () => {
   await openCrewTickets({}, { accessLevel: 'supervisor', isOwner: false });
 
