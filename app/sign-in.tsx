@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SignInForm } from '@/components/auth/SignInForm';
 import { SignInHero } from '@/components/auth/SignInHero';
+import { FormScrollView } from '@/components/ui/FormScrollView';
 
 export default function SignInRoute(): ReactNode {
   const insets = useSafeAreaInsets();
@@ -13,12 +14,7 @@ export default function SignInRoute(): ReactNode {
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
       {isFocused && <StatusBar style="light" />}
-      <ScrollView
-        role="main"
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow lg:flex-row"
-      >
+      <FormScrollView role="main" bounces={false} contentContainerClassName="grow lg:flex-row">
         <SignInHero />
         <View
           className="grow items-center lg:flex-1 lg:justify-center"
@@ -26,7 +22,7 @@ export default function SignInRoute(): ReactNode {
         >
           <SignInForm />
         </View>
-      </ScrollView>
+      </FormScrollView>
     </KeyboardAvoidingView>
   );
 }

@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppModal } from '@/components/ui/AppModal';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { ThemeScope } from '@/components/ui/ThemeScope';
@@ -49,13 +50,7 @@ export function PhotoViewer({ uri, title, onClose }: PhotoViewerProps): ReactNod
   });
 
   return (
-    <Modal
-      aria-label={title}
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <AppModal aria-label={title} onRequestClose={onClose}>
       {/* On Android a modal is outside the app's gesture root. */}
       <GestureHandlerRootView>
         <ThemeScope themeName="dark" className="flex-1 bg-background">
@@ -96,6 +91,6 @@ export function PhotoViewer({ uri, title, onClose }: PhotoViewerProps): ReactNod
           </GestureDetector>
         </ThemeScope>
       </GestureHandlerRootView>
-    </Modal>
+    </AppModal>
   );
 }

@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { clamp } from 'date-fns/clamp';
 import { type ReactNode, useState } from 'react';
 import { Platform, View } from 'react-native';
@@ -19,15 +19,25 @@ export function DateInput({
   minDate,
   maxDate,
 }: DateInputProps): ReactNode {
-  // null while the picker is closed.
+  // null while the iOS picker is closed.
   const [pickerDate, setPickerDate] = useState<Date | null>(null);
   const colors = useThemeColors();
   const themeName = useThemeName();
   const bounds = { minimumDate: toLocalDate(minDate), maximumDate: toLocalDate(maxDate) };
 
   function openPicker(): void {
-    const initialDate = value ? toLocalDate(value) : new Date();
-    setPickerDate(clamp(initialDate, { start: bounds.minimumDate, end: bounds.maximumDate }));
+    const initialDate = clamp(value ? toLocalDate(value) : new Date(), {
+      start: bounds.minimumDate,
+      end: bounds.maximumDate,
+    });
+    if (Platform.OS === 'ios') return setPickerDate(initialDate);
+    // The component would reset Android's dialog to initialDate on every render.
+    DateTimePickerAndroid.open({
+      ...bounds,
+      value: initialDate,
+      firstDayOfWeek: 1,
+      onValueChange: (_event, date) => onChange(toCalendarDate(date)),
+    });
   }
 
   function closePicker(): void {
@@ -48,16 +58,7 @@ export function DateInput({
         icon="calendar-outline"
         onPress={openPicker}
       />
-      {pickerDate && Platform.OS === 'android' && (
-        <DateTimePicker
-          {...bounds}
-          value={pickerDate}
-          firstDayOfWeek={1}
-          onValueChange={(_event, date) => confirmDate(date)}
-          onDismiss={closePicker}
-        />
-      )}
-      {pickerDate && Platform.OS === 'ios' && (
+      {pickerDate && (
         <Sheet
           title={label}
           onClose={closePicker}

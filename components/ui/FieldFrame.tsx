@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { clsx } from 'clsx';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 
@@ -25,6 +25,11 @@ export function FieldFrame({
   isFocused,
   children,
 }: FieldFrameProps): ReactNode {
+  // A phone's screen reader does not announce role="alert".
+  useEffect(() => {
+    if (errorMessage) AccessibilityInfo.announceForAccessibility(`${label}: ${errorMessage}`);
+  }, [label, errorMessage]);
+
   return (
     <View className={clsx('gap-1.5', className)}>
       <AppText weight="semibold">{label}</AppText>

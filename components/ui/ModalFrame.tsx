@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { clsx } from 'clsx';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppModal } from '@/components/ui/AppModal';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { usePreferredThemeName } from '@/hooks/ui/useTheme';
 
@@ -15,7 +16,7 @@ interface ModalFrameProps {
   children: ReactNode;
 }
 
-/** A modal over a scrim. The scrim, Escape and Android's back button call onDismiss. */
+/** A modal over a scrim. The scrim, Escape, VoiceOver's escape and Android's back call onDismiss. */
 export function ModalFrame({
   label,
   isCentered,
@@ -26,19 +27,25 @@ export function ModalFrame({
   const themeName = usePreferredThemeName();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
+    <AppModal
       aria-label={label}
       // A phone hides a covered modal from screen readers by itself.
       aria-hidden={Platform.OS === 'web' && isCovered}
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onDismiss}
     >
       {/* On the web a modal renders outside the root view and its colour variables. */}
-      <ThemeScope themeName={themeName} className="flex-1 bg-scrim">
-        <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <ThemeScope
+        themeName={themeName}
+        className="flex-1 bg-scrim"
+        onAccessibilityEscape={onDismiss}
+      >
+        <KeyboardAvoidingView
+          behavior="padding"
+          // The keyboard may cover the padding that a bottom sheet has for the home indicator.
+          keyboardVerticalOffset={isCentered ? 0 : -insets.bottom}
+          className="flex-1"
+        >
           <View
             className={clsx(
               'flex-1 items-center',
@@ -48,6 +55,7 @@ export function ModalFrame({
           >
             <Pressable
               aria-hidden
+              accessible={false}
               tabIndex={-1}
               className="absolute inset-0 cursor-default"
               onPress={onDismiss}
@@ -56,6 +64,6 @@ export function ModalFrame({
           </View>
         </KeyboardAvoidingView>
       </ThemeScope>
-    </Modal>
+    </AppModal>
   );
 }

@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
+import { Keyboard } from 'react-native';
 
 import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
 import { Toast, type ToastPosition } from '@/components/ui/Toast';
@@ -17,7 +18,8 @@ interface OverlayHostProps {
 export function OverlayHost({ hostId, toastPosition }: OverlayHostProps): ReactNode {
   const { toast, confirmation, hostIds } = useOverlayStore();
   // The tab bar is hidden only for a taller bar, which a toast would cover.
-  const isBottomOccupied = useTabBarStore((state) => state.isHidden);
+  const hasTallBar = useTabBarStore((state) => state.isHidden);
+  const isBottomOccupied = hasTallBar || Keyboard.isVisible();
 
   useEffect(() => {
     useOverlayStore.setState((state) => ({ hostIds: [...state.hostIds, hostId] }));
@@ -31,7 +33,7 @@ export function OverlayHost({ hostId, toastPosition }: OverlayHostProps): ReactN
   return (
     <>
       {toast && <Toast toast={toast} position={isBottomOccupied ? 'top' : toastPosition} />}
-      {confirmation && <ConfirmationDialog confirmation={confirmation} />}
+      {confirmation && <ConfirmationDialog key={confirmation.title} confirmation={confirmation} />}
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { createContext, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from '@/components/ui/FormScrollView';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 
 /** The centred column that a header, scrolling content and a footer share. */
@@ -37,7 +38,12 @@ export function Screen({
   const bottomInset = use(HasTabBarContext) ? 0 : insets.bottom;
   const refreshControl = usePullToRefresh(onRefresh);
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard may cover the padding for the home indicator.
+      keyboardVerticalOffset={-bottomInset}
+      className="flex-1 bg-background"
+    >
       <View
         role="main"
         className="flex-1"
@@ -52,16 +58,11 @@ export function Screen({
         {hasOwnScroll ? (
           <View className="flex-1">{children}</View>
         ) : (
-          <ScrollView
-            tabIndex={0}
-            className="flex-1"
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-          >
+          <FormScrollView tabIndex={0} className="flex-1" refreshControl={refreshControl}>
             <View className="gap-3 pb-4" style={CONTENT_COLUMN_STYLE}>
               {children}
             </View>
-          </ScrollView>
+          </FormScrollView>
         )}
         {footer ? (
           <View

@@ -35,6 +35,10 @@ export function SelectField<Value extends string | number>({
   const colors = useThemeColors();
   const isWheel = Platform.OS === 'ios';
   const textStyle = { color: colors.foreground, fontFamily: FONT_FAMILIES.regular, fontSize: 16 };
+  // Android's list otherwise takes its colours from the activity's theme, not the app's.
+  const optionStyle = Platform.select({
+    android: { color: colors.foreground, backgroundColor: colors.surface },
+  });
 
   const picker = (
     <Picker
@@ -47,7 +51,12 @@ export function SelectField<Value extends string | number>({
       style={!isWheel && [DROPDOWN_STYLE, textStyle, { backgroundColor: colors.surface }]}
     >
       {options.map((option) => (
-        <Picker.Item key={option.value} label={option.label} value={option.value} />
+        <Picker.Item
+          key={option.value}
+          label={option.label}
+          value={option.value}
+          style={optionStyle}
+        />
       ))}
     </Picker>
   );

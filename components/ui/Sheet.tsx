@@ -1,8 +1,10 @@
+import { clsx } from 'clsx';
 import { type ReactNode, useId } from 'react';
-import { Animated, ScrollView, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
+import { FormScrollView } from '@/components/ui/FormScrollView';
 import { IconButton } from '@/components/ui/IconButton';
 import { ModalFrame } from '@/components/ui/ModalFrame';
 import { OverlayHost } from '@/components/ui/OverlayHost';
@@ -28,7 +30,7 @@ interface SheetProps {
 
 /**
  * A bottom sheet, or a dialog on a wide screen. It is open while mounted. iOS presents a second
- * sheet only if it is rendered inside the first.
+ * sheet only if it is rendered inside the first. To close both at once, see store/modalStack.
  */
 export function Sheet({
   title,
@@ -61,7 +63,7 @@ export function Sheet({
         style={{ ...PANEL_STYLE, flexGrow: hasOwnScroll ? 1 : 0, transform: [{ translateY }] }}
       >
         <View
-          className="shrink grow border-t-4 border-accent bg-surface"
+          className={clsx('shrink border-t-4 border-accent bg-surface', hasOwnScroll && 'grow')}
           style={{ paddingBottom: isWide ? 0 : insets.bottom }}
         >
           <View className="flex-row items-center py-3 pl-4 pr-1.5">
@@ -80,13 +82,14 @@ export function Sheet({
           {hasOwnScroll ? (
             <View className="flex-1">{children}</View>
           ) : (
-            <ScrollView
+            <FormScrollView
               tabIndex={0}
-              keyboardShouldPersistTaps="handled"
+              // A ScrollView grows by default, which on a phone stretches its parent to full height.
+              className="grow-0"
               contentContainerClassName="gap-3 px-4 pb-4"
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           )}
           {footer ? <View className="gap-2 border-t border-border px-4 py-3">{footer}</View> : null}
         </View>

@@ -27,7 +27,8 @@ export function SwitchRow({
       subtitle={subtitle}
       trailing={
         <Switch
-          aria-label={title}
+          // The native Switch ignores aria-label.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

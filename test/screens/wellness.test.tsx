@@ -1,8 +1,8 @@
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
-import * as Haptics from 'expo-haptics';
 import { Linking } from 'react-native';
 
 import { setOnline } from '@/test/support/apiMock';
+import { clearHaptics, countHaptics } from '@/test/support/haptics';
 import { fillField, pressButton, pressControl } from '@/test/support/interactions';
 import { createPatternWrite } from '@/test/support/patterns';
 import { getPlannerRecords, seedPlannerRecords } from '@/test/support/plannerRecords';
@@ -130,12 +130,12 @@ describe('habits', () => {
 
   test('ticking today extends the streak with a haptic', async () => {
     await openWellness(HABIT_WRITES);
-    jest.mocked(Haptics.notificationAsync).mockClear();
+    clearHaptics();
 
     await pressControl('checkbox', 'Gym done today');
 
     expect(await screen.findByText('Every day · 2 day streak')).toBeOnTheScreen();
-    expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
+    expect(countHaptics('success')).toBe(1);
   });
 
   test.each([

@@ -1,6 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Picker } from '@react-native-picker/picker';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { toLocalDate } from '@/domain/calendarDate';
@@ -19,12 +19,11 @@ export async function fillField(label: string, text: string) {
 
 export async function pickDate(label: string, date: string) {
   await pressButton(new RegExp(`^${label}: `));
-  await fireEventAsync(
-    screen.UNSAFE_getByType(DateTimePicker),
-    'valueChange',
-    {},
-    toLocalDate(date),
-  );
+  const { onValueChange } =
+    Platform.OS === 'ios'
+      ? screen.UNSAFE_getByType(DateTimePicker).props
+      : jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0];
+  await act(async () => onValueChange({}, toLocalDate(date)));
   if (Platform.OS === 'ios') await pressButton('Use this date');
 }
 

@@ -9,6 +9,7 @@ import { useDeviceStore } from '@/store/useDeviceStore';
 import { useNotificationPermissionStore } from '@/store/useNotificationPermissionStore';
 import { useOverlayStore } from '@/store/useOverlayStore';
 import { resetApiMock } from '@/test/support/apiMock';
+import { modalViolations } from '@/test/support/fakeModal';
 import { resetFakeNotifications } from '@/test/support/fakeNotifications';
 import { seedPlannerRecords } from '@/test/support/plannerRecords';
 
@@ -19,7 +20,14 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('react-native/Libraries/Modal/Modal', () =>
+  jest.requireActual('@/test/support/fakeModal'),
+);
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 // Jest loads the CommonJS build, in which the worklets plugin misses the gesture callbacks.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');
 // An automock would load Expo a second time, which replaces the mocked global fetch.
@@ -27,6 +35,7 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(),
   notificationAsync: jest.fn(),
+  performAndroidHapticsAsync: jest.fn(),
   selectionAsync: jest.fn(),
 }));
 jest.mock('socket.io-client', () => jest.requireActual('@/test/support/socketMock'));
@@ -64,3 +73,5 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   await seedPlannerRecords([]);
 });
+
+afterEach(() => expect(modalViolations.splice(0)).toEqual([]));

@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import * as Haptics from 'expo-haptics';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { describeRow, dragAcrossCells, renderGrid, tapCell } from '@/test/support/grid';
 import { createRow } from '@/test/support/gridFactories';
+import { clearHaptics, countHaptics } from '@/test/support/haptics';
 import { pickDate, pressButton } from '@/test/support/interactions';
 
 describe('gestures', () => {
@@ -59,11 +59,11 @@ describe('gestures', () => {
 
   test('a drag plays a haptic when it reaches another cell', async () => {
     await renderGrid();
-    jest.mocked(Haptics.selectionAsync).mockClear();
+    clearHaptics();
 
     await dragAcrossCells(['Bree', 0], ['Bree', 1]);
 
-    expect(Haptics.selectionAsync).toHaveBeenCalledTimes(1);
+    expect(countHaptics('selection')).toBe(1);
   });
 
   test('a drag waits for a long press, which leaves a swipe to the scroll views', async () => {

@@ -1,0 +1,20 @@
+import { renderAsync } from '@testing-library/react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
+
+function PhoneFrame({ children }: { children: ReactNode }) {
+  return (
+    <SafeAreaInsetsContext value={INSETS}>
+      <View className="flex-1">{children}</View>
+    </SafeAreaInsetsContext>
+  );
+}
+
+/** Renders element without the router, under fake timers and a notched phone's safe area. */
+export function renderComponent(element: ReactElement) {
+  jest.useFakeTimers();
+  return renderAsync(element, { wrapper: PhoneFrame });
+}
