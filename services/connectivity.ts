@@ -9,7 +9,11 @@ export function startConnectivityMonitor(): () => void {
   // By default NetInfo probes a third-party host.
   NetInfo.configure({
     reachabilityUrl: `${API_URL}/health`,
-    reachabilityTest: async (response) => response.ok,
+    reachabilityTest: async ({ ok }) => {
+      // Android's events report a site's private network as unreachable, whatever the probe found.
+      if (ok) onlineManager.setOnline(true);
+      return ok;
+    },
     useNativeReachability: false,
   });
   const removeNetworkListener = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {

@@ -10,7 +10,8 @@ export const FILE_TYPES = {
 
 // File systems allow 255 bytes, and a character takes up to 4.
 const MAX_BASE_NAME_LENGTH = 60;
-const RESERVED_CHARACTER_PATTERN = /[\s"#%*/:<>?\\|]+/g;
+// Includes the characters that expo-file-system leaves unescaped and Android's URI parser rejects.
+const RESERVED_CHARACTER_PATTERN = /[\s"#%*/:<>?[\\\]^|]+/g;
 
 export interface OutputFile {
   /** The file name without its extension. It may contain text that a user typed. */

@@ -21,3 +21,13 @@ test.each([
     expect(onlineManager.isOnline()).toBe(expected);
   },
 );
+
+test('a successful probe overrides a network that Android reports as unreachable', async () => {
+  onlineManager.setOnline(false);
+  startConnectivityMonitor();
+  const [{ reachabilityTest }] = jest.mocked(NetInfo.configure).mock.lastCall!;
+
+  await reachabilityTest!(new Response(null, { status: 200 }));
+
+  expect(onlineManager.isOnline()).toBe(true);
+});

@@ -30,3 +30,9 @@ test('getFileName removes path separators from text that a user typed', () => {
     'Pit 1 2 North.csv',
   );
 });
+
+test('getFileName removes characters that an Android file URI cannot contain', () => {
+  expect(getFileName({ baseName: 'Pit [North]^2', extension: 'csv', content: '' })).toBe(
+    'Pit North 2.csv',
+  );
+});
