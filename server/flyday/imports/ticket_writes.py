@@ -42,13 +42,13 @@ def delete_unheld_tickets(rows: list[CrewRow], type_ids: TypeIdsByName) -> None:
         db.session.execute(delete(CrewTicket).where(key_columns.in_(select(*arrays))))
 
 
-def save_held_tickets(rows: list[CrewRow], type_ids: TypeIdsByName) -> None:
+def save_stated_expiries(rows: list[CrewRow], type_ids: TypeIdsByName) -> None:
     # Keyed by type, because two columns can name the same one. The later column wins.
     expiry_dates = {
         (row.member_id, type_ids[name]): cell.expiry_date
         for row in iterate_cooperatively(rows)
         for name, cell in row.ticket_cells.items()
-        if cell.is_held
+        if cell.states_expiry
     }
     values = [
         {"member_id": member_id, "ticket_type_id": type_id, "expiry_date": expiry_date}
@@ -57,12 +57,18 @@ def save_held_tickets(rows: list[CrewRow], type_ids: TypeIdsByName) -> None:
     upsert_rows(CrewTicket, values, updated_columns=["expiry_date"])
 
 
-def save_assumed_tickets(rows: list[CrewRow], type_ids: TypeIdsByName) -> None:
-    """Record them without an expiry date. An existing record keeps its own."""
+def list_undated_ticket_names(row: CrewRow) -> list[str]:
+    return row.assumed_tickets + [
+        name for name, cell in row.ticket_cells.items() if cell.is_held and not cell.states_expiry
+    ]
+
+
+def save_undated_tickets(rows: list[CrewRow], type_ids: TypeIdsByName) -> None:
+    """Record the held tickets whose expiry the file omits. An existing record keeps its own."""
     values = [
         {"member_id": row.member_id, "ticket_type_id": type_ids[name]}
         for row in rows
-        for name in row.assumed_tickets
+        for name in list_undated_ticket_names(row)
     ]
     upsert_rows(CrewTicket, values)
 
@@ -75,5 +81,5 @@ def save_tickets(site_id: UUID, rows: list[CrewRow]) -> None:
     type_ids = {name: ticket_type.id for name, ticket_type in types_by_name.items()}
     replace_required_tickets(rows, type_ids)
     delete_unheld_tickets(rows, type_ids)
-    save_held_tickets(rows, type_ids)
-    save_assumed_tickets(rows, type_ids)
+    save_stated_expiries(rows, type_ids)
+    save_undated_tickets(rows, type_ids)

@@ -168,6 +168,22 @@ def test_update_renews_and_removes_held_tickets(importer, site):
     assert get_only_member_tickets(site).expiry_dates == {"CPR": date(2028, 6, 1)}
 
 
+def test_yes_keeps_a_recorded_expiry(importer, site):
+    create_crew_ticket(create_crew_member(site, phone=AMY_PHONE), "CPR", date(2026, 1, 1))
+
+    commit_amy(importer, "cpr", "Yes", updatesExistingCrew=True)
+
+    assert get_only_member_tickets(site).expiry_dates == {"CPR": date(2026, 1, 1)}
+
+
+def test_no_expiry_clears_a_recorded_expiry(importer, site):
+    create_crew_ticket(create_crew_member(site, phone=AMY_PHONE), "CPR", date(2026, 1, 1))
+
+    commit_amy(importer, "cpr", "No expiry", updatesExistingCrew=True)
+
+    assert get_only_member_tickets(site).expiry_dates == {"CPR": None}
+
+
 def test_holds_required_tickets_keeps_a_recorded_expiry(importer, site):
     create_crew_ticket(create_crew_member(site, phone=AMY_PHONE), "CPR", date(2026, 1, 1))
 
