@@ -81,8 +81,8 @@ def test_template_is_sent_with_single_line_parameters_and_buttons(channel, https
         (429, 1, True),
         (500, 1, True),
         (400, 131026, False),
-        (401, 190, False),
-        (404, 132001, False),
+        (401, 190, True),
+        (404, 132001, True),
     ],
 )
 def test_refusal_is_classified(channel, httpserver, status_code, error_code, expected_is_retryable):

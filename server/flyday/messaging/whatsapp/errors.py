@@ -20,6 +20,7 @@ def create_delivery_error(code: int) -> DeliveryError:
     if code in OUTAGE_CODES:
         return DeliveryError(UNREACHABLE_CAUSE, is_retryable=True)
     if code in CONFIGURATION_CODES:
-        return DeliveryError(f"The WhatsApp set-up needs fixing (error {code})", is_retryable=False)
+        # Retried so that open requests and offers go out once the operator has fixed the set-up.
+        return DeliveryError(f"The WhatsApp set-up needs fixing (error {code})", is_retryable=True)
     cause = RECIPIENT_CAUSES.get(code, f"WhatsApp refused it (error {code})")
     return DeliveryError(cause, is_retryable=False)
