@@ -1,13 +1,16 @@
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from datetime import datetime
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, MetaData, Text, event, func, select
+from sqlalchemy import DateTime, MetaData, Text, event, func, select, true
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column
 
 from flyday.clock import get_current_time
+from flyday.exception_log import log_exception
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
@@ -37,6 +40,23 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 def acquire_transaction_lock(lock_name: str) -> None:
     """Block until this transaction holds the advisory lock lock_name; its end releases it."""
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
+
+
+def insert_if_absent(model: type[Base], **values: object) -> bool:
+    """Return True only to the one caller, in any process, that inserts the row."""
+    statement = insert(model).values(values).on_conflict_do_nothing().returning(true())
+    return db.session.scalar(statement) is not None
+
+
+@contextmanager
+def isolate_transaction(log_context: str) -> Iterator[None]:
+    """Commit one item of a job. A failure is rolled back and logged, so that the job continues."""
+    try:
+        yield
+        db.session.commit()
+    except Exception as error:
+        db.session.rollback()
+        log_exception(error, log_context)
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

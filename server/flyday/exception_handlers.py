@@ -1,13 +1,13 @@
 """Responses to exceptions that no route raised on purpose."""
 
 import logging
-from traceback import format_tb
 
 from apiflask import HTTPError
 from flask import request
 from flask.typing import ResponseReturnValue
 
 from flyday.errors import ApiError, format_error
+from flyday.exception_log import log_exception
 
 logger = logging.getLogger(__name__)
 
@@ -19,6 +19,5 @@ def handle_database_outage(error: Exception) -> ResponseReturnValue:
 
 def handle_unexpected_exception(error: Exception) -> ResponseReturnValue:
     """Replace Flask's log entry, whose path and message can hold a token or personal data."""
-    stack_trace = "".join(format_tb(error.__traceback__))
-    logger.error("%s on route=%s\n%s", type(error).__name__, request.url_rule, stack_trace)
+    log_exception(error, f"route={request.url_rule}")
     return format_error(HTTPError(500))

@@ -8,6 +8,11 @@ def format_date(day: date) -> str:
     return f"{day:%a} {day.day} {day:%b}"
 
 
+def format_full_date(day: date) -> str:
+    """Return "9 Mar 2027"."""
+    return f"{day.day} {day:%b %Y}"
+
+
 def format_date_range(start_date: date, end_date: date) -> str:
     """Return "5 Mar", "5–7 Mar" or "28 Feb – 3 Mar"."""
     end_text = f"{end_date.day} {end_date:%b}"

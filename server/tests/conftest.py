@@ -1,3 +1,6 @@
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
 import pytest
 from flask.testing import FlaskClient
 from flask_migrate import upgrade
@@ -9,6 +12,7 @@ from flyday.database import db
 from flyday.dependencies import get_dependencies
 from flyday.rate_limits import limiter
 from flyday.realtime import socketio
+from tests.factories import create_site, create_user
 
 
 class IsolatedClient(FlaskClient):
@@ -76,3 +80,27 @@ def connect_socket(app):
             return socketio.test_client(app, auth=credentials)
 
     return connect_site_socket
+
+
+@pytest.fixture
+def set_time(time_machine):
+    def set_site_time(local_time, timezone="Australia/Perth"):
+        instant = datetime.fromisoformat(local_time).replace(tzinfo=ZoneInfo(timezone))
+        time_machine.move_to(instant.timestamp(), tick=True)
+
+    return set_site_time
+
+
+@pytest.fixture
+def owner(app):
+    return create_user(display_name="Morgan Reid")
+
+
+@pytest.fixture
+def site(owner):
+    return create_site(owner)
+
+
+@pytest.fixture
+def client(create_client, owner):
+    return create_client(owner)

@@ -41,7 +41,7 @@ def apply_status_change(request: AttendanceRequest, action: str, actor_id: UUID 
     """Audit action, which the shift completes, and open or close the gap to match the status."""
     site, member, day = request.site, request.member, request.date
     text = f"{action} {format_shift(day, request.shift_type)}"
-    record_audit_event(site.id, "attendance", text, actor_id=actor_id, member_id=member.id)
+    record_audit_event(site.id, "attendance", text, actor_id=actor_id, member_ids=[member.id])
     emit_site_event("attendance:update", site.id, date=day)
     if request.status in ABSENT_STATUSES:
         open_gaps(site, member, {day: request.shift_type}, get_gap_reason(request))

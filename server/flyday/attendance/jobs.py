@@ -3,8 +3,7 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ColumnElement, and_, delete, select, update
 
 from flyday.attendance.models import (
     ABSENT_STATUSES,
@@ -16,7 +15,7 @@ from flyday.attendance.requests import get_rostered_shifts, get_send_time, send_
 from flyday.audit.recording import record_audit_event
 from flyday.backfill.shifts import get_closing_time
 from flyday.clock import get_current_time
-from flyday.database import db
+from flyday.database import db, insert_if_absent, isolate_transaction
 from flyday.formatting import format_count, format_date
 from flyday.realtime import emit_site_event
 from flyday.rosters.quarters import ONE_DAY
@@ -43,7 +42,9 @@ def get_follow_up_member_ids(site_id: UUID, day: date) -> set[UUID]:
 
 
 def send_scheduled_requests(site: Site, day: date) -> None:
-    if site.attendance_mode == "manual":
+    lock_site(site.id)
+    is_first_run = insert_if_absent(AttendanceRun, site_id=site.id, date=day)
+    if not is_first_run or site.attendance_mode == "manual":
         return
     skipped_ids: set[UUID] = set()
     if site.attendance_mode == "swing_start":
@@ -70,12 +71,6 @@ def list_due_dates(site: Site) -> list[date]:
     return due_dates
 
 
-def claim_run(site_id: UUID, day: date) -> bool:
-    """Return False if another process has sent the site's requests for day."""
-    statement = insert(AttendanceRun).values(site_id=site_id, date=day).on_conflict_do_nothing()
-    return db.session.scalar(statement.returning(AttendanceRun.date)) is not None
-
-
 def repeat_scheduled_send(site: Site) -> None:
     """Make the scheduler ask anyone who became expected tomorrow after the 18:00 send."""
     db.session.execute(
@@ -89,33 +84,38 @@ def send_due_requests() -> None:
     is_recent = AttendanceRun.date >= get_current_time().date() - ONE_DAY
     runs = db.session.execute(select(AttendanceRun.site_id, AttendanceRun.date).where(is_recent))
     finished_runs = {(site_id, day) for site_id, day in runs}
-    for site in db.session.scalars(select(Site)).all():
-        for day in list_due_dates(site):
-            if (site.id, day) in finished_runs:
-                continue
-            lock_site(site.id)
-            if claim_run(site.id, day):
-                send_scheduled_requests(site, day)
-            db.session.commit()
+    sites_by_id = {site.id: site for site in db.session.scalars(select(Site))}
+    for site_id, site in sites_by_id.items():
+        with isolate_transaction(f"site_id={site_id}"):
+            for day in list_due_dates(site):
+                if (site_id, day) not in finished_runs:
+                    send_scheduled_requests(site, day)
+
+
+def match_overdue_requests() -> ColumnElement[bool]:
+    return and_(
+        AttendanceRequest.status == "pending", AttendanceRequest.reply_due_at <= get_current_time()
+    )
+
+
+def mark_no_replies(site_id: UUID, day: date) -> None:
+    lock_site(site_id)
+    member_ids = db.session.scalars(
+        update(AttendanceRequest)
+        .filter_by(site_id=site_id, date=day)
+        .where(match_overdue_requests())
+        .values(status="noreply")
+        .returning(AttendanceRequest.member_id)
+    ).all()
+    if member_ids:
+        crew_text = format_count(len(member_ids), "crew member")
+        text = f"No reply from {crew_text} for {format_date(day)}"
+        record_audit_event(site_id, "message", text, member_ids=member_ids)
+        emit_site_event("attendance:update", site_id, date=day)
 
 
 def mark_overdue_requests() -> None:
-    is_overdue = (AttendanceRequest.status == "pending") & (
-        AttendanceRequest.reply_due_at <= get_current_time()
-    )
-    site_dates = select(AttendanceRequest.site_id, AttendanceRequest.date).where(is_overdue)
-    for site_id, day in db.session.execute(site_dates.distinct()).all():
-        lock_site(site_id)
-        request_ids = db.session.scalars(
-            update(AttendanceRequest)
-            .filter_by(site_id=site_id, date=day)
-            .where(is_overdue)
-            .values(status="noreply")
-            .returning(AttendanceRequest.id)
-        ).all()
-        if request_ids:
-            crew_text = format_count(len(request_ids), "crew member")
-            text = f"No reply from {crew_text} for {format_date(day)}"
-            record_audit_event(site_id, "message", text)
-            emit_site_event("attendance:update", site_id, date=day)
-        db.session.commit()
+    site_dates = select(AttendanceRequest.site_id, AttendanceRequest.date).distinct()
+    for site_id, day in db.session.execute(site_dates.where(match_overdue_requests())).all():
+        with isolate_transaction(f"site_id={site_id}"):
+            mark_no_replies(site_id, day)

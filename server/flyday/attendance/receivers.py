@@ -6,6 +6,7 @@ from uuid import UUID
 from flyday.attendance.absent_members import list_absences
 from flyday.attendance.answers import store_answer
 from flyday.attendance.cancellation import cancel_member_attendance, cancel_requests, list_open_gaps
+from flyday.attendance.deliveries import handle_delivery_attempted
 from flyday.attendance.jobs import repeat_scheduled_send
 from flyday.attendance.models import ABSENT_STATUSES, AttendanceRequest
 from flyday.attendance.requests import ensure_request, find_request, get_send_time, list_requests
@@ -15,6 +16,7 @@ from flyday.backfill.shifts import SHIFT_TYPES_BY_DAY_CODE, get_closing_time
 from flyday.backfill.signals import cover_assigned, cover_cancelled
 from flyday.clock import get_current_time
 from flyday.database import db
+from flyday.messaging.signals import delivery_attempted
 from flyday.rosters.effective_roster import get_effective_day_codes
 from flyday.rosters.quarters import get_quarter_end
 from flyday.rosters.signals import absences_requested, roster_published
@@ -37,9 +39,12 @@ def reconcile_requests(site: Site, requests: list[AttendanceRequest]) -> None:
         day_code = day_codes[request.member_id][(request.date - start_date).days]
         shift_type = SHIFT_TYPES_BY_DAY_CODE.get(day_code)
         is_sick_day = day_code == "S" and request.answer_source == "sick"
-        if shift_type is None and not is_sick_day:
+        if shift_type == request.shift_type or is_sick_day:
+            continue
+        # An absence carries over to the other shift. A Yes does not, so the member is asked again.
+        if shift_type is None or request.status not in ABSENT_STATUSES:
             obsolete_requests.append(request)
-        elif shift_type and shift_type != request.shift_type:
+        else:
             request.shift_type = shift_type
             request.closes_at = get_closing_time(site, request.date, shift_type)
             if gap := open_gaps.get((request.member_id, request.date)):
@@ -58,7 +63,7 @@ def handle_roster_published(site: Site, *, quarter_start: date, member_ids: set[
     repeat_scheduled_send(site)
 
 
-def handle_member_archived(member: CrewMember, *, actor_id: UUID) -> None:
+def handle_member_archived(member: CrewMember) -> None:
     site = db.session.get_one(Site, member.site_id)
     cancel_member_attendance(member, site.get_today(), MAX_DATE)
 
@@ -87,6 +92,7 @@ def handle_absences_requested(
 
 def connect_receivers() -> None:
     absences_requested.connect(handle_absences_requested)
+    delivery_attempted.connect(handle_delivery_attempted)
     roster_published.connect(handle_roster_published)
     member_archived.connect(handle_member_archived)
     cover_assigned.connect(handle_cover_assigned)

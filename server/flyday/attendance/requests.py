@@ -1,6 +1,6 @@
 """Creates and sends attendance requests. Every write needs lock_site."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from datetime import date, datetime, time
 from uuid import UUID, uuid4
 
@@ -98,14 +98,18 @@ def ensure_request(site: Site, member: CrewMember, day: date) -> AttendanceReque
     return add_request(site, member, day, shift_type)
 
 
+def start_reply_timeout(request: AttendanceRequest) -> None:
+    request.status = "pending"
+    request.sent_at = get_current_time()
+    request.reply_due_at = get_reply_due_time(request.site, request.date)
+
+
 def queue_request(request: AttendanceRequest, *, is_manual: bool) -> None:
     site, day, shift_type = request.site, request.date, request.shift_type
     if is_manual:
         request.closes_at = get_manual_closing_time(site, day, shift_type)
-    request.status = "pending"
     request.send_count += 1
-    request.sent_at = get_current_time()
-    request.reply_due_at = get_reply_due_time(site, day)
+    start_reply_timeout(request)
     request.message = queue_shift_message(
         ATTENDANCE_REQUEST_TEMPLATE,
         site,
@@ -116,12 +120,14 @@ def queue_request(request: AttendanceRequest, *, is_manual: bool) -> None:
     )
 
 
+def describe_recipients(members: Sequence[CrewMember]) -> str:
+    return members[0].name if len(members) == 1 else format_count(len(members), "crew member")
+
+
 def announce_requests(site: Site, day: date, members: list[CrewMember], actor: User | None) -> None:
     """Write one audit line for the whole batch. Without WhatsApp, notify linked accounts."""
-    is_single = len(members) == 1
-    recipients = members[0].name if is_single else format_count(len(members), "crew member")
     sender_name = actor.display_name if actor else "Flyday"
-    text = f"{sender_name} asked {recipients} to confirm for {format_date(day)}"
+    text = f"{sender_name} asked {describe_recipients(members)} to confirm for {format_date(day)}"
     if not has_message_channel():
         text += " (in the app only)"
         notify_users(
@@ -137,7 +143,7 @@ def announce_requests(site: Site, day: date, members: list[CrewMember], actor: U
         "message",
         text,
         actor_id=actor.id if actor else None,
-        member_id=members[0].id if is_single else None,
+        member_ids=[member.id for member in members],
     )
     emit_site_event("attendance:update", site.id, date=day)
 

@@ -38,10 +38,10 @@ def get_attendance(site_id: UUID, query: AttendanceQuery) -> AttendanceResponse:
 @blueprint.input(SendAttendanceRequest, arg_name="body")
 @blueprint.output(SendAttendanceResponse)
 def send_attendance_requests(site_id: UUID, body: SendAttendanceRequest) -> SendAttendanceResponse:
+    lock_site(site_id)
     access = require_superintendent(site_id)
     if body.date < access.site.get_today():
         raise FieldError("date", "That day has passed, so requests can't go out.")
-    lock_site(site_id)
     member_ids = [get_active_member(site_id, body.member_id).id] if body.member_id else None
     shift_types = get_rostered_shifts(site_id, body.date, member_ids)
     request_count = send_requests(
@@ -56,8 +56,8 @@ def send_attendance_requests(site_id: UUID, body: SendAttendanceRequest) -> Send
 @blueprint.input(PhonedAnswerRequest, arg_name="body")
 @blueprint.output(EmptySchema, status_code=204)
 def set_phoned_answer(site_id: UUID, body: PhonedAnswerRequest) -> str:
-    access = require_superintendent(site_id)
     lock_site(site_id)
+    access = require_superintendent(site_id)
     request = ensure_request(access.site, get_active_member(site_id, body.member_id), body.date)
     record_phoned_answer(request, body.answer, access.user)
     db.session.commit()
@@ -69,8 +69,8 @@ def set_phoned_answer(site_id: UUID, body: PhonedAnswerRequest) -> str:
 @blueprint.input(NoShowRequest, arg_name="body")
 @blueprint.output(EmptySchema, status_code=204)
 def set_no_show(site_id: UUID, body: NoShowRequest) -> str:
-    access = require_superintendent(site_id)
     lock_site(site_id)
+    access = require_superintendent(site_id)
     request = ensure_request(access.site, get_active_member(site_id, body.member_id), body.date)
     if body.is_no_show:
         mark_no_show(request, access.user)

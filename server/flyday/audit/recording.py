@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from uuid import UUID
 
 from flyday.audit.models import AuditEvent, AuditKind
@@ -10,13 +11,15 @@ def record_audit_event(
     text: str,
     *,
     actor_id: UUID | None = None,
-    member_id: UUID | None = None,
+    member_ids: Iterable[UUID] = (),
 ) -> None:
     """Add an audit line to the current transaction.
 
-    actor_id is None for a scheduled job or a WhatsApp reply. member_id is set when text is about
-    exactly one member, which lets that member's supervisor read it.
+    actor_id is None for a scheduled job or a WhatsApp reply. member_ids must hold every member
+    whom text names or counts, because a supervisor of all of them can read the line.
     """
     db.session.add(
-        AuditEvent(site_id=site_id, kind=kind, text=text, actor_id=actor_id, member_id=member_id)
+        AuditEvent(
+            site_id=site_id, kind=kind, text=text, actor_id=actor_id, member_ids=list(member_ids)
+        )
     )

@@ -18,7 +18,7 @@ def find_refusal(offer: CoverOffer) -> str | None:
     gap = offer.gap
     if gap.status == "filled":
         return "Thanks, but that shift has been filled."
-    if gap.status != "open" or gap.is_dismissed or offer.status == "cancelled":
+    if gap.status != "open" or offer.is_withdrawn or offer.status == "cancelled":
         return "Thanks, but that offer has been withdrawn."
     if offer.status == "expired" or offer.get_expiry_time() <= get_current_time():
         return "That offer has expired. Call your superintendent if you can still work it."
@@ -32,17 +32,18 @@ def accept_offer(offer: CoverOffer, actor_id: UUID | None) -> AnswerResult:
         return AnswerResult(True, confirmation)
     if refusal := find_refusal(offer):
         text = f"{member.name} said Yes to {describe_gap(gap)} after the offer had closed"
-        record_gap_change(gap, text, actor_id=actor_id)
+        record_gap_change(gap, text, [member], actor_id=actor_id)
         return AnswerResult(False, refusal)
     if reason := find_ineligibility_reason(gap, member.id):
         close_offers([offer], "cancelled")
         text = f"{member.name} said Yes to {describe_gap(gap)} but can't cover it: {reason}"
-        record_gap_change(gap, text, actor_id=actor_id)
+        record_gap_change(gap, text, [member], actor_id=actor_id)
         advance_rounds(gap)
         return AnswerResult(False, "Thanks, but your roster or tickets no longer allow that shift.")
 
     close_offers([offer], "accepted")
-    record_gap_change(gap, f"{member.name} accepted {describe_gap(gap)}", actor_id=actor_id)
+    text = f"{member.name} accepted {describe_gap(gap)}"
+    record_gap_change(gap, text, [member], actor_id=actor_id)
     fill_gap(gap, member)
     return AnswerResult(True, confirmation)
 
@@ -56,7 +57,8 @@ def decline_offer(offer: CoverOffer, actor_id: UUID | None) -> AnswerResult:
         release_cover(gap, member)
     elif offer.status == "sent":
         close_offers([offer], "declined")
-        record_gap_change(gap, f"{member.name} declined {describe_gap(gap)}", actor_id=actor_id)
+        text = f"{member.name} declined {describe_gap(gap)}"
+        record_gap_change(gap, text, [member], actor_id=actor_id)
         advance_rounds(gap)
     shift_text = format_shift(gap.date, gap.shift_type)
     return AnswerResult(True, f"Thanks for letting us know. You're not covering {shift_text}.")

@@ -59,7 +59,7 @@ def assign_cover(gap: Gap, member: CrewMember, actor: User) -> None:
     )
     close_offers(own_offers, "accepted")
     text = f"{actor.display_name} assigned {member.name} to cover {describe_gap(gap)}"
-    record_gap_change(gap, text, actor_id=actor.id)
+    record_gap_change(gap, text, [member], actor_id=actor.id)
     fill_gap(gap, member)
     queue_cover_message(COVER_ASSIGNED_TEMPLATE, gap, member)
     notify_member(gap, member, "You're rostered as cover")
@@ -70,7 +70,7 @@ def cancel_cover(gap: Gap, actor: User) -> None:
     if member is None:
         raise ApiError(409, "gap_not_filled", "Nobody is covering this shift.")
     text = f"{actor.display_name} cancelled {member.name}'s cover of {describe_gap(gap)}"
-    record_gap_change(gap, text, actor_id=actor.id)
+    record_gap_change(gap, text, [member], actor_id=actor.id)
     remove_cover(gap, member)
     queue_cover_message(COVER_CANCELLED_TEMPLATE, gap, member)
     notify_member(gap, member, "Your cover shift is cancelled")
@@ -79,7 +79,7 @@ def cancel_cover(gap: Gap, actor: User) -> None:
 def release_cover(gap: Gap, member: CrewMember) -> None:
     """Reopen gap because member, its cover, has pulled out, gone on leave or left the site."""
     text = f"{member.name} can no longer cover {describe_gap(gap)}"
-    record_gap_change(gap, text)
+    record_gap_change(gap, text, [member])
     remove_cover(gap, member)
     notify_superintendents(gap, "Cover fell through", f"{text}.")
     if gap.status == "open":

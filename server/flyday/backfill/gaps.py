@@ -98,27 +98,27 @@ def close_gap(member_id: UUID, day: date) -> None:
     if gap.cover_member is None:
         gap.status = "closed"
         stop_offering(gap)
-        record_gap_change(gap, f"{describe_gap(gap)} no longer needs cover", member_id=member_id)
+        record_gap_change(gap, f"{describe_gap(gap)} no longer needs cover")
         return
     gap.is_member_returning = True
     gap.is_dismissed = False
     shift_text = format_shift(gap.date, gap.shift_type)
     text = f"{gap.member.name} is coming after all, but {gap.cover_member.name} has {shift_text}"
-    record_gap_change(gap, text)
+    record_gap_change(gap, text, [gap.cover_member])
     notify_superintendents(gap, "Two people for one shift", f"{text}.")
 
 
 def cancel_gap(gap: Gap) -> None:
     gap.status = "cancelled"
     stop_offering(gap)
-    record_gap_change(gap, f"{describe_gap(gap)} no longer needs cover", member_id=gap.member_id)
+    record_gap_change(gap, f"{describe_gap(gap)} no longer needs cover")
 
 
 def change_gap_shift(gap: Gap, shift_type: ShiftType) -> None:
     """Withdraw an open gap's offers, which name the old shift."""
     stop_offering(gap)
     text = f"{describe_gap(gap)} now needs cover on {shift_type} shift"
-    record_gap_change(gap, text, member_id=gap.member_id)
+    record_gap_change(gap, text)
     gap.shift_type = shift_type
     gap.offers_close_at = get_closing_time(gap.site, gap.date, shift_type)
     start_automatic_offers(gap)
@@ -132,4 +132,4 @@ def dismiss_gap(gap: Gap, actor: User) -> None:
     stop_offering(gap)
     decision = "kept the cover for" if gap.cover_member else "decided not to cover"
     text = f"{actor.display_name} {decision} {describe_gap(gap)}"
-    record_gap_change(gap, text, actor_id=actor.id, member_id=gap.member_id)
+    record_gap_change(gap, text, actor_id=actor.id)

@@ -83,6 +83,8 @@ class CoverOffer(Base):
         ForeignKey("outbox_messages.id", ondelete="SET NULL"), index=True
     )
     status: Mapped[OfferStatus] = mapped_column(Text, default="sent")
+    # Set on a declined offer when its rounds are stopped, so that a later Yes cannot accept it.
+    is_withdrawn: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreationTime]
     answered_at: Mapped[datetime.datetime | None]
 

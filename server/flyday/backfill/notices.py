@@ -1,5 +1,6 @@
 """Tells people about a gap: audit lines, realtime events, notifications and messages."""
 
+from collections.abc import Iterable
 from datetime import time, timedelta
 from uuid import UUID
 
@@ -22,9 +23,11 @@ def describe_gap(gap: Gap) -> str:
 
 
 def record_gap_change(
-    gap: Gap, text: str, *, actor_id: UUID | None = None, member_id: UUID | None = None
+    gap: Gap, text: str, candidates: Iterable[CrewMember] = (), *, actor_id: UUID | None = None
 ) -> None:
-    record_audit_event(gap.site_id, "offer", text, actor_id=actor_id, member_id=member_id)
+    """candidates are the members whom text names besides the absent one."""
+    member_ids = [member.id for member in (gap.member, *candidates)]
+    record_audit_event(gap.site_id, "offer", text, actor_id=actor_id, member_ids=member_ids)
     emit_site_event("offer:update", gap.site_id, date=gap.date)
 
 

@@ -16,7 +16,7 @@ from flyday.backfill.notices import (
 )
 from flyday.backfill.shifts import format_shift, get_manual_closing_time, queue_shift_message
 from flyday.clock import get_current_time
-from flyday.database import db
+from flyday.database import db, isolate_transaction
 from flyday.errors import ApiError
 from flyday.messaging.outbox import cancel_unsent_messages
 from flyday.messaging.templates import COVER_OFFER_TEMPLATE
@@ -36,8 +36,8 @@ def list_open_offers(*conditions: ColumnElement[bool]) -> list[CoverOffer]:
     return list_offers(CoverOffer.status == "sent", *conditions)
 
 
-def join_member_names(offers: list[CoverOffer]) -> str:
-    return ", ".join(offer.member.name for offer in offers)
+def join_names(members: list[CrewMember]) -> str:
+    return ", ".join(member.name for member in members)
 
 
 def close_offers(offers: list[CoverOffer], status: OfferStatus) -> None:
@@ -49,11 +49,12 @@ def close_offers(offers: list[CoverOffer], status: OfferStatus) -> None:
 def stop_offering(gap: Gap) -> None:
     gap.offering_since = None
     close_offers(list_open_offers(Gap.id == gap.id), "cancelled")
+    for offer in list_offers(Gap.id == gap.id, CoverOffer.status == "declined"):
+        offer.is_withdrawn = True
 
 
-def create_offer(gap: Gap, member_id: UUID) -> CoverOffer:
+def send_offer(gap: Gap, member: CrewMember) -> None:
     offer_id = uuid4()
-    member = db.session.get_one(CrewMember, member_id)
     shift_text = f"{format_shift(gap.date, gap.shift_type)} ({gap.member.role})"
     message = queue_shift_message(
         COVER_OFFER_TEMPLATE, gap.site, member, shift_text, gap.offers_close_at, offer_id
@@ -63,7 +64,6 @@ def create_offer(gap: Gap, member_id: UUID) -> CoverOffer:
     )
     db.session.add(offer)
     notify_member(gap, member, "Can you cover a shift?")
-    return offer
 
 
 def select_next_member_ids(gap: Gap) -> list[UUID]:
@@ -80,26 +80,28 @@ def select_next_member_ids(gap: Gap) -> list[UUID]:
 
 
 def send_round(gap: Gap, member_ids: list[UUID], actor: User | None = None) -> None:
-    offers = [create_offer(gap, member_id) for member_id in member_ids]
+    members = [db.session.get_one(CrewMember, member_id) for member_id in member_ids]
+    for member in members:
+        send_offer(gap, member)
     sender_name = actor.display_name if actor else "Flyday"
-    text = f"{sender_name} offered {describe_gap(gap)} to {join_member_names(offers)}"
-    record_gap_change(gap, text, actor_id=actor.id if actor else None)
+    text = f"{sender_name} offered {describe_gap(gap)} to {join_names(members)}"
+    record_gap_change(gap, text, members, actor_id=actor.id if actor else None)
 
 
 def end_rounds_unfilled(gap: Gap, text: str) -> None:
     gap.offering_since = None
-    record_gap_change(gap, text, member_id=gap.member_id)
+    record_gap_change(gap, text)
     notify_superintendents(gap, "No cover found", f"{text}.")
 
 
 def expire_offers(gap: Gap) -> None:
     now = get_current_time()
-    offers = [each for each in list_open_offers(Gap.id == gap.id) if each.get_expiry_time() <= now]
-    if offers:
-        close_offers(offers, "expired")
-        record_gap_change(
-            gap, f"The offer of {describe_gap(gap)} to {join_member_names(offers)} expired"
-        )
+    open_offers = list_open_offers(Gap.id == gap.id)
+    if overdue_offers := [offer for offer in open_offers if offer.get_expiry_time() <= now]:
+        close_offers(overdue_offers, "expired")
+        members = [offer.member for offer in overdue_offers]
+        text = f"The offer of {describe_gap(gap)} to {join_names(members)} expired"
+        record_gap_change(gap, text, members)
 
 
 def advance_rounds(gap: Gap) -> None:
@@ -149,7 +151,7 @@ def withdraw_offers(gap: Gap, actor: User) -> None:
     if gap.offering_since is not None:
         stop_offering(gap)
         text = f"{actor.display_name} withdrew the offers for {describe_gap(gap)}"
-        record_gap_change(gap, text, actor_id=actor.id, member_id=gap.member_id)
+        record_gap_change(gap, text, actor_id=actor.id)
 
 
 def cancel_member_offers(member_id: UUID, date_condition: ColumnElement[bool]) -> None:
@@ -158,7 +160,7 @@ def cancel_member_offers(member_id: UUID, date_condition: ColumnElement[bool]) -
     close_offers(offers, "cancelled")
     for offer in offers:
         text = f"The offer of {describe_gap(offer.gap)} to {offer.member.name} was cancelled"
-        record_gap_change(offer.gap, text)
+        record_gap_change(offer.gap, text, [offer.member])
         offer.gap.skipped_member_ids = [*offer.gap.skipped_member_ids, member_id]
         advance_rounds(offer.gap)
 
@@ -166,8 +168,7 @@ def cancel_member_offers(member_id: UUID, date_condition: ColumnElement[bool]) -
 def advance_all_rounds() -> None:
     statement = select(Gap.id, Gap.site_id).where(Gap.offering_since.is_not(None))
     for gap_id, site_id in db.session.execute(statement).all():
-        lock_site(site_id)
-        db.session.expire_all()
-        if gap := db.session.get(Gap, gap_id):
-            advance_rounds(gap)
-        db.session.commit()
+        with isolate_transaction(f"gap_id={gap_id}"):
+            lock_site(site_id)
+            if gap := db.session.get(Gap, gap_id):
+                advance_rounds(gap)

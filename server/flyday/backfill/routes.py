@@ -23,8 +23,8 @@ blueprint = APIBlueprint("backfill", __name__, url_prefix="/sites/<uuid:site_id>
 
 
 def lock_gap(site_id: UUID, gap_id: UUID) -> tuple[SiteAccess, Gap]:
-    access = require_superintendent(site_id)
     lock_site(site_id)
+    access = require_superintendent(site_id)
     return access, get_site_gap(site_id, gap_id)
 
 

@@ -3,10 +3,10 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, timedelta
-from zoneinfo import ZoneInfo
 
 from flyday.cooperation import iterate_cooperatively
 from flyday.exports.schemas import RosterExportQuery
+from flyday.formatting import format_full_date
 from flyday.rosters.day_codes import NOT_ROSTERED
 from flyday.rosters.models import RosterVersion
 from flyday.rosters.quarters import count_quarter_days, get_quarter_start
@@ -29,15 +29,10 @@ class RosterExport:
         return [self.quarter_start + timedelta(days=index) for index in range(day_count)]
 
 
-def format_full_date(day: date) -> str:
-    return f"{day.day} {day:%b %Y}"
-
-
 def load_published_export(access: SiteAccess, version: RosterVersion) -> RosterExport:
     label = f"Version {version.number}, published by {version.published_by_name}"
     if version.published_at:
-        local_time = version.published_at.astimezone(ZoneInfo(access.site.timezone))
-        label += f" on {format_full_date(local_time)}"
+        label += f" on {format_full_date(access.site.get_local_date(version.published_at))}"
     rows = read_published_rows(access, version)
     return RosterExport(access.site.name, version.quarter_start, label, rows)
 

@@ -106,5 +106,6 @@ def commit_import(access: SiteAccess, table: Table, form: ImportCommitForm) -> C
     save_tickets(site.id, rows)
     save_presets(site, rows)
     db.session.add(result)
-    record_site_change(access, "import", describe_import(result, form.file.filename or "a file"))
+    action = describe_import(result, form.file.filename or "a file")
+    record_site_change(access, "import", action, [row.member_id for row in rows])
     return result

@@ -43,10 +43,11 @@ def preview_crew_import(site_id: UUID, form: ImportPreviewForm) -> ImportPreview
 @blueprint.input(ImportCommitForm, location="files", arg_name="form")
 @blueprint.output(ImportResultResponse)
 def commit_crew_import(site_id: UUID, form: ImportCommitForm) -> ImportResultResponse:
-    access = require_superintendent(site_id)
+    # Parsing is slow, so it precedes the lock, and access is checked before each of them.
+    require_superintendent(site_id)
     table = read_table(form.file.read(), form.sheet_name)
     lock_site(site_id)
-    result = commit_import(access, table, form)
+    result = commit_import(require_superintendent(site_id), table, form)
     db.session.commit()
     return ImportResultResponse.model_validate(result)
 

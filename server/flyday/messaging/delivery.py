@@ -1,19 +1,21 @@
 """Sends queued messages at least once, and holds no database lock while the channel works."""
 
-from concurrent.futures import ThreadPoolExecutor
+from collections import defaultdict
+from concurrent.futures import Future, ThreadPoolExecutor, as_completed
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import select
 
 from flyday.clock import get_current_time
-from flyday.database import db
+from flyday.database import db, isolate_transaction
 from flyday.dependencies import get_dependencies
 from flyday.interfaces import DeliveryError, OutgoingMessage
 from flyday.messaging.answers import build_button_payload
 from flyday.messaging.consent import OPT_OUT_CAUSE, get_opted_out_phones
 from flyday.messaging.models import OutboxMessage
+from flyday.messaging.signals import delivery_attempted
 from flyday.messaging.templates import ATTENDANCE_REQUEST_TEMPLATE
-from flyday.realtime import emit_site_event
 
 # One batch a second keeps four processes within WhatsApp's 80 messages a second.
 BATCH_SIZE = 20
@@ -35,11 +37,15 @@ def record_failure(message: OutboxMessage, error: DeliveryError) -> None:
     message.next_attempt_at = get_retry_time(message.attempt_count)
 
 
-def record_success(message: OutboxMessage, provider_message_id: str) -> None:
-    message.status = "sent"
-    message.failure_cause = None
-    message.sent_at = get_current_time()
-    message.provider_message_id = provider_message_id
+def record_send_result(message: OutboxMessage, send_future: Future[str]) -> None:
+    try:
+        message.provider_message_id = send_future.result()
+    except DeliveryError as error:
+        record_failure(message, error)
+    else:
+        message.status = "sent"
+        message.failure_cause = None
+        message.sent_at = get_current_time()
 
 
 def claim_due_messages() -> list[OutboxMessage]:
@@ -86,11 +92,14 @@ def build_outgoing_message(message: OutboxMessage) -> OutgoingMessage:
     )
 
 
-def emit_delivery_events(messages: list[OutboxMessage]) -> None:
-    for site_id, template_name in {(each.site_id, each.template_name) for each in messages}:
-        if site_id:
-            is_request = template_name == ATTENDANCE_REQUEST_TEMPLATE.name
-            emit_site_event("attendance:update" if is_request else "offer:update", site_id)
+def announce_attempts(messages: list[OutboxMessage]) -> None:
+    message_ids_by_site: defaultdict[UUID, list[UUID]] = defaultdict(list)
+    for message in messages:
+        if message.site_id:
+            message_ids_by_site[message.site_id].append(message.id)
+    for site_id, message_ids in message_ids_by_site.items():
+        with isolate_transaction(f"site_id={site_id}"):
+            delivery_attempted.send(site_id, message_ids=message_ids)
 
 
 def deliver_due_messages() -> None:
@@ -99,26 +108,23 @@ def deliver_due_messages() -> None:
         return
     messages = claim_due_messages()
     with ThreadPoolExecutor(BATCH_SIZE) as executor:
-        futures_by_message = {
-            message: executor.submit(channel.send_message, build_outgoing_message(message))
+        message_ids_by_future = {
+            executor.submit(channel.send_message, build_outgoing_message(message)): message.id
             for message in messages
             if message.status == "queued"
         }
-    for message, future in futures_by_message.items():
-        try:
-            record_success(message, future.result())
-        except DeliveryError as error:
-            record_failure(message, error)
-        # Locking one row at a time cannot deadlock with a transaction that cancels several.
-        db.session.commit()
-    emit_delivery_events(messages)
-    db.session.commit()
+        # Each result commits at once, because a failure webhook can arrive before the batch ends.
+        for future in as_completed(message_ids_by_future):
+            message_id = message_ids_by_future[future]
+            with isolate_transaction(f"message_id={message_id}"):
+                record_send_result(db.session.get_one(OutboxMessage, message_id), future)
+    announce_attempts(messages)
 
 
 def handle_delivery_failure(provider_message_id: str, error: DeliveryError) -> None:
     statement = select(OutboxMessage).filter_by(provider_message_id=provider_message_id)
-    message = db.session.scalar(statement.with_for_update(key_share=True))
-    if message:
+    messages = list(db.session.scalars(statement.with_for_update(key_share=True)))
+    for message in messages:
         record_failure(message, error)
-        emit_delivery_events([message])
     db.session.commit()
+    announce_attempts(messages)

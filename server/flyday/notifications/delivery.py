@@ -2,13 +2,13 @@
 
 from datetime import timedelta
 
-from flask import current_app
 from sqlalchemy import select
 
 from flyday.auth.models import User
 from flyday.clock import get_current_time
 from flyday.database import db
 from flyday.dependencies import get_dependencies, get_settings
+from flyday.exception_log import log_exception
 from flyday.interfaces import Email, PushNotification, PushSender
 from flyday.notifications.devices import list_devices
 from flyday.notifications.models import Notification, PushDevice
@@ -53,30 +53,33 @@ def send_by_email(notification: Notification) -> None:
 
 
 def should_send(notification: Notification) -> bool:
+    if notification.read_at or get_current_time() - notification.created_at >= MAX_DELIVERY_AGE:
+        return False
     is_enabled_by_kind = get_preferences(notification.user_id).notifications.model_dump()
-    is_recent = get_current_time() - notification.created_at < MAX_DELIVERY_AGE
-    return bool(is_enabled_by_kind[notification.kind]) and is_recent and not notification.read_at
+    return bool(is_enabled_by_kind[notification.kind])
+
+
+def send_notification(notification: Notification) -> None:
+    push_sender = get_dependencies().push_sender
+    devices = list_devices(notification.user_id)
+    if push_sender and devices:
+        send_by_push(notification, push_sender, devices)
+    else:
+        send_by_email(notification)
 
 
 def deliver_notification(notification: Notification) -> None:
-    if not should_send(notification):
-        notification.next_attempt_at = None
-        return
-    push_sender = get_dependencies().push_sender
-    devices = list_devices(notification.user_id)
     now = get_current_time()
     try:
-        if push_sender and devices:
-            send_by_push(notification, push_sender, devices)
-        else:
-            send_by_email(notification)
-    except OSError as error:
-        # The error's text can hold the recipient's address.
-        current_app.logger.warning("%s for notification_id=%s", type(error), notification.id)
+        if should_send(notification):
+            send_notification(notification)
+            notification.delivered_at = now
+    # A notification that stayed due after any failure would block the rest of the queue.
+    except Exception as error:
+        log_exception(error, f"notification_id={notification.id}")
         # Waiting for the notification's age doubles the delay at each failure.
         notification.next_attempt_at = now + max(MIN_RETRY_DELAY, now - notification.created_at)
     else:
-        notification.delivered_at = now
         notification.next_attempt_at = None
 
 

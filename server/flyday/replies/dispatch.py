@@ -2,9 +2,6 @@
 
 from dataclasses import replace
 
-from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
-
 from flyday.attendance.answers import answer_request
 from flyday.attendance.models import AttendanceRequest
 from flyday.audit.recording import record_audit_event
@@ -12,16 +9,16 @@ from flyday.backfill.answers import answer_offer
 from flyday.backfill.models import CoverOffer
 from flyday.backfill.offers import list_offers
 from flyday.clock import get_current_time
-from flyday.database import db
+from flyday.database import db, insert_if_absent
 from flyday.interfaces import Reply
 from flyday.messaging.answers import Answer, parse_button_payload
 from flyday.messaging.consent import requeue_blocked_messages, save_consent
 from flyday.messaging.models import OutboxMessage, ReceivedReply
-from flyday.messaging.outbox import queue_text_message
+from flyday.messaging.templates import ATTENDANCE_REQUEST_TEMPLATE
 from flyday.replies.interpretation import interpret_text
 from flyday.replies.matching import match_questions
+from flyday.replies.responses import list_phone_members, list_question_members, send_response
 from flyday.sites.locking import lock_site
-from flyday.sites.models import CrewMember
 
 OPTED_OUT_RESPONSE = "You won't get any more Flyday messages. Reply START to turn them back on."
 OPTED_IN_RESPONSE = "Flyday messages are back on. Reply STOP to turn them off."
@@ -32,43 +29,28 @@ NO_QUESTION_RESPONSE = (
 )
 
 
-def claim_reply(reply: Reply) -> bool:
-    """Return False if reply has been handled before."""
-    statement = insert(ReceivedReply).values(provider_message_id=reply.id).on_conflict_do_nothing()
-    return db.session.scalar(statement.returning(ReceivedReply.received_at)) is not None
-
-
-def list_phone_members(phone: str) -> list[CrewMember]:
-    return list(db.session.scalars(select(CrewMember).filter_by(phone=phone, archived_at=None)))
-
-
 def change_consent(phone: str, reply: Reply, *, is_opted_out: bool) -> None:
     if not save_consent(phone, is_opted_out=is_opted_out, changed_at=reply.sent_at):
         return
     if not is_opted_out:
         requeue_blocked_messages(phone)
-    for member in list_phone_members(phone):
+    members = list_phone_members(phone)
+    for member in members:
         text = f"{member.name} turned WhatsApp messages {'off' if is_opted_out else 'on'}"
-        record_audit_event(member.site_id, "message", text, member_id=member.id)
-    queue_text_message(phone, OPTED_OUT_RESPONSE if is_opted_out else OPTED_IN_RESPONSE)
+        record_audit_event(member.site_id, "message", text, member_ids=[member.id])
+    response = OPTED_OUT_RESPONSE if is_opted_out else OPTED_IN_RESPONSE
+    send_response(phone, response, members, "message")
 
 
-def ask_again(questions: list[OutboxMessage]) -> None:
-    phone = questions[0].phone
-    site_ids = {question.site_id for question in questions}
-    for member in list_phone_members(phone):
-        if member.site_id in site_ids:
-            text = f"{member.name} sent an unclear reply and was asked again"
-            record_audit_event(member.site_id, "attendance", text, member_id=member.id)
-    queue_text_message(phone, UNCLEAR_RESPONSE if len(questions) == 1 else AMBIGUOUS_RESPONSE)
+def request_clarification(questions: list[OutboxMessage]) -> None:
+    response = UNCLEAR_RESPONSE if len(questions) == 1 else AMBIGUOUS_RESPONSE
+    send_response(questions[0].phone, response, list_question_members(questions), "attendance")
 
 
 def apply_answer(question: OutboxMessage, answer: Answer, reply: Reply) -> str:
     """Return the response to send."""
     if question.site_id:
         lock_site(question.site_id)
-    # An earlier reply of the same webhook may have loaded rows before this lock was held.
-    db.session.expire_all()
     request = db.session.get(AttendanceRequest, question.question_id)
     if request and request.member.phone == question.phone:
         return answer_request(request, answer, reply.sent_at).message
@@ -82,6 +64,13 @@ def apply_answer(question: OutboxMessage, answer: Answer, reply: Reply) -> str:
     return NO_QUESTION_RESPONSE
 
 
+def acknowledge_answer(question: OutboxMessage, response: str) -> None:
+    """The audit line has the kind of the answer's own line, so the feed folds them together."""
+    is_request = question.template_name == ATTENDANCE_REQUEST_TEMPLATE.name
+    members = list_question_members([question])
+    send_response(question.phone, response, members, "attendance" if is_request else "offer")
+
+
 def dispatch_reply(reply: Reply) -> None:
     button = parse_button_payload(reply.payload or "")
     question_id, intent = button or (None, interpret_text(reply.text))
@@ -92,15 +81,15 @@ def dispatch_reply(reply: Reply) -> None:
 
     questions = match_questions(reply, question_id)
     if intent and len(questions) == 1:
-        queue_text_message(questions[0].phone, apply_answer(questions[0], intent, reply))
+        acknowledge_answer(questions[0], apply_answer(questions[0], intent, reply))
     elif questions:
-        ask_again(questions)
-    elif reply.phone and not reply.is_reaction and list_phone_members(reply.phone):
-        queue_text_message(reply.phone, NO_QUESTION_RESPONSE)
+        request_clarification(questions)
+    elif reply.phone and not reply.is_reaction and (members := list_phone_members(reply.phone)):
+        send_response(reply.phone, NO_QUESTION_RESPONSE, members, "message")
 
 
 def handle_reply(reply: Reply) -> None:
-    if claim_reply(reply):
+    if insert_if_absent(ReceivedReply, provider_message_id=reply.id):
         # A time in the future would win over every later answer.
         dispatch_reply(replace(reply, sent_at=min(reply.sent_at, get_current_time())))
     db.session.commit()

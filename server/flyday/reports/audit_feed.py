@@ -2,7 +2,7 @@ from datetime import datetime, time
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, exists, select, tuple_
+from sqlalchemy import ColumnElement, and_, exists, select, tuple_
 
 from flyday.audit.models import AuditEvent
 from flyday.auth.models import User
@@ -22,16 +22,22 @@ PAGE_SIZE = 100
 
 
 def match_visible_events(access: SiteAccess) -> ColumnElement[bool]:
-    """A supervisor sees the events about one member of their crew, and their own actions."""
-    is_about_crew = match_members(AuditEvent.member_id, access.visible_member_ids)
-    is_own_action = AuditEvent.member_id.is_(None) & (AuditEvent.actor_id == access.user.id)
-    return (AuditEvent.site_id == access.site.id) & (is_about_crew | is_own_action)
+    """A supervisor sees the events about their crew alone, and their own site-wide actions."""
+    is_on_site = AuditEvent.site_id == access.site.id
+    if access.visible_member_ids is None:
+        return is_on_site
+    return and_(
+        is_on_site,
+        AuditEvent.member_ids.contained_by(list(access.visible_member_ids)),
+        (AuditEvent.member_ids != []) | (AuditEvent.actor_id == access.user.id),
+    )
 
 
 def match_person(site_id: UUID, person_id: UUID) -> ColumnElement[bool]:
     """Match the events by or about the member or user person_id."""
     user_id = db.session.scalar(select(CrewMember.user_id).filter_by(site_id=site_id, id=person_id))
-    return (AuditEvent.member_id == person_id) | (AuditEvent.actor_id == (user_id or person_id))
+    is_actor = AuditEvent.actor_id == (user_id or person_id)
+    return is_actor | AuditEvent.member_ids.contains([person_id])
 
 
 def build_filters(access: SiteAccess, query: AuditFeedQuery) -> list[ColumnElement[bool]]:
@@ -63,13 +69,12 @@ def read_audit_feed(access: SiteAccess, query: AuditFeedQuery) -> AuditFeedRespo
         .order_by(AuditEvent.at.desc(), AuditEvent.id.desc())
         .limit(PAGE_SIZE + 1)
     ).all()
-    timezone = ZoneInfo(access.site.timezone)
     return AuditFeedResponse(
         events=[
             AuditEventResponse(
                 id=event.id,
                 at=event.at,
-                date=event.at.astimezone(timezone).date(),
+                date=access.site.get_local_date(event.at),
                 kind=event.kind,
                 text=event.text,
             )

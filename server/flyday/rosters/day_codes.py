@@ -43,3 +43,8 @@ def replace_range(
             for index, day_code in enumerate(new_day_codes, start_index)
         )
     return day_codes[:start_index] + new_day_codes + day_codes[start_index + len(new_day_codes) :]
+
+
+def clear_days_from(day_codes: str, start_index: int) -> str:
+    """Return day_codes with every day from start_index, which may be negative, not rostered."""
+    return day_codes[: max(start_index, 0)].ljust(len(day_codes), NOT_ROSTERED)

@@ -5,7 +5,6 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from flyday.audit.recording import record_audit_event
 from flyday.database import db
 from flyday.errors import ApiError, FieldError, ForbiddenError, NotFoundError
 from flyday.formatting import format_count, format_date_range
@@ -24,6 +23,7 @@ from flyday.rosters.quarters import format_quarter, get_quarter_end, get_quarter
 from flyday.rosters.schemas import RosterEdit
 from flyday.rosters.versions import find_working_version, read_planned_day_codes
 from flyday.sites.access import SiteAccess
+from flyday.sites.changes import record_user_action
 from flyday.sites.member_filter import match_members
 from flyday.sites.models import CrewMember
 
@@ -40,16 +40,6 @@ def get_editable_member_names(access: SiteAccess, member_ids: set[UUID]) -> dict
     if len(rows) < len(member_ids):
         raise NotFoundError("Someone in that change is no longer on this site.")
     return dict(rows)
-
-
-def record_edit(access: SiteAccess, action: str, member_ids: list[UUID] | None = None) -> None:
-    record_audit_event(
-        access.site.id,
-        "edit",
-        f"{access.user.display_name} {action}",
-        actor_id=access.user.id,
-        member_id=member_ids[0] if member_ids and len(member_ids) == 1 else None,
-    )
 
 
 def describe_draft(draft: RosterVersion) -> str:
@@ -102,7 +92,7 @@ def edit_draft(access: SiteAccess, quarter_start: date, edits: list[RosterEdit])
         draft, [{"member_id": row.member_id, "day_codes": row.to_day_codes} for row in row_changes]
     )
     action = f"{describe_row_changes(quarter_start, row_changes)} in {describe_draft(draft)}"
-    record_edit(access, action, [row.member_id for row in row_changes])
+    record_user_action(access, "edit", action, [row.member_id for row in row_changes])
 
 
 def apply_preset_to_members(
@@ -119,7 +109,7 @@ def apply_preset_to_members(
     action = f"applied {swing} to {people} for {format_quarter(quarter_start)}"
     if preset.start_date:
         action += f", from {format_date_range(preset.start_date, preset.start_date)}"
-    record_edit(access, action, list(names))
+    record_user_action(access, "edit", action, names)
 
 
 def discard_draft(access: SiteAccess, quarter_start: date) -> None:
@@ -130,7 +120,7 @@ def discard_draft(access: SiteAccess, quarter_start: date) -> None:
     )
     if draft is None:
         raise ApiError(409, "no_draft", "That draft has already been published or discarded.")
-    record_edit(access, f"discarded {describe_draft(draft)}")
+    record_user_action(access, "edit", f"discarded {describe_draft(draft)}")
     emit_site_event("roster:update", access.site.id, quarter_start=quarter_start)
 
 
@@ -139,4 +129,6 @@ def restore_version(access: SiteAccess, version: RosterVersion) -> None:
     draft = open_draft(access.site.id, version.quarter_start)
     db.session.execute(delete(RosterRow).filter_by(version_id=draft.id))
     copy_rows(version, draft)
-    record_edit(access, f"started {describe_draft(draft)} from version {version.number}")
+    record_user_action(
+        access, "edit", f"started {describe_draft(draft)} from version {version.number}"
+    )

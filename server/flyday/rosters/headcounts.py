@@ -4,7 +4,6 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from flyday.audit.recording import record_audit_event
 from flyday.database import db
 from flyday.realtime import emit_site_event
 from flyday.rosters.day_codes import NOT_ROSTERED, replace_range
@@ -15,6 +14,7 @@ from flyday.rosters.schemas import RosterHeadcountsResponse, RosterMinimum, Rost
 from flyday.rosters.signals import absences_requested
 from flyday.schemas import ShiftType
 from flyday.sites.access import SiteAccess
+from flyday.sites.changes import record_user_action
 from flyday.sites.models import Site
 
 DAY_CODES_BY_SHIFT = {"day": "D", "night": "N", None: "DN"}
@@ -99,7 +99,5 @@ def replace_minimums(access: SiteAccess, minimums: list[RosterMinimum]) -> None:
         f"{minimum.count} {describe_minimum_scope(minimum)}" for minimum in minimums
     )
     action = f"set the minimum crew to {summary}" if minimums else "removed the minimum crew"
-    record_audit_event(
-        site_id, "site", f"{access.user.display_name} {action}", actor_id=access.user.id
-    )
+    record_user_action(access, "site", action)
     emit_site_event("roster:update", site_id)

@@ -3,7 +3,6 @@ from datetime import date, datetime
 from sqlalchemy import delete, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
-from flyday.audit.recording import record_audit_event
 from flyday.database import db
 from flyday.errors import ApiError
 from flyday.formatting import format_count
@@ -18,10 +17,11 @@ from flyday.rosters.quarters import format_quarter
 from flyday.rosters.rows import MemberRow, QuarterRoster, load_quarter_roster
 from flyday.rosters.signals import roster_published
 from flyday.sites.access import SiteAccess
+from flyday.sites.changes import record_user_action
 from flyday.sites.models import CrewMember
 
 
-def delete_archived_rows(draft: RosterVersion) -> None:
+def replace_archived_rows(draft: RosterVersion, archived_rows: list[MemberRow]) -> None:
     archived_member_ids = select(CrewMember.id).where(
         CrewMember.site_id == draft.site_id, CrewMember.archived_at.is_not(None)
     )
@@ -30,6 +30,18 @@ def delete_archived_rows(draft: RosterVersion) -> None:
             RosterRow.version_id == draft.id, RosterRow.member_id.in_(archived_member_ids)
         )
     )
+    kept_rows = [
+        {
+            "member_id": row.member_id,
+            "day_codes": row.planned_day_codes,
+            "name": row.name,
+            "role": row.role,
+            "crew_name": row.crew_name,
+        }
+        for row in archived_rows
+    ]
+    if kept_rows:
+        save_rows(draft, kept_rows)
 
 
 def snapshot_members(draft: RosterVersion) -> None:
@@ -91,24 +103,25 @@ def publish_version(
     if roster.revision != revision:
         message = "The draft has changed since you opened it. Check the changes and publish again."
         raise ApiError(409, "draft_changed", message)
-    changed_cell_count = count_changed_cells(list_row_changes(roster.published_rows, roster.rows))
+    row_changes = list_row_changes(roster.published_rows, roster.next_version_rows)
+    changed_cell_count = count_changed_cells(row_changes)
     if roster.published_version is None and changed_cell_count == 0:
         raise ApiError(409, "empty_roster", "Roster at least one day before you publish.")
 
     version = open_draft(site.id, quarter_start)
-    delete_archived_rows(version)
+    replace_archived_rows(version, roster.archived_rows)
     snapshot_members(version)
-    snapshot_overrides(version, roster.rows)
+    snapshot_overrides(version, roster.next_version_rows)
     version.status = "published"
     version.published_at = published_at
     version.published_by_name = user.display_name
     version.changed_cell_count = changed_cell_count
 
-    text = (
-        f"{user.display_name} published version {version.number} for "
+    action = (
+        f"published version {version.number} for "
         f"{format_quarter(quarter_start)} ({format_count(changed_cell_count, 'cell')} changed)"
     )
-    record_audit_event(site.id, "publish", text, actor_id=user.id)
+    record_user_action(access, "publish", action, [row.member_id for row in row_changes])
     emit_site_event("roster:published", site.id, quarter_start=quarter_start)
     effective_changes = list_effective_changes(roster)
     notify_changed_members(site, quarter_start, effective_changes)

@@ -75,7 +75,7 @@ def read_roster(access: SiteAccess, quarter_start: date) -> RosterResponse:
     roster = load_quarter_roster(access, quarter_start)
     published_version = roster.published_version
     day_count = count_quarter_days(quarter_start)
-    row_changes = list_row_changes(roster.published_rows, roster.rows)
+    row_changes = list_row_changes(roster.published_rows, roster.next_version_rows)
     published_day_codes = {
         row.member_id: row.from_day_codes for row in row_changes if published_version
     }

@@ -63,9 +63,9 @@ def get_roster(site_id: UUID, quarter_start: str) -> RosterResponse:
 @blueprint.input(RosterEditRequest, arg_name="body")
 @blueprint.output(RosterResponse)
 def edit_roster(site_id: UUID, quarter_start: str, body: RosterEditRequest) -> RosterResponse:
+    lock_site(site_id)
     access = require_supervisor(site_id)
     start_date = parse_quarter_start(quarter_start)
-    lock_site(site_id)
     edit_draft(access, start_date, body.edits)
     db.session.commit()
     return read_roster(access, start_date)
@@ -78,9 +78,9 @@ def edit_roster(site_id: UUID, quarter_start: str, body: RosterEditRequest) -> R
 def apply_roster_preset(
     site_id: UUID, quarter_start: str, body: RosterPresetRequest
 ) -> RosterResponse:
+    lock_site(site_id)
     access = require_supervisor(site_id)
     start_date = parse_quarter_start(quarter_start)
-    lock_site(site_id)
     preset = Preset(body.cycle_day_codes, body.anchor_date, body.start_date)
     apply_preset_to_members(access, start_date, body.member_ids, preset)
     db.session.commit()
@@ -95,7 +95,9 @@ def get_draft_changes(
     site_id: UUID, quarter_start: str, query: RosterDiffPageQuery
 ) -> RosterDiffResponse:
     roster = load_quarter_roster(require_supervisor(site_id), parse_quarter_start(quarter_start))
-    return build_diff(roster.quarter_start, roster.published_rows, roster.rows, query.offset)
+    return build_diff(
+        roster.quarter_start, roster.published_rows, roster.next_version_rows, query.offset
+    )
 
 
 @blueprint.post("/rosters/<quarter_start>/publish")
@@ -105,9 +107,9 @@ def get_draft_changes(
 def publish_roster(
     site_id: UUID, quarter_start: str, body: RosterPublishRequest
 ) -> RosterVersionResponse:
+    lock_site(site_id)
     access = require_superintendent(site_id)
     start_date = parse_quarter_start(quarter_start)
-    lock_site(site_id)
     version = publish_version(access, start_date, body.revision, get_current_time())
     db.session.commit()
     return build_version(access, version)
@@ -117,9 +119,9 @@ def publish_roster(
 @blueprint.auth_required(token_auth)
 @blueprint.output(RosterResponse)
 def discard_roster_draft(site_id: UUID, quarter_start: str) -> RosterResponse:
+    lock_site(site_id)
     access = require_superintendent(site_id)
     start_date = parse_quarter_start(quarter_start)
-    lock_site(site_id)
     discard_draft(access, start_date)
     db.session.commit()
     return read_roster(access, start_date)
@@ -130,8 +132,8 @@ def discard_roster_draft(site_id: UUID, quarter_start: str) -> RosterResponse:
 @blueprint.input(RosterMinimumsRequest, arg_name="body")
 @blueprint.output(EmptySchema, status_code=204)
 def set_roster_minimums(site_id: UUID, body: RosterMinimumsRequest) -> str:
-    access = require_superintendent(site_id)
     lock_site(site_id)
+    access = require_superintendent(site_id)
     replace_minimums(access, body.minimums)
     db.session.commit()
     return ""
@@ -157,8 +159,8 @@ def get_roster_version(site_id: UUID, version_id: UUID) -> RosterVersionDetailRe
 @blueprint.auth_required(token_auth)
 @blueprint.output(EmptySchema, status_code=204)
 def restore_roster_version(site_id: UUID, version_id: UUID) -> str:
-    access = require_superintendent(site_id)
     lock_site(site_id)
+    access = require_superintendent(site_id)
     restore_version(access, get_published_version(site_id, version_id))
     db.session.commit()
     return ""

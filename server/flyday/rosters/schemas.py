@@ -14,9 +14,9 @@ from flyday.schemas import (
     ShiftType,
     create_field_error,
 )
+from flyday.sites.plans import MAX_MEMBER_COUNT
 
 MAX_EDIT_COUNT = 20_000
-MAX_MEMBER_COUNT = 5_000
 MAX_MINIMUM_COUNT = 100
 # Eight blocks of 60 on days and 60 off days, after the first block.
 MAX_CYCLE_DAY_COUNT = 9 * 120

@@ -1,4 +1,4 @@
-"""Who may do what on a site. Every route under /sites/{siteId} starts with one of these."""
+"""Who may do what on a site. Every route under /sites/{siteId} calls one of these."""
 
 from dataclasses import dataclass
 from uuid import UUID

@@ -17,9 +17,10 @@ def rename_crew(access: SiteAccess, crew_name: str, new_name: str) -> None:
         return
     if new_name.casefold() in map(str.casefold, crew_names - {crew_name}):
         raise FieldError("newName", "Another crew already has that name.")
-    db.session.execute(
+    member_ids = db.session.scalars(
         update(CrewMember)
         .filter_by(**active_members, crew_name=crew_name)
         .values(crew_name=new_name)
+        .returning(CrewMember.id)
     )
-    record_site_change(access, "crew", f"renamed {crew_name} to {new_name}")
+    record_site_change(access, "crew", f"renamed {crew_name} to {new_name}", member_ids)

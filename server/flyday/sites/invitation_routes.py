@@ -27,8 +27,8 @@ blueprint = APIBlueprint("invitations", __name__)
 @blueprint.auth_required(token_auth)
 @blueprint.output(InvitationResponse, status_code=201)
 def post_member_invitation(site_id: UUID, member_id: UUID) -> InvitationResponse:
-    access = require_superintendent(site_id)
     lock_site(site_id)
+    access = require_superintendent(site_id)
     invitation = invite_member(access, get_manageable_member(access, member_id))
     db.session.commit()
     return invitation
@@ -38,8 +38,8 @@ def post_member_invitation(site_id: UUID, member_id: UUID) -> InvitationResponse
 @blueprint.auth_required(token_auth)
 @blueprint.output(EmptySchema, status_code=204)
 def delete_member_invitations(site_id: UUID, member_id: UUID) -> str:
-    access = require_superintendent(site_id)
     lock_site(site_id)
+    access = require_superintendent(site_id)
     cancel_invitations(access, get_active_member(site_id, member_id))
     db.session.commit()
     return ""
@@ -49,8 +49,8 @@ def delete_member_invitations(site_id: UUID, member_id: UUID) -> str:
 @blueprint.auth_required(token_auth)
 @blueprint.output(FILE_SCHEMA, content_type=CSV_MEDIA_TYPE)
 def post_site_invitations(site_id: UUID) -> Response:
-    access = require_superintendent(site_id)
     lock_site(site_id)
+    access = require_superintendent(site_id)
     rows = invite_unlinked_members(access)
     db.session.commit()
     return send_csv(rows, "invitations.csv")

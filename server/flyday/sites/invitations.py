@@ -27,11 +27,16 @@ def hash_token(token: str) -> str:
     return sha256(token.encode()).hexdigest()
 
 
-def create_invitation(member: CrewMember) -> InvitationResponse:
+def create_invitation(access: SiteAccess, member: CrewMember) -> InvitationResponse:
     token = secrets.token_hex(TOKEN_BYTE_COUNT)
     expires_at = get_current_time() + INVITATION_LIFETIME
     db.session.add(
-        Invitation(token_hash=hash_token(token), member_id=member.id, expires_at=expires_at)
+        Invitation(
+            token_hash=hash_token(token),
+            member_id=member.id,
+            issuer_user_id=access.user.id,
+            expires_at=expires_at,
+        )
     )
     url = f"{get_settings().web_app_url}/join/{token}"
     return InvitationResponse(url=url, expires_at=expires_at)
@@ -40,8 +45,8 @@ def create_invitation(member: CrewMember) -> InvitationResponse:
 def invite_member(access: SiteAccess, member: CrewMember) -> InvitationResponse:
     if member.user_id is not None:
         raise ApiError(409, "already_linked", f"{member.name} has already joined.")
-    record_site_change(access, "crew", f"created an invitation for {member.name}", member.id)
-    return create_invitation(member)
+    record_site_change(access, "crew", f"created an invitation for {member.name}", [member.id])
+    return create_invitation(access, member)
 
 
 def invite_unlinked_members(access: SiteAccess) -> list[Sequence[CsvValue]]:
@@ -56,11 +61,12 @@ def invite_unlinked_members(access: SiteAccess) -> list[Sequence[CsvValue]]:
     members = db.session.scalars(statement).all()
     if not members:
         raise ApiError(409, "nobody_to_invite", "There is nobody left to invite.")
-    record_site_change(access, "crew", f"downloaded invitations for {len(members)} crew")
+    action = f"downloaded invitations for {len(members):,} crew"
+    record_site_change(access, "crew", action, [member.id for member in members])
     return [
         ("name", "phone", "crew", "invitation link"),
         *(
-            (member.name, member.phone, member.crew_name, create_invitation(member).url)
+            (member.name, member.phone, member.crew_name, create_invitation(access, member).url)
             for member in members
         ),
     ]
@@ -69,7 +75,7 @@ def invite_unlinked_members(access: SiteAccess) -> list[Sequence[CsvValue]]:
 def cancel_invitations(access: SiteAccess, member: CrewMember) -> None:
     statement = delete(Invitation).filter_by(member_id=member.id).returning(Invitation.member_id)
     if db.session.scalars(statement).all():
-        record_site_change(access, "crew", f"cancelled {member.name}'s invitation", member.id)
+        record_site_change(access, "crew", f"cancelled {member.name}'s invitation", [member.id])
 
 
 def delete_expired_invitations() -> None:
@@ -112,5 +118,5 @@ def accept_invitation(token: str, user: User) -> CrewMember:
     member.user_id = user.id
     db.session.execute(delete(Invitation).filter_by(member_id=member.id))
     access = require_site_access(member.site_id)
-    record_site_change(access, "crew", f"accepted the invitation for {member.name}", member.id)
+    record_site_change(access, "crew", f"accepted the invitation for {member.name}", [member.id])
     return member

@@ -8,10 +8,9 @@ from flyday.auth.sessions import close_sockets
 from flyday.database import db
 from flyday.errors import FieldError
 from flyday.notifications.creation import notify_users
-from flyday.notifications.inbox import delete_site_notifications
 from flyday.sites.access import SiteAccess
 from flyday.sites.changes import record_site_change
-from flyday.sites.member_removal import end_member_access
+from flyday.sites.member_removal import end_member_access, revoke_manager_access
 from flyday.sites.models import CrewMember, Site
 from flyday.sites.plans import (
     PlanRequiredError,
@@ -59,7 +58,7 @@ def transfer_site(access: SiteAccess, member: CrewMember) -> None:
     member.access_level = "superintendent"
     close_site_sockets(site.id, access.user.id)
     if access.member is None or access.member.access_level != "superintendent":
-        delete_site_notifications(access.user.id, site.id)
+        revoke_manager_access(site, access.user.id)
     record_site_change(access, "site", f"transferred the site to {member.name}")
     notify_users(
         [member.user_id],
@@ -75,7 +74,8 @@ def delete_site(site: Site) -> None:
     linked_members = select(CrewMember).where(
         CrewMember.site_id == site.id, CrewMember.user_id.is_not(None)
     )
-    for member in db.session.scalars(linked_members).all():
+    # Two deletions lock the planners of their shared users in the same order, so cannot deadlock.
+    for member in db.session.scalars(linked_members.order_by(CrewMember.user_id)).all():
         end_member_access(member)
     close_sockets(SocketConnection.site_id == site.id)
     db.session.execute(delete(Site).filter_by(id=site.id))

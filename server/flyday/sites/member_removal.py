@@ -1,6 +1,8 @@
 """Ending a member's access. Each function needs lock_site."""
 
-from sqlalchemy import delete, update
+from uuid import UUID
+
+from sqlalchemy import delete, select, update
 
 from flyday.clock import get_current_time
 from flyday.database import db
@@ -13,6 +15,22 @@ from flyday.sites.sockets import close_site_sockets
 from flyday.sites.wallet_tickets import end_ticket_shares
 
 
+def revoke_manager_access(site: Site, user_id: UUID) -> None:
+    """Delete the site notifications of a user whose access is reduced, and the links they issued.
+
+    A notification can name any member, and a link would let its issuer join again as its member.
+    """
+    if user_id == site.owner_user_id:
+        return
+    delete_site_notifications(user_id, site.id)
+    db.session.execute(
+        delete(Invitation).where(
+            Invitation.issuer_user_id == user_id,
+            Invitation.member_id.in_(select(CrewMember.id).filter_by(site_id=site.id)),
+        )
+    )
+
+
 def end_member_access(member: CrewMember) -> None:
     """End the member's invitations, ticket shares, sockets, notifications and account link."""
     db.session.execute(delete(Invitation).filter_by(member_id=member.id))
@@ -21,8 +39,7 @@ def end_member_access(member: CrewMember) -> None:
     member_unlinking.send(member)
     end_ticket_shares(member.user_id, member.site_id)
     close_site_sockets(member.site_id, member.user_id)
-    if member.user_id != db.session.get_one(Site, member.site_id).owner_user_id:
-        delete_site_notifications(member.user_id, member.site_id)
+    revoke_manager_access(db.session.get_one(Site, member.site_id), member.user_id)
     member.user_id = None
 
 
@@ -32,7 +49,7 @@ def unlink_member(access: SiteAccess, member: CrewMember) -> None:
         return
     account_owner = "their own" if member.user_id == access.user.id else f"{member.name}'s"
     end_member_access(member)
-    record_site_change(access, "crew", f"unlinked {account_owner} account", member.id)
+    record_site_change(access, "crew", f"unlinked {account_owner} account", [member.id])
 
 
 def archive_member(access: SiteAccess, member: CrewMember) -> None:
@@ -42,5 +59,7 @@ def archive_member(access: SiteAccess, member: CrewMember) -> None:
         update(CrewMember).filter_by(parent_id=member.id).values(parent_id=member.parent_id)
     )
     member.archived_at = get_current_time()
-    record_site_change(access, "crew", f"removed {member.name} from {member.crew_name}", member.id)
-    member_archived.send(member, actor_id=access.user.id)
+    record_site_change(
+        access, "crew", f"removed {member.name} from {member.crew_name}", [member.id]
+    )
+    member_archived.send(member)

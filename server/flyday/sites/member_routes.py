@@ -7,13 +7,12 @@ from flyday.database import db
 from flyday.sites.access import require_superintendent, require_supervisor
 from flyday.sites.crews import rename_crew
 from flyday.sites.locking import lock_site
+from flyday.sites.member_editing import add_member, update_member
 from flyday.sites.member_removal import archive_member, unlink_member
 from flyday.sites.members import (
-    add_member,
     get_active_member,
     get_manageable_member,
     list_members,
-    update_member,
 )
 from flyday.sites.schemas import (
     CrewRenameRequest,
@@ -41,8 +40,8 @@ def get_members(site_id: UUID) -> MemberListResponse:
 @blueprint.input(MemberRequest, arg_name="body")
 @blueprint.output(MemberResponse, status_code=201)
 def post_member(site_id: UUID, body: MemberRequest) -> MemberResponse:
-    access = require_superintendent(site_id)
     lock_site(site_id)
+    access = require_superintendent(site_id)
     response = add_member(access, body)
     db.session.commit()
     return response
@@ -53,8 +52,8 @@ def post_member(site_id: UUID, body: MemberRequest) -> MemberResponse:
 @blueprint.input(MemberRequest, arg_name="body")
 @blueprint.output(MemberResponse)
 def put_member(site_id: UUID, member_id: UUID, body: MemberRequest) -> MemberResponse:
-    access = require_superintendent(site_id)
     lock_site(site_id)
+    access = require_superintendent(site_id)
     response = update_member(access, get_active_member(site_id, member_id), body)
     db.session.commit()
     return response
@@ -64,8 +63,8 @@ def put_member(site_id: UUID, member_id: UUID, body: MemberRequest) -> MemberRes
 @blueprint.auth_required(token_auth)
 @blueprint.output(EmptySchema, status_code=204)
 def delete_member(site_id: UUID, member_id: UUID) -> str:
-    access = require_superintendent(site_id)
     lock_site(site_id)
+    access = require_superintendent(site_id)
     archive_member(access, get_manageable_member(access, member_id))
     db.session.commit()
     return ""
@@ -75,8 +74,8 @@ def delete_member(site_id: UUID, member_id: UUID) -> str:
 @blueprint.auth_required(token_auth)
 @blueprint.output(EmptySchema, status_code=204)
 def delete_member_link(site_id: UUID, member_id: UUID) -> str:
-    access = require_superintendent(site_id)
     lock_site(site_id)
+    access = require_superintendent(site_id)
     unlink_member(access, get_manageable_member(access, member_id))
     db.session.commit()
     return ""
@@ -87,8 +86,8 @@ def delete_member_link(site_id: UUID, member_id: UUID) -> str:
 @blueprint.input(CrewRenameRequest, arg_name="body")
 @blueprint.output(EmptySchema, status_code=204)
 def post_crew_rename(site_id: UUID, body: CrewRenameRequest) -> str:
-    access = require_superintendent(site_id)
     lock_site(site_id)
+    access = require_superintendent(site_id)
     rename_crew(access, body.crew_name, body.new_name)
     db.session.commit()
     return ""

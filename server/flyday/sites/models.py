@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from flyday.clock import get_current_time
 from flyday.database import Base, CreationTime, UuidPrimaryKey
 
 AccessLevel = Literal["worker", "supervisor", "superintendent"]
@@ -31,8 +32,11 @@ class Site(Base):
     same_role_only: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreationTime]
 
+    def get_local_date(self, instant: datetime) -> date:
+        return instant.astimezone(ZoneInfo(self.timezone)).date()
+
     def get_today(self) -> date:
-        return datetime.now(ZoneInfo(self.timezone)).date()
+        return self.get_local_date(get_current_time())
 
 
 class CrewMember(Base):
@@ -77,6 +81,9 @@ class Invitation(Base):
     token_hash: Mapped[str] = mapped_column(primary_key=True)
     member_id: Mapped[UUID] = mapped_column(
         ForeignKey("crew_members.id", ondelete="CASCADE"), index=True
+    )
+    issuer_user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), index=True
     )
     expires_at: Mapped[datetime]
 

@@ -47,8 +47,8 @@ def post_site(body: SiteCreationRequest) -> SiteResponse:
 @blueprint.input(SiteSettingsRequest, arg_name="body")
 @blueprint.output(SiteResponse)
 def patch_site(site_id: UUID, body: SiteSettingsRequest) -> SiteResponse:
-    access = require_superintendent(site_id)
     lock_site(site_id)
+    access = require_superintendent(site_id)
     update_site_settings(access, body)
     db.session.commit()
     return build_site_response(access.site, access.user, access.access_level)
@@ -59,7 +59,6 @@ def patch_site(site_id: UUID, body: SiteSettingsRequest) -> SiteResponse:
 @blueprint.input(SiteTransferRequest, arg_name="body")
 @blueprint.output(EmptySchema, status_code=204)
 def post_site_transfer(site_id: UUID, body: SiteTransferRequest) -> str:
-    # A concurrent transfer changes the owner, so the lock precedes the check.
     lock_site(site_id)
     lifecycle.transfer_site(require_owner(site_id), get_active_member(site_id, body.member_id))
     db.session.commit()

@@ -2,7 +2,7 @@
 
 from blinker import Signal
 
-# Receivers take (member: CrewMember, *, actor_id: UUID). member.archived_at is already set.
+# Receivers take (member: CrewMember). member.archived_at is already set.
 member_archived = Signal()
 
 # Receivers take (member: CrewMember). Sent while member.user_id is still set, when the member is

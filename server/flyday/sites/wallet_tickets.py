@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from flyday.database import db
 from flyday.planner.models import PlannerRecord
-from flyday.planner.mutations import save_records
+from flyday.planner.mutations import lock_planner, save_records
 from flyday.planner.reading import get_records
 from flyday.planner.record_schemas import TicketData
 from flyday.sites.member_filter import MemberIds, match_members
@@ -34,6 +34,7 @@ def get_shared_tickets(site_id: UUID, member_ids: MemberIds = None) -> dict[UUID
 
 
 def end_ticket_shares(user_id: UUID, site_id: UUID) -> None:
+    lock_planner(user_id)
     unshared_tickets = {
         key: ticket.model_copy(update={"shared_with_site_id": None})
         for key, ticket in get_records(user_id, TicketData).items()

@@ -1,14 +1,12 @@
 """Ticket reminders. A phone schedules the same ones from domain/ticketReminders.ts."""
 
 from datetime import date, datetime, time, timedelta
-from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
 
 from flyday.clock import get_current_time
-from flyday.database import db
+from flyday.database import db, insert_if_absent, isolate_transaction
 from flyday.notifications.creation import notify_users
 from flyday.planner.models import PlannerRecord
 from flyday.planner.reading import get_records_by_user
@@ -44,27 +42,11 @@ def list_candidate_records(utc_date: date) -> list[PlannerRecord]:
         for days_left in DAYS_BEFORE_EXPIRY
         for timezone_offset_days in (-1, 0, 1)
     ]
-    statement = (
-        select(PlannerRecord)
-        .where(
-            PlannerRecord.kind == "ticket",
-            PlannerRecord.data["expiryDate"].as_string().in_(expiry_dates),
-        )
-        # Two processes claim in the same order, so they cannot deadlock.
-        .order_by(PlannerRecord.user_id, PlannerRecord.key)
+    statement = select(PlannerRecord).where(
+        PlannerRecord.kind == "ticket",
+        PlannerRecord.data["expiryDate"].as_string().in_(expiry_dates),
     )
     return list(db.session.scalars(statement))
-
-
-def claim_reminder(user_id: UUID, ticket_key: str, reminder_date: date) -> bool:
-    """Return True for only the first call with these arguments, in any process."""
-    statement = (
-        insert(SentTicketReminder)
-        .values(user_id=user_id, ticket_key=ticket_key, reminder_date=reminder_date)
-        .on_conflict_do_nothing()
-        .returning(SentTicketReminder.ticket_key)
-    )
-    return db.session.scalar(statement) is not None
 
 
 def send_reminder_if_due(record: PlannerRecord, local_now: datetime) -> None:
@@ -74,7 +56,12 @@ def send_reminder_if_due(record: PlannerRecord, local_now: datetime) -> None:
     days_left = (ticket.expiry_date - local_now.date()).days
     if not is_reminder_due(days_left, ticket.expiry_set_at, local_now):
         return
-    if claim_reminder(record.user_id, record.key, local_now.date()):
+    if insert_if_absent(
+        SentTicketReminder,
+        user_id=record.user_id,
+        ticket_key=record.key,
+        reminder_date=local_now.date(),
+    ):
         expiry_text = f"in {days_left} days" if days_left else "today"
         notify_users(
             [record.user_id],
@@ -94,5 +81,5 @@ def send_ticket_reminders() -> None:
     for record in records:
         preferences = preferences_by_user[record.user_id].get(SINGLETON_KEY, DEFAULT_PREFERENCES)
         if preferences.notifications.ticket:
-            send_reminder_if_due(record, now.astimezone(ZoneInfo(preferences.timezone)))
-    db.session.commit()
+            with isolate_transaction(f"user_id={record.user_id}"):
+                send_reminder_if_due(record, now.astimezone(ZoneInfo(preferences.timezone)))

@@ -183,6 +183,34 @@ def upgrade() -> None:
         op.f("ix_attendance_runs_site_id"), "attendance_runs", ["site_id"], unique=False
     )
     op.create_table(
+        "audit_events",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("member_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_audit_events_actor_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id"], ["sites.id"], name=op.f("fk_audit_events_site_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_events")),
+    )
+    op.create_index(op.f("ix_audit_events_actor_id"), "audit_events", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_events_member_ids"),
+        "audit_events",
+        ["member_ids"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_audit_events_site_id_at_id"), "audit_events", ["site_id", "at", "id"], unique=False
+    )
+    op.create_table(
         "crew_imports",
         sa.Column("site_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -424,6 +452,39 @@ def upgrade() -> None:
         sa.UniqueConstraint("site_id", "name_key", name=op.f("uq_ticket_types_site_id_name_key")),
     )
     op.create_table(
+        "absences",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("recorded_by_name", sa.Text(), nullable=True),
+        sa.Column("recommendation", sa.Text(), nullable=True),
+        sa.Column("recommended_by_name", sa.Text(), nullable=True),
+        sa.Column("recommendation_note", sa.Text(), nullable=False),
+        sa.Column("decided_by_name", sa.Text(), nullable=True),
+        sa.Column("decision_note", sa.Text(), nullable=False),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_absences_date_order")),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["crew_members.id"],
+            name=op.f("fk_absences_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id"], ["sites.id"], name=op.f("fk_absences_site_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_absences")),
+    )
+    op.create_index(op.f("ix_absences_member_id"), "absences", ["member_id"], unique=False)
+    op.create_index(
+        op.f("ix_absences_site_id_end_date"), "absences", ["site_id", "end_date"], unique=False
+    )
+    op.create_table(
         "attendance_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("site_id", sa.Uuid(), nullable=False),
@@ -480,34 +541,6 @@ def upgrade() -> None:
         "attendance_requests",
         ["site_id", "date"],
         unique=False,
-    )
-    op.create_table(
-        "audit_events",
-        sa.Column("id", sa.BigInteger(), nullable=False),
-        sa.Column("site_id", sa.Uuid(), nullable=False),
-        sa.Column("actor_id", sa.Uuid(), nullable=True),
-        sa.Column("member_id", sa.Uuid(), nullable=True),
-        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("kind", sa.Text(), nullable=False),
-        sa.Column("text", sa.Text(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["actor_id"], ["users.id"], name=op.f("fk_audit_events_actor_id"), ondelete="SET NULL"
-        ),
-        sa.ForeignKeyConstraint(
-            ["member_id"],
-            ["crew_members.id"],
-            name=op.f("fk_audit_events_member_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["site_id"], ["sites.id"], name=op.f("fk_audit_events_site_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_events")),
-    )
-    op.create_index(op.f("ix_audit_events_actor_id"), "audit_events", ["actor_id"], unique=False)
-    op.create_index(op.f("ix_audit_events_member_id"), "audit_events", ["member_id"], unique=False)
-    op.create_index(
-        op.f("ix_audit_events_site_id_at_id"), "audit_events", ["site_id", "at", "id"], unique=False
     )
     op.create_table(
         "crew_tickets",
@@ -583,7 +616,14 @@ def upgrade() -> None:
         "invitations",
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("issuer_user_id", sa.Uuid(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["issuer_user_id"],
+            ["users.id"],
+            name=op.f("fk_invitations_issuer_user_id"),
+            ondelete="CASCADE",
+        ),
         sa.ForeignKeyConstraint(
             ["member_id"],
             ["crew_members.id"],
@@ -591,6 +631,9 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_invitations")),
+    )
+    op.create_index(
+        op.f("ix_invitations_issuer_user_id"), "invitations", ["issuer_user_id"], unique=False
     )
     op.create_index(op.f("ix_invitations_member_id"), "invitations", ["member_id"], unique=False)
     op.create_table(
@@ -677,6 +720,7 @@ def upgrade() -> None:
         sa.Column("member_id", sa.Uuid(), nullable=False),
         sa.Column("message_id", sa.Uuid(), nullable=True),
         sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("is_withdrawn", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
@@ -728,6 +772,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_required_tickets_ticket_type_id"), table_name="required_tickets")
     op.drop_table("required_tickets")
     op.drop_index(op.f("ix_invitations_member_id"), table_name="invitations")
+    op.drop_index(op.f("ix_invitations_issuer_user_id"), table_name="invitations")
     op.drop_table("invitations")
     op.drop_index(op.f("ix_gaps_site_id_date"), table_name="gaps")
     op.drop_index(
@@ -744,10 +789,6 @@ def downgrade() -> None:
     op.drop_table("gaps")
     op.drop_index(op.f("ix_crew_tickets_ticket_type_id"), table_name="crew_tickets")
     op.drop_table("crew_tickets")
-    op.drop_index(op.f("ix_audit_events_site_id_at_id"), table_name="audit_events")
-    op.drop_index(op.f("ix_audit_events_member_id"), table_name="audit_events")
-    op.drop_index(op.f("ix_audit_events_actor_id"), table_name="audit_events")
-    op.drop_table("audit_events")
     op.drop_index(op.f("ix_attendance_requests_site_id_date"), table_name="attendance_requests")
     op.drop_index(
         op.f("ix_attendance_requests_reply_due_at"),
@@ -756,6 +797,9 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_attendance_requests_message_id"), table_name="attendance_requests")
     op.drop_table("attendance_requests")
+    op.drop_index(op.f("ix_absences_site_id_end_date"), table_name="absences")
+    op.drop_index(op.f("ix_absences_member_id"), table_name="absences")
+    op.drop_table("absences")
     op.drop_table("ticket_types")
     op.drop_index(op.f("ix_socket_connections_site_id"), table_name="socket_connections")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
@@ -795,6 +839,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_crew_members_parent_id"), table_name="crew_members")
     op.drop_table("crew_members")
     op.drop_table("crew_imports")
+    op.drop_index(op.f("ix_audit_events_site_id_at_id"), table_name="audit_events")
+    op.drop_index(
+        op.f("ix_audit_events_member_ids"), table_name="audit_events", postgresql_using="gin"
+    )
+    op.drop_index(op.f("ix_audit_events_actor_id"), table_name="audit_events")
+    op.drop_table("audit_events")
     op.drop_index(op.f("ix_attendance_runs_site_id"), table_name="attendance_runs")
     op.drop_table("attendance_runs")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")

@@ -58,6 +58,8 @@ def test_answers_are_audited(client, member):
 
     assert list_audit_texts("attendance") == [
         "Bree Walsh said No to day shift on Tue 9 Mar",
+        "Flyday replied to Bree Walsh: "
+        "“Thanks for letting us know you can't make day shift on Tue 9 Mar.”",
         "Morgan Reid recorded a Yes from Bree Walsh for day shift on Tue 9 Mar",
     ]
 

@@ -2,13 +2,19 @@ import pytest
 
 from flyday.attendance.answers import record_sick_days
 from flyday.attendance.cancellation import cancel_member_attendance, withdraw_sick_days
+from flyday.attendance.jobs import send_due_requests
 from flyday.attendance.requests import find_request
 from flyday.database import db
 from tests.attendance.factories import (
     SHIFT_DATE,
+    create_asked_member,
     create_rostered_member,
+    deliver_messages,
     get_request,
+    get_status,
     list_gaps,
+    press_button,
+    run_isolated,
     set_no_show,
 )
 from tests.backfill.factories import (
@@ -80,6 +86,18 @@ def test_publishing_the_absent_member_onto_nights_moves_the_gap(client, site):
     publish_roster(site, SHIFT_DATE, {gap.member: "N"})
 
     assert [each["shiftType"] for each in list_gaps(client, site)] == ["night"]
+
+
+def test_yes_to_a_day_shift_does_not_confirm_the_night_that_replaces_it(client, site):
+    member = create_asked_member(client, site)
+    press_button(member, "Yes")
+    deliver_messages()
+
+    publish_roster(site, SHIFT_DATE, {member: "N"})
+    run_isolated(send_due_requests)
+
+    assert get_status(client, member) == "pending"
+    assert "night shift on Tue 9 Mar" in deliver_messages(member)[-1].text
 
 
 def test_publishing_other_days_keeps_a_sick_gap(client, site):

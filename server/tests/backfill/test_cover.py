@@ -241,3 +241,30 @@ def test_cancelling_cover_replaces_an_unsent_assignment_message(client, gap):
     client.delete(f"{get_gap_url(gap)}/cover")
 
     assert [message.template_name for message in deliver_messages()] == ["flyday_cover_cancelled"]
+
+
+def test_yes_after_declining_fills_the_gap(client, gap, offered_members):
+    for member in offered_members:
+        press_button(member, "No")
+
+    press_button(offered_members[0], "Yes")
+
+    assert get_gap_status(client, gap) == "filled"
+
+
+def test_yes_after_declining_a_withdrawn_offer_fills_nothing(client, gap, offered_members):
+    press_button(offered_members[0], "No")
+    client.delete(f"{get_gap_url(gap)}/offers")
+
+    press_button(offered_members[0], "Yes")
+
+    assert get_gap_status(client, gap) == "open"
+
+
+def test_yes_after_declining_a_day_shift_does_not_take_the_night(site, gap, offered_members):
+    press_button(offered_members[0], "No")
+    publish_roster(site, SHIFT_DATE, {gap.member: "N"})
+
+    press_button(offered_members[0], "Yes")
+
+    assert get_day_codes(gap, offered_members[0]) == ("O", "O")

@@ -204,7 +204,10 @@ def test_offers_and_their_answers_are_audited(client, gap):
     assert list_audit_texts("offer") == [
         "Morgan Reid offered Bree Walsh's day shift on Tue 9 Mar to A, B",
         "A declined Bree Walsh's day shift on Tue 9 Mar",
+        "Flyday replied to A: "
+        "“Thanks for letting us know. You're not covering day shift on Tue 9 Mar.”",
         "B accepted Bree Walsh's day shift on Tue 9 Mar",
+        "Flyday replied to B: “It's yours: day shift on Tue 9 Mar at Red Hill Mine.”",
     ]
 
 

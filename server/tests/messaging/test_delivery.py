@@ -1,4 +1,7 @@
-from sqlalchemy import func, select
+from threading import Event
+from unittest.mock import patch
+
+from sqlalchemy import event, func, select
 
 from flyday.database import db
 from flyday.messaging.delivery import claim_due_messages
@@ -73,3 +76,28 @@ def test_old_messages_are_deleted_and_their_requests_stay(client, site, set_time
 
     assert db.session.scalar(select(func.count(OutboxMessage.id))) == 0
     assert get_request(client, member)["sendCount"] == 1
+
+
+def test_result_is_stored_while_another_send_is_still_running(client, site, fakes):
+    """WhatsApp's report of a failure finds its message only by the stored provider_message_id."""
+    slow_member = create_rostered_member(site, name="A")
+    create_rostered_member(site, name="B")
+    send_requests(client, site)
+    result_stored = Event()
+    wait_results = []
+
+    def send_message(message):
+        if message.phone == slow_member.phone:
+            wait_results.append(result_stored.wait(timeout=5))
+        return message.phone
+
+    def detect_result(mapper, connection, message):
+        if message.provider_message_id:
+            result_stored.set()
+
+    event.listen(OutboxMessage, "after_update", detect_result)
+    with patch.object(fakes.message_channel, "send_message", send_message):
+        deliver_messages()
+    event.remove(OutboxMessage, "after_update", detect_result)
+
+    assert wait_results == [True]

@@ -1,26 +1,9 @@
 from datetime import UTC, datetime
 
-import pytest
-
 from flyday.audit.models import AuditEvent
 from flyday.database import db
-from tests.factories import create_crew_member, create_site, create_user, save_row
+from tests.factories import create_crew_member, create_site, save_row
 from tests.sites.factories import create_linked_member
-
-
-@pytest.fixture
-def owner(app):
-    return create_user(display_name="Morgan Reid")
-
-
-@pytest.fixture
-def site(owner):
-    return create_site(owner)
-
-
-@pytest.fixture
-def client(create_client, owner):
-    return create_client(owner)
 
 
 def create_event(site, text, kind="edit", **columns):
@@ -53,7 +36,7 @@ def test_feed_filters_by_kind(client, site):
 def test_person_filter_matches_events_by_and_about_member(client, site, owner):
     user, member = create_linked_member(site)
     create_event(site, "by", actor_id=user.id)
-    create_event(site, "about", actor_id=owner.id, member_id=member.id)
+    create_event(site, "about", actor_id=owner.id, member_ids=[member.id])
     create_event(site, "unrelated", actor_id=owner.id)
 
     assert read_texts(client, site, personId=member.id) == ["about", "by"]
@@ -106,8 +89,8 @@ def test_unknown_cursor_gives_empty_page(client, site):
 
 def test_supervisor_sees_own_actions_and_own_crew(create_client, site, owner):
     user, _ = create_linked_member(site, access_level="supervisor")
-    create_event(site, "own crew", member_id=create_crew_member(site).id)
-    create_event(site, "other crew", member_id=create_crew_member(site, crew_name="B crew").id)
+    create_event(site, "own crew", member_ids=[create_crew_member(site).id])
+    create_event(site, "other crew", member_ids=[create_crew_member(site, crew_name="B crew").id])
     create_event(site, "whole site", actor_id=owner.id)
     create_event(site, "own action", actor_id=user.id)
 

@@ -5,27 +5,12 @@ import pytest
 from flyday.attendance.models import AttendanceRequest
 from flyday.clock import get_current_time
 from flyday.reports.flights import find_fly_in_indexes, find_fly_out_indexes
-from tests.factories import create_crew_member, create_site, create_user, save_row
+from tests.factories import create_crew_member, save_row
 from tests.rosters.factories import create_override, edit_roster, publish_roster
 from tests.sites.factories import create_linked_member
 
 MONDAY = date(2027, 2, 8)
 TUESDAY = date(2027, 2, 9)
-
-
-@pytest.fixture
-def owner(app):
-    return create_user()
-
-
-@pytest.fixture
-def site(owner):
-    return create_site(owner)
-
-
-@pytest.fixture
-def client(create_client, owner):
-    return create_client(owner)
 
 
 @pytest.fixture

@@ -1,18 +1,8 @@
 import pytest
 
-from tests.factories import create_crew_member, create_site, create_user
+from tests.factories import create_crew_member
 from tests.rosters.roster_client import RosterClient
 from tests.sites.factories import create_linked_member
-
-
-@pytest.fixture
-def owner(app):
-    return create_user(display_name="Morgan Reid")
-
-
-@pytest.fixture
-def site(owner):
-    return create_site(owner)
 
 
 @pytest.fixture

@@ -53,5 +53,13 @@ def get_member_path(member):
     return f"/sites/{member.site_id}/members/{member.id}"
 
 
+def get_invitation_path(url):
+    return f"/invitations/{url.split('/join/')[1]}"
+
+
+def invite_member(client, member):
+    return get_invitation_path(client.post(f"{get_member_path(member)}/invitations").json["url"])
+
+
 def list_audit_texts():
     return list(db.session.scalars(select(AuditEvent.text).order_by(AuditEvent.id)))

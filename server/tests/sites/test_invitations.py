@@ -11,7 +11,13 @@ from flyday.database import db
 from flyday.sites.invitations import delete_expired_invitations
 from flyday.sites.models import Invitation
 from tests.factories import create_crew_member, create_user
-from tests.sites.factories import build_member_body, create_linked_member, get_member_path
+from tests.sites.factories import (
+    build_member_body,
+    create_linked_member,
+    get_invitation_path,
+    get_member_path,
+    invite_member,
+)
 
 
 @pytest.fixture
@@ -22,14 +28,6 @@ def member(site):
 @pytest.fixture
 def invitee_client(create_client):
     return create_client(create_user())
-
-
-def get_invitation_path(url):
-    return f"/invitations/{url.split('/join/')[1]}"
-
-
-def invite_member(client, member):
-    return get_invitation_path(client.post(f"{get_member_path(member)}/invitations").json["url"])
 
 
 def download_invitations(client, site):
