@@ -15,6 +15,7 @@ import pytest
 import time_machine
 
 from flyday.backfill.gaps import find_active_gap
+from tests.absences.factories import request_leave
 from tests.attendance.factories import record_answer
 from tests.factories import create_crew_member, create_site, create_user
 from tests.planner.factories import create_planner_record
@@ -28,6 +29,8 @@ TARGET_SURNAME = "Walsh"
 CREW_CSV = b"name,phone,role,crew\nAmy Wu,0498765432,Fitter,A crew"
 MEMBER_BODY = {"name": "Amy Wu", "phone": "0498765432", "role": "Fitter", "crewName": "A crew"}
 SHIFT_BODY = {"date": "$date", "memberId": "$member_id"}
+SICK_BODY = {"kind": "sick", "startDate": "$date", "endDate": "$date", "note": ""}
+VERDICT_BODY = {"verdict": "approve", "note": ""}
 
 
 @dataclass(frozen=True)
@@ -107,6 +110,13 @@ ENDPOINTS = [
     Endpoint("POST", "/backfill/gaps/$gap_id/dismissal", 403),
     Endpoint("DELETE", "/backfill/gaps/$gap_id/offers", 403),
     Endpoint("POST", "/backfill/offers", 403, {"gapId": "$gap_id"}),
+    Endpoint("GET", "/absences", 200),
+    Endpoint("POST", "/absences", 403, SICK_BODY | {"memberId": "$member_id"}),
+    Endpoint("POST", "/absences/rest-of-swing", 403, SHIFT_BODY),
+    Endpoint("PUT", "/absences/$absence_id/recommendation", 404, VERDICT_BODY),
+    Endpoint("POST", "/absences/$absence_id/decision", 403, VERDICT_BODY),
+    Endpoint("POST", "/absences/$absence_id/cancellation", 403, {"keepsPastDays": False}),
+    Endpoint("GET", "/absence-report?monthCount=3", 200),
     Endpoint("GET", "/audit", 200),
     Endpoint("GET", "/audit/people", 200),
     Endpoint("GET", "/fly-list?date=2027-03-08", 200),
@@ -119,7 +129,7 @@ ENDPOINTS = [
     Endpoint("POST", "/import/commit", 403, is_upload=True),
 ]
 # A supervisor may read these, and they name no member for anyone.
-ENDPOINTS_WITHOUT_MEMBERS = ["GET /roster-versions"]
+ENDPOINTS_WITHOUT_MEMBERS = ["GET /roster-versions", "GET /absence-report"]
 
 
 def create_target_ids(site, owner_client):
@@ -141,6 +151,7 @@ def create_target_ids(site, owner_client):
         "version_id": version.id,
         "next_version_id": next_version.id,
         "gap_id": find_active_gap(member.id, SHIFT_DATE).id,
+        "absence_id": request_leave(member, "2027-03-20", "2027-03-21"),
         "quarter_start": "2027-01-01",
         "date": SHIFT_DATE,
     }
@@ -150,16 +161,6 @@ def create_target_ids(site, owner_client):
 def shift_morning():
     with time_machine.travel("2027-03-09T05:30+08:00"):
         yield
-
-
-@pytest.fixture
-def owner(app):
-    return create_user()
-
-
-@pytest.fixture
-def site(owner):
-    return create_site(owner)
 
 
 @pytest.fixture

@@ -2,6 +2,7 @@
 
 from sqlalchemy import select
 
+from dev.seed.absences import seed_absences
 from dev.seed.attendance import seed_attendance
 from dev.seed.logins import SUPERINTENDENT_LOGIN, SUPERVISOR_LOGIN, WORKER_LOGIN, seed_user
 from dev.seed.pay import seed_pay
@@ -31,4 +32,5 @@ def seed_database() -> None:
     seed_wallet(worker, site)
     seed_wellness(worker, site.get_today())
     seed_attendance(site, superintendent)
+    seed_absences(site, worker, supervisor, superintendent)
     db.session.commit()

@@ -53,16 +53,21 @@ def withdraw_sick_days(member: CrewMember, start_date: date, end_date: date) -> 
     repeat_scheduled_send(db.session.get_one(Site, member.site_id))
 
 
+def cancel_member_cover(member: CrewMember, start_date: date, end_date: date) -> None:
+    """Cancel the offers and cover shifts that the member holds, and reopen those gaps."""
+    is_in_range = Gap.date.between(start_date, end_date)
+    cancel_member_offers(member.id, is_in_range)
+    covered_gaps = select(Gap).where(Gap.cover_member_id == member.id, is_in_range)
+    for gap in db.session.scalars(covered_gaps).all():
+        release_cover(gap, member)
+
+
 def cancel_member_attendance(member: CrewMember, start_date: date, end_date: date) -> None:
     """Cancel the member's requests and gaps, and the offers and cover shifts that they hold."""
-    is_in_range = Gap.date.between(start_date, end_date)
     cancel_requests(
         list_requests(
             AttendanceRequest.member_id == member.id,
             AttendanceRequest.date.between(start_date, end_date),
         )
     )
-    cancel_member_offers(member.id, is_in_range)
-    covered_gaps = select(Gap).where(Gap.cover_member_id == member.id, is_in_range)
-    for gap in db.session.scalars(covered_gaps).all():
-        release_cover(gap, member)
+    cancel_member_cover(member, start_date, end_date)

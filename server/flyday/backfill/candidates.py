@@ -19,6 +19,7 @@ from flyday.backfill.eligibility import (
 from flyday.backfill.models import Gap
 from flyday.database import db
 from flyday.rosters.effective_roster import get_draft_day_codes, get_effective_day_codes
+from flyday.rosters.overrides import read_overrides
 from flyday.sites.member_filter import match_members
 from flyday.sites.member_tickets import get_member_tickets
 from flyday.sites.models import CrewMember
@@ -59,6 +60,8 @@ def assess_candidates(gap: Gap, member_ids: Collection[UUID] | None = None) -> C
     ).all()
     draft_day_codes = get_draft_day_codes(site.id, start_date, end_date, off_member_ids)
     tickets = get_member_tickets(site.id, {gap.member_id, *off_member_ids})
+    # Cover would make the day an on day, so an override on an off day is leave or sickness.
+    away_member_ids = read_overrides(site.id, gap.date, gap.date).keys()
     requirement = CoverRequirement(
         today=site.get_today(),
         gap_date=gap.date,
@@ -80,6 +83,7 @@ def assess_candidates(gap: Gap, member_ids: Collection[UUID] | None = None) -> C
             effective_days=split_day_codes(effective_day_codes[member_id]),
             draft_days=split_day_codes(draft_day_codes[member_id]),
             tickets=tickets[member_id],
+            is_away=member_id in away_member_ids,
         )
         if exclusion := find_exclusion(requirement, candidate):
             excluded.append((candidate, exclusion))

@@ -5,13 +5,14 @@ from datetime import date
 from typing import Literal, NamedTuple
 from uuid import UUID
 
+from flyday.formatting import format_full_date
 from flyday.rosters.day_codes import ON_DAY_CODES
 from flyday.schemas import ShiftType
 from flyday.sites.member_tickets import MemberTickets
 
 RANKING_DAY_COUNT = 14
 
-ExclusionKind = Literal["draft", "role", "ticket", "fatigue", "rest"]
+ExclusionKind = Literal["away", "draft", "role", "ticket", "fatigue", "rest"]
 
 
 @dataclass(frozen=True)
@@ -42,6 +43,8 @@ class Candidate(NamedTuple):
     effective_days: DayWindow
     draft_days: DayWindow
     tickets: MemberTickets
+    # Approved leave or a sick report spans the date, although the day code stays O.
+    is_away: bool
 
 
 class Exclusion(NamedTuple):
@@ -69,7 +72,7 @@ def find_ticket_exclusion(requirement: CoverRequirement, candidate: Candidate) -
         if not candidate.tickets.is_valid_on(name, requirement.gap_date):
             expiry_date = candidate.tickets.get_last_valid_date(name)
             verb = "expired" if expiry_date < requirement.today else "expires"
-            return Exclusion("ticket", f"{name} {verb} {expiry_date.day} {expiry_date:%b %Y}")
+            return Exclusion("ticket", f"{name} {verb} {format_full_date(expiry_date)}")
     return None
 
 
@@ -86,6 +89,8 @@ def find_fatigue_exclusion(requirement: CoverRequirement, days: DayWindow) -> Ex
 
 def find_exclusion(requirement: CoverRequirement, candidate: Candidate) -> Exclusion | None:
     """Return the first reason why candidate, who is off in the effective roster, cannot cover."""
+    if candidate.is_away:
+        return Exclusion("away", "On leave or off sick")
     if candidate.draft_days.day_code != "O":
         return Exclusion("draft", "Not off that day in the draft")
     if requirement.same_role_only and candidate.role != requirement.role:

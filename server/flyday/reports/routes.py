@@ -4,6 +4,8 @@ from apiflask import APIBlueprint
 from flask import Response
 
 from flyday.auth.sessions import token_auth
+from flyday.reports.absence_report import build_absence_report
+from flyday.reports.absence_schemas import AbsenceReportQuery, AbsenceReportResponse
 from flyday.reports.audit_feed import list_audit_people, read_audit_feed
 from flyday.reports.fly_list import build_fly_list, build_fly_list_rows
 from flyday.reports.schemas import (
@@ -49,3 +51,11 @@ def get_fly_list(site_id: UUID, query: FlyListQuery) -> FlyListResponse:
 def export_fly_list(site_id: UUID, query: FlyListQuery) -> Response:
     fly_list = build_fly_list(require_supervisor(site_id), query.date)
     return send_csv(build_fly_list_rows(fly_list), f"fly-list-{query.date}.csv")
+
+
+@blueprint.get("/absence-report")
+@blueprint.auth_required(token_auth)
+@blueprint.input(AbsenceReportQuery, location="query", arg_name="query")
+@blueprint.output(AbsenceReportResponse)
+def get_absence_report(site_id: UUID, query: AbsenceReportQuery) -> AbsenceReportResponse:
+    return build_absence_report(require_supervisor(site_id), query.month_count)

@@ -1,56 +1,20 @@
 """What a publish changed for each worker."""
 
 from collections import defaultdict
-from dataclasses import dataclass
 from datetime import date
 from functools import lru_cache
-from uuid import UUID
 
 from sqlalchemy import select
 
 from flyday.database import db
 from flyday.formatting import format_date, format_date_range
 from flyday.notifications.creation import notify_users
-from flyday.rosters.day_codes import NOT_ROSTERED, build_empty_quarter
+from flyday.rosters.day_codes import NOT_ROSTERED
 from flyday.rosters.diff import RowChange, list_changed_dates
-from flyday.rosters.models import RosterVersion
-from flyday.rosters.overrides import apply_overrides, read_overrides
-from flyday.rosters.quarters import format_quarter, get_quarter_end
-from flyday.rosters.versions import list_versions, read_planned_day_codes
+from flyday.rosters.quarters import format_quarter
 from flyday.sites.models import CrewMember, Site
 
 CALENDAR_PATH = "/planner/calendar"
-
-
-@dataclass(frozen=True)
-class MemberChanges:
-    version: RosterVersion
-    changed_dates: list[date]
-    # True when the member had no days in the quarter before version.
-    is_first_roster: bool
-
-
-def find_latest_member_changes(
-    site_id: UUID, member_id: UUID, quarter_start: date
-) -> MemberChanges | None:
-    """Compare the member's effective days before and after the quarter's latest publish."""
-    versions = [
-        version
-        for version in list_versions(site_id, quarter_start)
-        if version.status == "published"
-    ]
-    if not versions:
-        return None
-    empty_quarter = build_empty_quarter(quarter_start)
-    overrides = read_overrides(site_id, quarter_start, get_quarter_end(quarter_start), [member_id])
-
-    def read_day_codes(version: RosterVersion | None) -> str:
-        stored = read_planned_day_codes(version, quarter_start, [member_id])
-        return apply_overrides(stored, overrides)[member_id]
-
-    old = read_day_codes(versions[1] if len(versions) > 1 else None)
-    changed_dates = list_changed_dates(quarter_start, old, read_day_codes(versions[0]))
-    return MemberChanges(versions[0], changed_dates, is_first_roster=old == empty_quarter)
 
 
 # A crew shares its day codes, so most calls in one publish repeat.
