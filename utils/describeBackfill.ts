@@ -1,5 +1,6 @@
 import { SHIFT_LABELS } from '@/constants/attendance';
 import type { CoverOffer, Gap } from '@/types/backfill';
+import { formatDuration } from '@/utils/formatDuration';
 
 const MS_PER_MINUTE = 60_000;
 
@@ -24,10 +25,7 @@ export function describeGap(gap: Gap): string {
 /** Returns "1 h 58 min left". */
 export function formatTimeLeft(durationMs: number): string {
   const totalMinutes = Math.floor(durationMs / MS_PER_MINUTE);
-  if (totalMinutes < 1) return 'Expiring now';
-  const hours = Math.floor(totalMinutes / 60);
-  const minutes = totalMinutes % 60;
-  return [hours && `${hours} h`, minutes && `${minutes} min`, 'left'].filter(Boolean).join(' ');
+  return totalMinutes < 1 ? 'Expiring now' : `${formatDuration(totalMinutes)} left`;
 }
 
 export function describeOffer(offer: CoverOffer, currentTimeMs: number): string {

@@ -4,9 +4,11 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { UserScope } from '@/components/auth/UserScope';
+import { MembershipGate } from '@/components/memberships/MembershipGate';
 import { Sidebar } from '@/components/navigation/Sidebar';
 import { PlannerGate } from '@/components/sync/PlannerGate';
 import { TicketServices } from '@/components/tickets/TicketServices';
+import { STACK_SCREEN_OPTIONS } from '@/constants/navigation';
 import { useProfileRefresh } from '@/hooks/auth/useProfile';
 import { usePushRegistration } from '@/hooks/notifications/usePushRegistration';
 import { useSiteCacheEviction } from '@/hooks/sites/useSiteCacheEviction';
@@ -27,18 +29,20 @@ export default function SignedInLayout(): ReactNode {
   if (!user) return null;
   return (
     <UserScope key={user.id} user={user}>
-      <PlannerGate>
-        <GestureHandlerRootView>
-          <View className="flex-1 flex-row">
-            {isWide && user.displayName !== '' && <Sidebar />}
-            <View className="flex-1">
-              <Stack screenOptions={{ headerShown: false }} />
+      <MembershipGate>
+        <PlannerGate>
+          <GestureHandlerRootView>
+            <View className="flex-1 flex-row">
+              {isWide && user.displayName !== '' && <Sidebar />}
+              <View className="flex-1">
+                <Stack screenOptions={STACK_SCREEN_OPTIONS} />
+              </View>
             </View>
-          </View>
-        </GestureHandlerRootView>
-        <AccountServices />
-        <TicketServices />
-      </PlannerGate>
+          </GestureHandlerRootView>
+          <AccountServices />
+          <TicketServices />
+        </PlannerGate>
+      </MembershipGate>
     </UserScope>
   );
 }

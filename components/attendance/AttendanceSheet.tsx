@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RestOfSwingButton } from '@/components/absences/RestOfSwingButton';
 import { RequestHistory } from '@/components/attendance/RequestHistory';
 import { openBackfill } from '@/components/backfill/openBackfill';
 import { Banner } from '@/components/ui/Banner';
@@ -92,6 +93,10 @@ export function AttendanceSheet({
   actions,
   onClose,
 }: AttendanceSheetProps): ReactNode {
+  const canExtendNoShow =
+    actions.canMarkNoShow &&
+    entry.request?.status === 'noshow' &&
+    entry.request.answerSource !== 'sick';
   const gapLink = entry.ownGap ?? entry.coveredGap;
   const coverButton = gapLink && actions.canRecordAnswer && (
     <Button
@@ -119,6 +124,9 @@ export function AttendanceSheet({
           icon="lock-outline"
           message="Only a superintendent can record answers and find cover."
         />
+      )}
+      {canExtendNoShow && (
+        <RestOfSwingButton entry={entry} date={date} disabled={actions.isDisabled} />
       )}
     </Sheet>
   );

@@ -10,6 +10,7 @@ const EXCLUSION_BADGES: Record<ExcludedMember['kind'], { label: string; tone: To
   ticket: { label: 'Ticket', tone: 'danger' },
   fatigue: { label: 'Fatigue', tone: 'warning' },
   rest: { label: 'Rest', tone: 'warning' },
+  away: { label: 'Away', tone: 'neutral' },
   draft: { label: 'Draft', tone: 'neutral' },
   role: { label: 'Role', tone: 'neutral' },
 };

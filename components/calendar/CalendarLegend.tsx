@@ -2,7 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { CalendarDay, DayStyle } from '@/components/calendar/calendarDay';
-import { HolidayMarker, NoteMarker, TicketMarker } from '@/components/calendar/DayMarkers';
+import {
+  HolidayMarker,
+  NoteMarker,
+  RosterMarker,
+  TicketMarker,
+} from '@/components/calendar/DayMarkers';
 import { LegendItem } from '@/components/ui/LegendItem';
 
 interface CalendarLegendProps {
@@ -16,6 +21,7 @@ export function CalendarLegend({ styles, days, showsNotes }: CalendarLegendProps
   const usedStyles = styles.filter(
     (style) => style.background !== 'surface' && days.some((day) => day.style === style),
   );
+  const rosterMarks = new Set(days.flatMap((day) => day.rosterMark ?? []));
   return (
     <View className="flex-1 flex-row flex-wrap gap-x-3 gap-y-1">
       {usedStyles.map(({ label, background }) => (
@@ -30,6 +36,9 @@ export function CalendarLegend({ styles, days, showsNotes }: CalendarLegendProps
       {showsNotes && days.some((day) => day.hasNote) && (
         <LegendItem label="Note" marker={<NoteMarker color="secondary" />} />
       )}
+      {[...rosterMarks].map((mark) => (
+        <LegendItem key={mark.label} label={mark.label} marker={<RosterMarker mark={mark} />} />
+      ))}
     </View>
   );
 }

@@ -1,18 +1,26 @@
 import { type ReactNode, useCallback, useState } from 'react';
 
 import { CalendarCard } from '@/components/calendar/CalendarCard';
-import { type CalendarDay, DAY_STYLES } from '@/components/calendar/calendarDay';
+import {
+  type CalendarDay,
+  DAY_STYLES,
+  ROSTER_MARKS,
+  type RosterMark,
+} from '@/components/calendar/calendarDay';
 import { CountdownHero } from '@/components/calendar/CountdownHero';
 import { DayEditSheet } from '@/components/calendar/DayEditSheet';
 import { HomeCheck } from '@/components/calendar/HomeCheck';
 import { MonthAgenda } from '@/components/calendar/MonthAgenda';
 import { YearCounters } from '@/components/calendar/YearCounters';
+import { SiteNotices } from '@/components/memberships/SiteNotices';
 import { PlannerScreen } from '@/components/navigation/PlannerScreen';
 import { getYear } from '@/domain/calendarMonth';
 import { resolveDayCode } from '@/domain/schedule';
+import { differsFromRoster } from '@/domain/siteRoster';
 import { useCalendarView } from '@/hooks/calendar/useCalendarView';
 import { useDayEvents } from '@/hooks/calendar/useDayEvents';
 import { useSchedule } from '@/hooks/calendar/useSchedule';
+import { useFollowedMembership, useUnseenChanges } from '@/hooks/memberships/useMemberships';
 import { useToday } from '@/hooks/useToday';
 import type { CalendarDate } from '@/types/calendar';
 import { formatDate } from '@/utils/formatDate';
@@ -21,12 +29,18 @@ export function CalendarScreen({ initialDate }: { initialDate?: CalendarDate }):
   const today = useToday();
   const schedule = useSchedule();
   const getDayEvents = useDayEvents();
+  const rosterChanges = useUnseenChanges(useFollowedMembership());
   const view = useCalendarView({ initialDate });
   const [editedDate, setEditedDate] = useState<CalendarDate | null>(null);
   const getDayCode = useCallback(
     (date: CalendarDate) => resolveDayCode(schedule, date),
     [schedule],
   );
+
+  function findRosterMark(date: CalendarDate): RosterMark | undefined {
+    if (differsFromRoster(schedule, date)) return ROSTER_MARKS.differs;
+    return rosterChanges.some((change) => change.date === date) ? ROSTER_MARKS.changed : undefined;
+  }
 
   function getDay(date: CalendarDate): CalendarDay {
     const { holidayName, expiringTickets, entry } = getDayEvents(date);
@@ -35,11 +49,13 @@ export function CalendarScreen({ initialDate }: { initialDate?: CalendarDate }):
       holidayName,
       hasTicketExpiry: expiringTickets.length > 0,
       hasNote: Boolean(entry?.note),
+      rosterMark: view.mode === 'month' ? findRosterMark(date) : undefined,
     };
   }
 
   return (
     <PlannerScreen overline={formatDate(today, 'weekdayDayFullMonth')} title="Calendar">
+      <SiteNotices />
       {view.mode === 'month' ? (
         <CountdownHero getDayCode={getDayCode} />
       ) : (

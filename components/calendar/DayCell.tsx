@@ -2,7 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { CalendarDay } from '@/components/calendar/calendarDay';
-import { HolidayMarker, NoteMarker, TicketMarker } from '@/components/calendar/DayMarkers';
+import {
+  HolidayMarker,
+  NoteMarker,
+  RosterMarker,
+  TicketMarker,
+} from '@/components/calendar/DayMarkers';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -21,6 +26,7 @@ export function DayCell({
   holidayName,
   hasTicketExpiry,
   hasNote,
+  rosterMark,
   isToday,
   onPress,
 }: DayCellProps): ReactNode {
@@ -32,6 +38,7 @@ export function DayCell({
     holidayName,
     hasTicketExpiry && 'ticket expires',
     hasNote && 'has a note',
+    rosterMark?.label.toLowerCase(),
   ]
     .filter(Boolean)
     .join(', ');
@@ -59,6 +66,11 @@ export function DayCell({
           <HolidayMarker color={foreground} />
         </View>
       ) : null}
+      {rosterMark && (
+        <View className="absolute left-0 top-0">
+          <RosterMarker mark={rosterMark} />
+        </View>
+      )}
       {hasNote && (
         <View className="absolute bottom-1.5 left-1">
           <NoteMarker color={foreground} />

@@ -9,7 +9,7 @@ import { DAY_CODE_STYLES, SELECTABLE_DAY_CODES } from '@/constants/dayCodes';
 import type { DayCode } from '@/types/calendar';
 
 interface DayCodePickerProps {
-  value: DayCode;
+  value: DayCode | null;
   onChange: (dayCode: DayCode) => void;
 }
 

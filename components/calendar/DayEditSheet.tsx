@@ -13,8 +13,8 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { DAY_CODE_STYLES } from '@/constants/dayCodes';
 import { MAX_DATE } from '@/constants/limits';
 import { addDays } from '@/domain/calendarDate';
-import { getRangeDayCode } from '@/domain/dayCodeRange';
 import { resolveBaseDayCode, type Schedule } from '@/domain/schedule';
+import { differsFromRoster } from '@/domain/siteRoster';
 import { getSwingStatus } from '@/domain/swingStatus';
 import { useDayEditForm } from '@/hooks/calendar/useDayEditForm';
 import { useDayEvents } from '@/hooks/calendar/useDayEvents';
@@ -24,12 +24,10 @@ import { formatDate } from '@/utils/formatDate';
 
 const MAX_RANGE_DAY_COUNT = 366;
 
-/** Returns "Your pattern: Nights, day 10 of 14". */
+/** Returns "Nights, day 10 of 14". */
 function describeBaseDay(schedule: Schedule, date: CalendarDate): string {
-  const { followedRoster } = schedule;
-  const isFromRoster = followedRoster && getRangeDayCode(followedRoster, date) !== '-';
   const { dayCode, progress } = getSwingStatus((day) => resolveBaseDayCode(schedule, day), date);
-  const description = `${isFromRoster ? 'Site roster' : 'Your pattern'}: ${DAY_CODE_STYLES[dayCode].label}`;
+  const description = DAY_CODE_STYLES[dayCode].label;
   return progress
     ? `${description}, day ${progress.dayNumber} of ${progress.dayCount}`
     : description;
@@ -43,15 +41,15 @@ export function DayEditSheet({
   onClose: () => void;
 }): ReactNode {
   const schedule = useSchedule();
-  const overline = useMemo(() => describeBaseDay(schedule, date), [schedule, date]);
+  const baseDayText = useMemo(() => describeBaseDay(schedule, date), [schedule, date]);
   const getDayEvents = useDayEvents();
   const { holidayName, expiringTickets } = getDayEvents(date);
-  const { control, editedDayCount, ...form } = useDayEditForm(date, onClose);
+  const { control, editedDayCount, siteReport, ...form } = useDayEditForm(date, onClose);
 
   const footer = (
     <View className="flex-row gap-2">
       <Button
-        label="Back to pattern"
+        label={`Back to ${form.baseName}`}
         variant="secondary"
         className="max-w-[55%]"
         disabled={!form.canReset}
@@ -66,12 +64,19 @@ export function DayEditSheet({
   );
   return (
     <Sheet
-      overline={overline}
+      overline={`${form.baseName === 'roster' ? 'Site roster' : 'Your pattern'}: ${baseDayText}`}
       title={formatDate(date, 'weekdayDayFullMonth')}
       hasUnsavedChanges={form.isDirty}
       onClose={onClose}
       footer={footer}
     >
+      {differsFromRoster(schedule, date) && (
+        <Banner
+          tone="warning"
+          icon="not-equal-variant"
+          message="Your edit differs from the site roster."
+        />
+      )}
       {holidayName ? <Banner icon="flag-variant-outline" message={holidayName} /> : null}
       {expiringTickets.map(({ key, name }) => (
         <Banner
@@ -83,8 +88,8 @@ export function DayEditSheet({
       ))}
       <Controller
         control={control}
-        name="dayCode"
-        render={({ field }) => <DayCodePicker value={field.value} onChange={field.onChange} />}
+        name="pickedDayCode"
+        render={({ field }) => <DayCodePicker value={form.dayCode} onChange={field.onChange} />}
       />
       <View className="flex-row gap-2">
         <FormDateField
@@ -111,6 +116,23 @@ export function DayEditSheet({
           render={({ field }) => (
             <ListCard>
               <SwitchRow title="Skip my days off" value={field.value} onChange={field.onChange} />
+            </ListCard>
+          )}
+        />
+      )}
+      {siteReport && (
+        <Controller
+          control={control}
+          name="tellsSite"
+          render={({ field }) => (
+            <ListCard>
+              <SwitchRow
+                title="Tell my site"
+                subtitle={siteReport.description}
+                value={field.value && siteReport.canSend}
+                disabled={!siteReport.canSend}
+                onChange={field.onChange}
+              />
             </ListCard>
           )}
         />

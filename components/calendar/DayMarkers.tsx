@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import type { RosterMark } from '@/components/calendar/calendarDay';
 import { Icon } from '@/components/ui/Icon';
 import type { ColorToken } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/ui/useTheme';
@@ -21,4 +22,12 @@ export function TicketMarker(): ReactNode {
 
 export function NoteMarker({ color }: { color: ColorToken }): ReactNode {
   return <Icon name="text" size={10} color={color} />;
+}
+
+export function RosterMarker({ mark }: { mark: RosterMark }): ReactNode {
+  return (
+    <View className="bg-foreground p-px">
+      <Icon name={mark.icon} size={11} color="surface" />
+    </View>
+  );
 }

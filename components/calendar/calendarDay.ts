@@ -12,12 +12,20 @@ export interface DayStyle {
   icon?: IconName;
 }
 
+export const ROSTER_MARKS = {
+  changed: { label: 'Changed by site', icon: 'swap-horizontal' },
+  differs: { label: 'Differs from site', icon: 'not-equal-variant' },
+} as const;
+
+export type RosterMark = (typeof ROSTER_MARKS)[keyof typeof ROSTER_MARKS];
+
 /** How the month and year views draw one date. */
 export interface CalendarDay {
   style: DayStyle;
   holidayName?: string;
   hasTicketExpiry?: boolean;
   hasNote?: boolean;
+  rosterMark?: RosterMark;
 }
 
 export type CalendarDayGetter = (date: CalendarDate) => CalendarDay;

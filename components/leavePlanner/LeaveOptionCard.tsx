@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DayCodeStrip } from '@/components/calendar/DayCodeStrip';
+import { RequestLeaveButton } from '@/components/memberships/RequestLeaveButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -56,14 +57,18 @@ export function LeaveOptionCard({ option }: { option: LeaveOption }): ReactNode 
         </View>
       </View>
       <DayCodeStrip dayCodes={dayCodes.replace(/[DN]/g, 'L').replace(/T/g, 'O')} />
-      <Button
-        label="Add to calendar"
-        aria-label={`Add to calendar: ${leaveText}`}
-        icon="calendar-plus"
-        variant="secondary"
-        isCompact
-        onPress={addToCalendar}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label="Add to calendar"
+          aria-label={`Add to calendar: ${leaveText}`}
+          icon="calendar-plus"
+          variant="secondary"
+          isCompact
+          className="grow"
+          onPress={addToCalendar}
+        />
+        <RequestLeaveButton startDate={option.leaveStartDate} endDate={option.leaveEndDate} />
+      </View>
     </Card>
   );
 }

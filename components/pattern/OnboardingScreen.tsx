@@ -1,5 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
+import { FollowRosterPrompt } from '@/components/memberships/FollowRosterPrompt';
+import { SiteNotices } from '@/components/memberships/SiteNotices';
 import { PlannerScreen } from '@/components/navigation/PlannerScreen';
 import { PatternFields } from '@/components/pattern/PatternFields';
 import { PatternFooter } from '@/components/pattern/PatternFooter';
@@ -41,6 +43,8 @@ export function OnboardingScreen(): ReactNode {
         />
       }
     >
+      <SiteNotices />
+      <FollowRosterPrompt />
       <PatternFields draft={draft} effectiveFromLabel="Calendar starts" />
       <SelectField
         label="Public holidays"

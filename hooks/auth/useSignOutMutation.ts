@@ -5,6 +5,7 @@ import { usePhotoTransferQuery } from '@/hooks/tickets/useTicketPhotos';
 import { apiClient } from '@/services/api/client';
 import { removeUserFromDevice } from '@/store/removeUserFromDevice';
 import { hasPendingRosterEdits } from '@/store/rosterEditStore';
+import { useMembershipStore } from '@/store/useMembershipStore';
 import { requestConfirmation, showErrorToast } from '@/store/useOverlayStore';
 import { usePlannerStore } from '@/store/usePlannerStore';
 import type { ApiMutation } from '@/types/schemas';
@@ -14,6 +15,9 @@ function getSignOutWarning(hasUnfinishedPhotoTransfer: boolean): string | null {
   const { pendingCount } = usePlannerStore.getState();
   if (pendingCount > 0) {
     return `You'll lose ${formatCount(pendingCount, 'edit')} still waiting to sync.`;
+  }
+  if (useMembershipStore.getState().queuedAbsences.length > 0) {
+    return "You'll lose the leave request or sick report that hasn't been sent.";
   }
   if (hasPendingRosterEdits()) return "You'll lose the roster edits that haven't saved yet.";
   if (hasUnfinishedPhotoTransfer) return "You'll lose any ticket photo that hasn't uploaded yet.";
@@ -26,7 +30,9 @@ export function useSignOutMutation(): ApiMutation<void> {
   const photoTransfer = usePhotoTransferQuery();
 
   async function signOut(): Promise<void> {
-    const message = getSignOutWarning(photoTransfer.isEnabled && !photoTransfer.isSuccess);
+    const isTransferPending = photoTransfer.isEnabled && !photoTransfer.isSuccess;
+    const hasRefusedPhoto = Object.keys(photoTransfer.data?.refusalsByPhotoId ?? {}).length > 0;
+    const message = getSignOutWarning(isTransferPending || hasRefusedPhoto);
     const isConfirmed =
       message === null ||
       (await requestConfirmation({

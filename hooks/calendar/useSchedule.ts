@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import type { EditableSchedule } from '@/domain/dayEdit';
 import { resolveBaseDayCodes, resolveDayCodes } from '@/domain/schedule';
+import { useFollowedMembership } from '@/hooks/memberships/useMemberships';
 import { usePlannerRecords } from '@/hooks/planner/usePlannerRecords';
 import type { CalendarDate } from '@/types/calendar';
 import type { Pattern } from '@/types/planner';
@@ -21,7 +22,11 @@ export function usePatterns(): Pattern[] {
 export function useSchedule(): EditableSchedule {
   const patterns = usePatterns();
   const dayEntries = usePlannerRecords('dayEntry');
-  return useMemo(() => ({ patterns, dayEntries }), [patterns, dayEntries]);
+  const followedRoster = useFollowedMembership()?.roster;
+  return useMemo(
+    () => ({ patterns, dayEntries, followedRoster }),
+    [patterns, dayEntries, followedRoster],
+  );
 }
 
 /** Returns the worker's code for each day from startDate to endDate. */

@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import { useMarkReadMutation } from '@/hooks/notifications/useNotifications';
 import { queryClient } from '@/services/api/queryClient';
 import { selectSite } from '@/store/useDeviceStore';
+import { syncMemberships } from '@/store/useMembershipStore';
 import type { UserNotification } from '@/types/notifications';
 
 /** Returns a function that marks a notification as read, selects its site and opens its path. */
@@ -17,6 +18,7 @@ export function useOpenNotification(): (notification: UserNotification) => void 
       void queryClient.invalidateQueries({
         predicate: ({ queryKey }) => queryKey[1] !== '/notifications',
       });
+      void syncMemberships();
       router.navigate(path);
     },
     [markRead],

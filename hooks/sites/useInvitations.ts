@@ -5,6 +5,7 @@ import { useSiteMutation } from '@/hooks/sites/useSiteMutation';
 import { apiClient, apiQueries, getResponseData } from '@/services/api/client';
 import { invalidateSiteQueries, queryClient } from '@/services/api/queryClient';
 import { saveFile } from '@/services/files/saveFile';
+import { syncMemberships } from '@/store/useMembershipStore';
 import type { ApiMutation, ApiQuery } from '@/types/schemas';
 import type { Invitation, InvitationDetails } from '@/types/sites';
 
@@ -60,7 +61,10 @@ export function useAcceptInvitationMutation(token: string): ApiMutation<Invitati
       await queryClient.invalidateQueries({
         predicate: ({ queryKey }) => queryKey[1] !== '/invitations/{token}',
       });
-      await queryClient.prefetchQuery(apiQueries.queryOptions('get', '/sites'));
+      await Promise.all([
+        queryClient.prefetchQuery(apiQueries.queryOptions('get', '/sites')),
+        syncMemberships(),
+      ]);
     },
   });
 }

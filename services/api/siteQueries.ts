@@ -13,6 +13,10 @@ type SiteQueryKey = [
 const EVENT_FILTERS: { pathPattern: RegExp; eventNames: SiteEvent['name'][] }[] = [
   { pathPattern: /^\/sites(\/\{siteId\}\/(members|tickets))?$/, eventNames: ['crew:update'] },
   {
+    pathPattern: /^\/sites\/\{siteId\}\/absence/,
+    eventNames: ['crew:update', 'leave:update', 'roster:published', 'roster:update'],
+  },
+  {
     pathPattern: /^\/sites\/\{siteId\}\/roster/,
     eventNames: ['crew:update', 'gap:opened', 'offer:update', 'roster:published', 'roster:update'],
   },

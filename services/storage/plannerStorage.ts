@@ -8,7 +8,10 @@ import { ReplicaStorage } from '@/services/sync/ReplicaStorage';
 const STORAGE_FULL_MESSAGE = "Couldn't save on this device. Free up some space and try again.";
 
 /** When storage is full, gives up the cached server responses before it lets the write fail. */
-async function writeWithEviction(userId: string, entries: [string, string][]): Promise<void> {
+export async function writeWithEviction(
+  userId: string,
+  entries: [string, string][],
+): Promise<void> {
   try {
     await AsyncStorage.multiSet(entries);
   } catch {

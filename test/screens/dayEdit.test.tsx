@@ -119,3 +119,13 @@ it('asks before it discards a typed note', async () => {
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Call home');
 });
+
+it("keeps each day's type when only a note is added to a range", async () => {
+  await openMarch10();
+
+  await pickDate('Until', '2027-03-15');
+  await fillField('Note', 'Shutdown');
+  await pressButton('Save 6 days');
+
+  expect(getEntry('2027-03-15')).toMatchObject({ type: null, note: 'Shutdown' });
+});

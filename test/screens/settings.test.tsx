@@ -194,6 +194,18 @@ describe('signing out', () => {
     expect(await screen.findByText(/photo that hasn't uploaded/)).toBeOnTheScreen();
   });
 
+  test('with a photo that the server refused asks first', async () => {
+    mockApi('GET /ticket-photos', { photoIds: [] });
+    mockApi('PUT /ticket-photos/photo-1', createErrorResponse(422, 'Too many photos.'));
+    await seedTicketWithPhoto();
+    await renderApp('/settings');
+    await advanceTime(100);
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/photo that hasn't uploaded/)).toBeOnTheScreen();
+  });
+
   test('works without signal once confirmed', async () => {
     await renderApp('/settings');
     await setOnline(false);

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { CrewAbsenceSections } from '@/components/absences/CrewAbsenceSections';
+import { RosterScreen } from '@/components/navigation/RosterScreen';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { useAbsencesQuery } from '@/hooks/absences/useAbsences';
+
+export default function LeaveScreen(): ReactNode {
+  const query = useAbsencesQuery();
+  return (
+    <RosterScreen title="Leave" hasOwnScroll={query.data !== undefined}>
+      <QueryContent query={query}>{(list) => <CrewAbsenceSections list={list} />}</QueryContent>
+    </RosterScreen>
+  );
+}

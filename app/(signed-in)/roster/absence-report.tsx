@@ -1,0 +1,32 @@
+import { type ReactNode, useState } from 'react';
+
+import { AbsenceReportContent } from '@/components/absenceReport/AbsenceReportContent';
+import { RosterScreen } from '@/components/navigation/RosterScreen';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useAbsenceReportQuery } from '@/hooks/reports/useAbsenceReport';
+
+const PERIOD_OPTIONS = [3, 6, 12].map((value) => ({ value, label: `${value} months` }));
+
+export default function AbsenceReportScreen(): ReactNode {
+  const [monthCount, setMonthCount] = useState(PERIOD_OPTIONS[0].value);
+  const query = useAbsenceReportQuery(monthCount);
+  return (
+    <RosterScreen
+      title="Absence report"
+      backPath="/roster/more"
+      toolbar={
+        <SegmentedControl
+          label="Period"
+          options={PERIOD_OPTIONS}
+          value={monthCount}
+          onChange={setMonthCount}
+        />
+      }
+    >
+      <QueryContent query={query}>
+        {(report) => <AbsenceReportContent report={report} />}
+      </QueryContent>
+    </RosterScreen>
+  );
+}

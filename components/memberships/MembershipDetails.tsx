@@ -1,0 +1,106 @@
+import { type ReactNode, useState } from 'react';
+
+import { OwnAbsenceList } from '@/components/memberships/OwnAbsenceList';
+import { RosterChangesBanner } from '@/components/memberships/RosterChangesBanner';
+import { ShiftQuestionCard } from '@/components/memberships/ShiftQuestionCard';
+import { TicketSharingList } from '@/components/memberships/TicketSharingList';
+import { JoinSiteForm } from '@/components/sites/JoinSiteForm';
+import { HeroPanel } from '@/components/ui/HeroPanel';
+import { Icon } from '@/components/ui/Icon';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { getRangeEndDate } from '@/domain/dayCodeRange';
+import { useLeaveSiteMutation } from '@/hooks/memberships/useMembershipMutations';
+import { useFollowedMembership } from '@/hooks/memberships/useMemberships';
+import { updatePreferences } from '@/store/plannerWrites';
+import { requestConfirmation, showErrorToast } from '@/store/useOverlayStore';
+import type { Membership } from '@/types/memberships';
+import { formatDate } from '@/utils/formatDate';
+
+interface MembershipProps {
+  membership: Membership;
+}
+
+function FollowRosterRow({ membership }: MembershipProps): ReactNode {
+  const followedMembership = useFollowedMembership();
+  const isFollowed = followedMembership === membership;
+  return (
+    <SwitchRow
+      title="Follow site roster"
+      subtitle={
+        followedMembership && !isFollowed
+          ? `Replaces ${followedMembership.siteName} in your calendar`
+          : 'Fills your calendar, pay and share link'
+      }
+      value={isFollowed}
+      onChange={(isOn) =>
+        updatePreferences({ followedSiteId: isOn ? membership.siteId : null }).catch(showErrorToast)
+      }
+    />
+  );
+}
+
+function LeaveSiteRow({ membership }: MembershipProps): ReactNode {
+  const isFollowed = useFollowedMembership() === membership;
+  const mutation = useLeaveSiteMutation(membership);
+
+  async function leaveSite(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Leave ${membership.siteName}?`,
+      message: `You stop getting its roster, and it stops seeing your tickets. ${isFollowed ? 'Your past days stay in your calendar. ' : ''}You'll need a new invitation to come back.`,
+      confirmLabel: 'Leave the crew',
+      isDestructive: true,
+    });
+    if (isConfirmed) mutation.mutate();
+  }
+
+  return (
+    <ListRow
+      icon="logout"
+      title="Leave this crew"
+      color="danger"
+      disabled={mutation.isPending}
+      onPress={leaveSite}
+    />
+  );
+}
+
+export function MembershipDetails({ membership }: MembershipProps): ReactNode {
+  const { siteName, role, crewName, roster, questions } = membership;
+  const [isJoining, setIsJoining] = useState(false);
+  return (
+    <>
+      <HeroPanel
+        overline={`${role} · ${crewName}`}
+        title={siteName}
+        caption={
+          roster
+            ? `You're rostered to ${formatDate(getRangeEndDate(roster), 'dayMonthYear')}`
+            : 'No roster published for you yet'
+        }
+        trailing={<Icon name="hard-hat" size={44} color="accent" />}
+      />
+      {questions.map((question) => (
+        <ShiftQuestionCard key={question.id} membership={membership} question={question} />
+      ))}
+      <RosterChangesBanner membership={membership} />
+      <ListCard>
+        <FollowRosterRow membership={membership} />
+      </ListCard>
+      <OwnAbsenceList membership={membership} />
+      <TicketSharingList membership={membership} />
+      <SectionHeader title="Sites" />
+      <ListCard>
+        <LeaveSiteRow membership={membership} />
+        <ListRow
+          icon="link-plus"
+          title="Join another site"
+          onPress={() => setIsJoining(!isJoining)}
+        />
+      </ListCard>
+      {isJoining && <JoinSiteForm />}
+    </>
+  );
+}

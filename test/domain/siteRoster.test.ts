@@ -1,0 +1,44 @@
+import { differsFromRoster, listUnseenChanges } from '@/domain/siteRoster';
+import type { DayCode } from '@/types/calendar';
+
+function createChange(fromDayCode: DayCode, toDayCode: DayCode, publishDate: string) {
+  return { date: '2027-03-20', fromDayCode, toDayCode, publishedAt: `${publishDate}T00:00:00Z` };
+}
+
+describe('listUnseenChanges', () => {
+  const changes = [createChange('D', 'N', '2027-03-01'), createChange('N', 'O', '2027-03-02')];
+
+  it('merges two publishes of one date into the net change', () => {
+    expect(listUnseenChanges(changes, undefined)).toEqual([createChange('D', 'O', '2027-03-02')]);
+  });
+
+  it('omits a publish that was seen', () => {
+    expect(listUnseenChanges(changes, '2027-03-01T00:00:00Z')).toEqual([
+      createChange('N', 'O', '2027-03-02'),
+    ]);
+  });
+
+  it('omits a date that was changed back', () => {
+    expect(
+      listUnseenChanges([...changes, createChange('O', 'D', '2027-03-03')], undefined),
+    ).toEqual([]);
+  });
+});
+
+it.each([
+  ['leave', 'D', true],
+  ['leave', 'L', false],
+  ['leave', '-', false],
+  [null, 'D', false],
+] as const)(
+  'differsFromRoster for entry type %s over roster code %s is %s',
+  (type, dayCodes, expected) => {
+    const schedule = {
+      patterns: [],
+      dayEntries: new Map([['2027-03-20', { type, shiftType: null }]]),
+      followedRoster: { startDate: '2027-03-20', dayCodes },
+    };
+
+    expect(differsFromRoster(schedule, '2027-03-20')).toBe(expected);
+  },
+);

@@ -1,0 +1,170 @@
+import { screen } from '@testing-library/react-native';
+
+import { createErrorResponse, mockApi, setOnline } from '@/test/support/apiMock';
+import { createAttendance, createAttendanceEntry } from '@/test/support/attendanceFactories';
+import { createSite } from '@/test/support/factories';
+import { fillField, pressButton, pressControl } from '@/test/support/interactions';
+import { createAbsence } from '@/test/support/membershipFactories';
+import { renderApp } from '@/test/support/renderApp';
+import { createMember } from '@/test/support/siteFactories';
+import type { Absence, CrewAbsenceList, LeaveImpact } from '@/types/absences';
+import type { AccessLevel } from '@/types/sites';
+
+const ABSENCE_PATH = '/sites/site-1/absences/absence-1';
+const IMPACT: LeaveImpact = {
+  dayCodes: 'DO',
+  headcounts: [11, 9],
+  shortfallMessages: ['Down to 11 on site.'],
+  othersAway: [{ ...createAbsence({ status: 'approved' }), member: createMember('Hana Lee') }],
+  othersAwayCount: 1,
+};
+
+async function openLeave(
+  fields: Partial<Absence> = {},
+  accessLevel: AccessLevel = 'superintendent',
+) {
+  const absence = {
+    ...createAbsence(fields),
+    member: createMember('Bree Walsh'),
+    recommendation: null,
+    recommendedByName: null,
+    recommendationNote: '',
+  };
+  const list: CrewAbsenceList = {
+    absences: [absence],
+    impacts: absence.status === 'pending' ? { [absence.id]: IMPACT } : {},
+    ownMemberId: null,
+  };
+  mockApi('GET /sites', { sites: [createSite({ accessLevel })] });
+  mockApi('GET /sites/site-1/absences', list);
+  mockApi('GET /sites/site-1/members', { members: [createMember('Nia Owens')], ticketNames: [] });
+  await renderApp('/roster/leave');
+}
+
+it('shows the effect on headcount and who else is away', async () => {
+  await openLeave();
+
+  await pressButton('Review');
+
+  expect(screen.getByText(/the site goes from 12 to 11/)).toBeOnTheScreen();
+  expect(screen.getByText('Down to 11 on site.')).toBeOnTheScreen();
+  expect(screen.getByText('Hana Lee')).toBeOnTheScreen();
+});
+
+it('declines with a note', async () => {
+  const requests = mockApi(`POST ${ABSENCE_PATH}/decision`);
+  await openLeave();
+
+  await pressButton('Review');
+  await fillField('Note (optional)', 'Shutdown week');
+  await pressButton('Decline');
+
+  expect(await screen.findByText('Leave declined for Bree Walsh')).toBeOnTheScreen();
+  expect(requests[0].body).toEqual({ verdict: 'decline', note: 'Shutdown week' });
+});
+
+it('keeps the note when a decision is refused', async () => {
+  mockApi(`POST ${ABSENCE_PATH}/decision`, createErrorResponse(409, 'Already withdrawn.'));
+  await openLeave();
+
+  await pressButton('Review');
+  await fillField('Note (optional)', 'Enjoy');
+  await pressButton('Approve');
+
+  expect(await screen.findByText('Already withdrawn.')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Enjoy')).toBeOnTheScreen();
+});
+
+it('lets a supervisor recommend', async () => {
+  mockApi(`PUT ${ABSENCE_PATH}/recommendation`);
+  await openLeave({}, 'supervisor');
+
+  await pressButton('Review');
+  await pressButton('Recommend');
+
+  expect(await screen.findByText('Leave recommended for Bree Walsh')).toBeOnTheScreen();
+});
+
+it('disables decisions offline', async () => {
+  await openLeave();
+  await pressButton('Review');
+
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+});
+
+it.each([
+  ['Cancel sick report', 'Cancel it', false],
+  ['Back at work from today', 'End it', true],
+])('"%s" puts the member back on the roster', async (label, confirmLabel, keepsPastDays) => {
+  const requests = mockApi(`POST ${ABSENCE_PATH}/cancellation`);
+  await openLeave({ kind: 'sick', status: 'approved', startDate: '2027-03-08' });
+
+  await pressButton(/Bree Walsh/);
+  await pressButton(label);
+  await pressButton(confirmLabel);
+
+  expect(await screen.findByText('Bree Walsh is back on the roster')).toBeOnTheScreen();
+  expect(requests[0].body).toEqual({ keepsPastDays });
+});
+
+it('tells a supervisor who can cancel approved leave', async () => {
+  await openLeave({ status: 'approved' }, 'supervisor');
+
+  await pressButton(/Bree Walsh/);
+
+  expect(screen.getByText('Only a superintendent can cancel this.')).toBeOnTheScreen();
+});
+
+it('filters by counter', async () => {
+  await openLeave();
+
+  await pressControl('checkbox', '0 Away now');
+
+  expect(screen.getByText('Nothing here')).toBeOnTheScreen();
+});
+
+it('records sickness for a member without an account', async () => {
+  const requests = mockApi('POST /sites/site-1/absences', createAbsence());
+  await openLeave();
+
+  await pressButton('Record leave or sickness');
+  await pressControl('radio', 'Sick');
+  await pressButton(/^Who: /);
+  await pressButton(/Nia Owens/);
+  await pressButton('Save time off');
+
+  expect(await screen.findByText('Time off recorded for Nia Owens')).toBeOnTheScreen();
+  expect(requests[0].body).toEqual({
+    memberId: 'nia',
+    kind: 'sick',
+    startDate: '2027-03-09',
+    endDate: '2027-03-09',
+    note: '',
+  });
+});
+
+it('asks who is away before it records', async () => {
+  await openLeave();
+
+  await pressButton('Record leave or sickness');
+  await pressButton('Save time off');
+
+  expect(await screen.findByText('Pick who is away.')).toBeOnTheScreen();
+});
+
+it('extends a no-show on Attendance to the rest of the swing', async () => {
+  const requests = mockApi('POST /sites/site-1/absences/rest-of-swing', createAbsence());
+  const entry = createAttendanceEntry('Bree Walsh', { status: 'noshow' });
+  mockApi('GET /sites', { sites: [createSite()] });
+  mockApi('GET /sites/site-1/attendance', createAttendance([entry]));
+  await renderApp('/roster/attendance');
+
+  await pressButton(/Bree Walsh/);
+  await pressButton('Rest of swing');
+  await pressButton('Open the gaps');
+
+  expect(await screen.findByText('Bree Walsh is off until Thu 11 Mar')).toBeOnTheScreen();
+  expect(requests[0].body).toEqual({ memberId: 'Bree Walsh', date: '2027-03-09' });
+});

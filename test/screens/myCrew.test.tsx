@@ -1,0 +1,135 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { createErrorResponse, mockApi, setOnline } from '@/test/support/apiMock';
+import { pickOption, pressButton } from '@/test/support/interactions';
+import {
+  createAbsence,
+  createMembership,
+  createShiftQuestion,
+  mockMembership,
+} from '@/test/support/membershipFactories';
+import { getPlannerRecords, seedPlannerRecords } from '@/test/support/plannerRecords';
+import { renderApp } from '@/test/support/renderApp';
+import { createTicketWrite } from '@/test/support/ticketRecords';
+import type { Membership } from '@/types/memberships';
+
+const ANSWER_ROUTE = 'PUT /memberships/site-1/questions/question-1/answer';
+
+async function openMyCrew(fields: Partial<Membership> = {}) {
+  mockMembership(fields);
+  await renderApp('/planner/my-crew');
+  await screen.findByText('Fitter · A crew');
+}
+
+it('offers to join with an invitation when the user is on no site', async () => {
+  mockApi('GET /memberships', { memberships: [] });
+
+  await renderApp('/planner/my-crew');
+
+  expect(await screen.findByLabelText('Invitation link')).toBeOnTheScreen();
+});
+
+it('retries a failed first load', async () => {
+  mockApi('GET /memberships', createErrorResponse(500, 'Server fault.'));
+  await renderApp('/planner/my-crew');
+  await screen.findByText('Server fault.');
+  mockMembership();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Red Hill Mine')).toBeOnTheScreen();
+});
+
+it('follows the selected one of two sites', async () => {
+  const otherMembership = createMembership({ siteId: 'site-2', siteName: 'Blue Lake' });
+  mockApi('GET /memberships', { memberships: [createMembership(), otherMembership] });
+  await renderApp('/planner/my-crew');
+  await screen.findByText('Fitter · A crew');
+
+  await pickOption('Site', 'Blue Lake');
+  await fireEventAsync(screen.getByLabelText('Follow site roster'), 'valueChange', true);
+
+  expect(getPlannerRecords('preferences').get('default')?.followedSiteId).toBe('site-2');
+});
+
+it.each([
+  ['shares', null, true, 'site-1'],
+  ['unshares', 'site-1', false, null],
+])('%s a wallet ticket', async (_action, sharedWithSiteId, isOn, expectedSiteId) => {
+  await seedPlannerRecords([createTicketWrite('ticket-1', { sharedWithSiteId })]);
+  await openMyCrew();
+
+  await fireEventAsync(screen.getByLabelText('First Aid'), 'valueChange', isOn);
+
+  expect(getPlannerRecords('ticket').get('ticket-1')?.sharedWithSiteId).toBe(expectedSiteId);
+});
+
+it('changes an earlier answer', async () => {
+  const requests = mockApi(ANSWER_ROUTE, { isApplied: true, message: 'Thanks.' });
+  await openMyCrew({ questions: [createShiftQuestion({ answer: 'yes' })] });
+
+  await pressButton('Change to No');
+
+  expect(await screen.findByText('Thanks.')).toBeOnTheScreen();
+  expect(requests[0].body).toEqual({ answer: 'no' });
+});
+
+it('shows why a Yes to an offer had no effect', async () => {
+  mockApi(ANSWER_ROUTE, { isApplied: false, message: 'That shift has been filled.' });
+  await openMyCrew({ questions: [createShiftQuestion({ kind: 'offer' })] });
+
+  await pressButton("Yes, I'll cover");
+
+  expect(await screen.findByText('That shift has been filled.')).toBeOnTheScreen();
+});
+
+it('says that an answer needs signal', async () => {
+  await openMyCrew({ questions: [createShiftQuestion()] });
+
+  await setOnline(false);
+
+  expect(screen.getByText('You need signal to answer.')).toBeOnTheScreen();
+});
+
+it('hides a stored question that has closed', async () => {
+  await openMyCrew({ questions: [createShiftQuestion({ closesAt: '2027-03-07T00:00:00Z' })] });
+
+  expect(screen.queryByText('Are you coming in?')).not.toBeOnTheScreen();
+});
+
+it('shows the decision and its note', async () => {
+  const absence = createAbsence({
+    status: 'declined',
+    decidedByName: 'Morgan Reid',
+    decisionNote: 'Shutdown week',
+  });
+  await openMyCrew({ absences: [absence] });
+
+  await pressButton(/10–11 Mar/);
+
+  expect(screen.getByText('Declined by Morgan Reid')).toBeOnTheScreen();
+  expect(screen.getByText('“Shutdown week”')).toBeOnTheScreen();
+});
+
+it('withdraws a pending request', async () => {
+  mockApi('POST /memberships/site-1/absences/absence-1/withdrawal');
+  await openMyCrew({ absences: [createAbsence()] });
+
+  await pressButton(/10–11 Mar/);
+  await pressButton('Withdraw request');
+  await pressButton('Withdraw');
+
+  expect(await screen.findByText('Leave request withdrawn')).toBeOnTheScreen();
+});
+
+it('leaves the crew once confirmed', async () => {
+  const requests = mockApi('DELETE /memberships/site-1');
+  await openMyCrew();
+  mockApi('GET /memberships', { memberships: [] });
+
+  await pressButton(/Leave this crew/);
+  await pressButton('Leave the crew');
+
+  expect(await screen.findByLabelText('Invitation link')).toBeOnTheScreen();
+  expect(requests).toHaveLength(1);
+});
