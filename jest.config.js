@@ -14,7 +14,7 @@ function createNativeProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeTests.ts'],
     transformIgnorePatterns: [
-      '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|nativewind|@shopify/flash-list))',
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|nativewind|@shopify/flash-list|yoga-layout))',
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
@@ -30,7 +30,7 @@ module.exports = {
       displayName: 'node',
       roots,
       moduleNameMapper,
-      testMatch: ['<rootDir>/test/{domain,utils}/**/*.test.ts'],
+      testMatch: ['<rootDir>/test/{config,domain,utils}/**/*.test.ts'],
     },
     createNativeProject('ios'),
     createNativeProject('android'),
