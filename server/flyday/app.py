@@ -2,9 +2,11 @@ from pathlib import Path
 from typing import Literal
 
 from apiflask import APIFlask
+from flask_compress import Compress
 from flask_cors import CORS
 from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
+from pydantic_core import from_json, to_json
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -23,6 +25,7 @@ from flyday.errors import ErrorResponse, format_error
 from flyday.exception_handlers import handle_database_outage, handle_unexpected_exception
 from flyday.exports import routes as exports_routes
 from flyday.imports import routes as imports_routes
+from flyday.json_provider import ResponseJsonProvider
 from flyday.memberships import routes as memberships_routes
 from flyday.notifications import routes as notifications_routes
 from flyday.openapi import finalize_spec
@@ -41,6 +44,12 @@ from flyday.sites.sockets import register_socket_handlers
 from flyday.wallet import routes as wallet_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+DATABASE_ENGINE_OPTIONS = {
+    "pool_pre_ping": True,
+    "hide_parameters": True,
+    "json_serializer": to_json,
+    "json_deserializer": from_json,
+}
 
 BLUEPRINTS = [
     health.blueprint,
@@ -84,19 +93,24 @@ def create_app(
         DEPENDENCIES=dependencies,
         SECRET_KEY=settings.secret_key,
         SQLALCHEMY_DATABASE_URI=settings.database_url,
-        SQLALCHEMY_ENGINE_OPTIONS={"pool_pre_ping": True, "hide_parameters": True},
+        SQLALCHEMY_ENGINE_OPTIONS=DATABASE_ENGINE_OPTIONS,
         RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
+        COMPRESS_MIMETYPES=["application/json", "text/calendar"],
+        # For gzip. The default of 6 takes over twice as long and saves about a tenth more.
+        COMPRESS_LEVEL=3,
         OPENAPI_VERSION="3.1.0",
         AUTO_SERVERS=False,
         HTTP_ERROR_SCHEMA=ErrorResponse.model_json_schema(),
         VALIDATION_ERROR_SCHEMA=ErrorResponse.model_json_schema(),
     )
+    app.json = ResponseJsonProvider(app)
     app.spec_processor(finalize_spec)
     register_request_hooks(app)
 
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     JWTManager(app)
+    Compress(app)
     CORS(app, origins=[settings.web_app_url], expose_headers=["Content-Disposition"], max_age=7200)
     limiter.init_app(app)
     # React Native sends the API's own address as Origin. Sockets authenticate by token and never

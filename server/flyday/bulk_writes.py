@@ -1,7 +1,7 @@
 from collections.abc import Mapping, Sequence
 
-from sqlalchemy import ARRAY, func, literal, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import column, func, literal, select
+from sqlalchemy.dialects.postgresql import JSONB, insert
 
 from flyday.database import Base, db
 
@@ -9,7 +9,7 @@ from flyday.database import Base, db
 def upsert_rows(
     model: type[Base], rows: Sequence[Mapping[str, object]], updated_columns: Sequence[str] = ()
 ) -> None:
-    """Insert rows in one statement, with one array parameter per column.
+    """Insert rows in one statement, as one JSON parameter.
 
     Where the primary key already exists, only updated_columns change.
     """
@@ -17,11 +17,12 @@ def upsert_rows(
         return
     table = model.__table__
     column_names = list(rows[0])
-    arrays = [
-        func.unnest(literal([row[name] for row in rows], ARRAY(table.c[name].type)))
-        for name in column_names
-    ]
-    statement = insert(model).from_select(column_names, select(*arrays))
+    records = (
+        func.jsonb_to_recordset(literal(rows, JSONB))
+        .table_valued(*(column(name, table.c[name].type) for name in column_names))
+        .render_derived(with_types=True)
+    )
+    statement = insert(model).from_select(column_names, select(records))
     if updated_columns:
         updates = {name: statement.excluded[name] for name in updated_columns}
         statement = statement.on_conflict_do_update(index_elements=table.primary_key, set_=updates)

@@ -12,4 +12,6 @@ logging.getLogger("flyday").setLevel(logging.INFO)
 app = create_app()
 # Without this, each large response triggers a collection that scans every imported module.
 gc.freeze()
+# At the default of 700, a 2,000-member response spends a tenth of its time in collections.
+gc.set_threshold(50_000)
 start_scheduler(app)

@@ -2,14 +2,15 @@
 
 from collections.abc import Collection, Mapping, Sequence
 from datetime import datetime, timedelta
+from itertools import starmap
 from uuid import UUID
 
 from sqlalchemy import func, select
-from sqlalchemy.dialects.postgresql import insert
 
+from flyday.bulk_writes import upsert_rows
 from flyday.clock import get_current_time
 from flyday.database import acquire_transaction_lock, db
-from flyday.planner.changes import build_sync_record
+from flyday.planner.changes import SYNC_RECORD_COLUMNS, build_sync_record
 from flyday.planner.models import CappedMutation, PlannerRecord
 from flyday.planner.record_schemas import RecordData, RecordKind
 from flyday.planner.schemas import (
@@ -32,13 +33,13 @@ def lock_planner(user_id: UUID) -> None:
 
 
 def load_records(user_id: UUID, record_ids: Collection[RecordId]) -> dict[RecordId, SyncRecord]:
-    statement = select(PlannerRecord).where(
+    statement = select(*SYNC_RECORD_COLUMNS).where(
         PlannerRecord.user_id == user_id,
         PlannerRecord.kind.in_({kind for kind, _ in record_ids}),
         PlannerRecord.key.in_({key for _, key in record_ids}),
     )
-    rows = db.session.scalars(statement.execution_options(populate_existing=True))
-    return {(row.kind, row.key): build_sync_record(row) for row in rows}
+    records = starmap(build_sync_record, db.session.execute(statement).all())
+    return {(record.kind, record.key): record for record in records}
 
 
 def load_capped_mutation_ids(user_id: UUID, keys: Collection[str]) -> set[MutationId]:
@@ -97,13 +98,7 @@ def upsert_records(user_id: UUID, records: Collection[SyncRecord]) -> None:
         }
         for revision, record in enumerate(records, start=(latest_revision or 0) + 1)
     ]
-    statement = insert(PlannerRecord)
-    statement = statement.on_conflict_do_update(
-        index_elements=["user_id", "kind", "key"],
-        set_={name: statement.excluded[name] for name in ("data", "updated_at", "revision")},
-    )
-    # Without render_nulls, each switch between tombstones and live rows starts a new statement.
-    db.session.execute(statement.execution_options(render_nulls=True), rows)
+    upsert_rows(PlannerRecord, rows, updated_columns=["data", "updated_at", "revision"])
 
 
 def apply_mutations(user_id: UUID, mutations: Sequence[SyncMutation]) -> list[SyncMutationResult]:
