@@ -5,20 +5,22 @@ const SEARCH_DAY_COUNT = 366;
 // Sick days between on days are spent on site, so they do not end a swing.
 const SWING_PATTERN = /[DN](?:S*[DN])*/g;
 
-export interface Swing {
+interface Swing {
   startDate: CalendarDate;
   dayCount: number;
   /** The travel day before startDate, or else startDate. */
   flyInDate: CalendarDate;
   /** The day after the last shift. */
   homeDate: CalendarDate;
+  /** False if homeDate is not rostered, so that the swing may continue past it. */
+  hasKnownEnd: boolean;
 }
 
 export interface SwingStatus {
   dayCode: DayCode;
   currentSwing: Swing | null;
   nextSwing: Swing | null;
-  /** The position of the date in its swing or break; null if either end is over a year away. */
+  /** The position of the date in its swing or break; null if either end is unknown. */
   progress: { dayNumber: number; dayCount: number } | null;
 }
 
@@ -28,6 +30,7 @@ function listSwings(startDate: CalendarDate, dayCodes: string): Swing[] {
     dayCount: swingDayCodes.length,
     flyInDate: addDays(startDate, dayCodes[index - 1] === 'T' ? index - 1 : index),
     homeDate: addDays(startDate, index + swingDayCodes.length),
+    hasKnownEnd: (dayCodes[index + swingDayCodes.length] ?? '-') !== '-',
   }));
 }
 
@@ -46,7 +49,8 @@ export function getSwingStatus(
 
   const startDate = currentSwing?.startDate ?? latestSwing?.homeDate ?? searchStartDate;
   const nextStartDate = currentSwing?.homeDate ?? nextSwing?.startDate ?? searchEndDate;
-  const isBounded = startDate > searchStartDate && nextStartDate < searchEndDate;
+  const hasKnownEnd = currentSwing ? currentSwing.hasKnownEnd : nextSwing !== null;
+  const isBounded = startDate > searchStartDate && hasKnownEnd;
   const progress = {
     dayNumber: countDaysBetween(startDate, date) + 1,
     dayCount: countDaysBetween(startDate, nextStartDate),

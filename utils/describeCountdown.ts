@@ -4,7 +4,7 @@ import type { CalendarDate } from '@/types/calendar';
 import { formatCount } from '@/utils/formatCount';
 import { formatDate } from '@/utils/formatDate';
 
-export interface Countdown {
+interface Countdown {
   overline: string;
   /** What the countdown runs to; null if that is not known. */
   event: { name: 'Home' | 'Fly in'; date: CalendarDate } | null;
@@ -18,13 +18,13 @@ function getOverline({ dayCode, currentSwing, progress }: SwingStatus): string {
 }
 
 export function describeCountdown(status: SwingStatus): Countdown {
-  const { dayCode, currentSwing, nextSwing, progress } = status;
+  const { dayCode, currentSwing, nextSwing } = status;
   const overline = getOverline(status);
   if (currentSwing) {
     const { label } = DAY_CODE_STYLES[dayCode];
     return {
       overline,
-      event: progress || nextSwing ? { name: 'Home', date: currentSwing.homeDate } : null,
+      event: currentSwing.hasKnownEnd ? { name: 'Home', date: currentSwing.homeDate } : null,
       caption: nextSwing
         ? `${label} · back on site ${formatDate(nextSwing.startDate, 'dayMonth')}`
         : label,
@@ -34,6 +34,8 @@ export function describeCountdown(status: SwingStatus): Countdown {
   return {
     overline,
     event: { name: 'Fly in', date: nextSwing.flyInDate },
-    caption: `${formatCount(nextSwing.dayCount, 'day')} on · home again ${formatDate(nextSwing.homeDate, 'dayMonth')}`,
+    caption: nextSwing.hasKnownEnd
+      ? `${formatCount(nextSwing.dayCount, 'day')} on · home again ${formatDate(nextSwing.homeDate, 'dayMonth')}`
+      : 'No break rostered after that yet',
   };
 }

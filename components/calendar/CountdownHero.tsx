@@ -44,7 +44,7 @@ export function CountdownHero({ getDayCode, isShared }: CountdownHeroProps): Rea
   const status = useMemo(() => getSwingStatus(getDayCode, today), [getDayCode, today]);
   const { overline, event, caption } = describeCountdown(status);
   if (!event) {
-    const title = status.currentSwing ? 'No break planned' : 'No swing planned';
+    const title = status.currentSwing ? 'No break rostered yet' : 'No swing planned';
     return <HeroPanel overline={overline} title={title} caption={caption} />;
   }
 
