@@ -18,3 +18,7 @@ export function getDayCodeRuns(dayCodes: string): DayCodeRun[] {
 export function isOnDay(dayCode: string): boolean {
   return dayCode === 'D' || dayCode === 'N';
 }
+
+export function isAbsenceDay(dayCode: string): boolean {
+  return dayCode === 'L' || dayCode === 'S';
+}

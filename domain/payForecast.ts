@@ -1,6 +1,6 @@
 /** The pay forecast. Amounts are whole cents, so that the months add up to the year exactly. */
 import { countDaysBetween, listDates } from '@/domain/calendarDate';
-import { isOnDay } from '@/domain/dayCodeRuns';
+import { isAbsenceDay, isOnDay } from '@/domain/dayCodeRuns';
 import {
   calculateIncomeTax,
   calculateLowIncomeOffset,
@@ -11,16 +11,17 @@ import {
 } from '@/domain/tax';
 import type { CalendarDate } from '@/types/calendar';
 import type { DayEntry, PayProfile, Scenario } from '@/types/planner';
+import { clampNumber } from '@/utils/clampNumber';
 
-/** The worker's days in one tax year. Each code string starts on 1 July. */
+/** The worker's days in one tax year. dayCodes starts on 1 July. */
 export interface TaxYearDays {
   dayCodes: string;
-  /** The codes that dayEntries replace. */
-  baseDayCodes: string;
+  /** Whether leave or a sick day on date replaces an on day. */
+  replacesOnDay: (date: CalendarDate) => boolean;
   dayEntries: ReadonlyMap<CalendarDate, DayEntry>;
 }
 
-export interface WorkMonth {
+interface WorkMonth {
   startDate: CalendarDate;
   onDayCount: number;
   travelDayCount: number;
@@ -85,10 +86,6 @@ function allocateCents(totalCents: number, weights: number[]): number[] {
   return runningTotals.map((runningTotal, index) => runningTotal - (runningTotals[index - 1] ?? 0));
 }
 
-function isAbsence(dayCode: string): boolean {
-  return dayCode === 'L' || dayCode === 'S';
-}
-
 export function countWorkByMonth(profile: PayProfile, days: TaxYearDays): WorkMonth[] {
   const { startDate, endDate } = getTaxYearRange(profile.taxYear);
   const months: WorkMonth[] = [];
@@ -104,17 +101,14 @@ export function countWorkByMonth(profile: PayProfile, days: TaxYearDays): WorkMo
     }
     const month = months[months.length - 1];
     const dayCode = days.dayCodes[dayIndex];
-    const baseDayCode = days.baseDayCodes[dayIndex];
     const hours = days.dayEntries.get(date)?.hours;
-    // An absence in baseDayCodes comes from the site, which grants one only for an on day.
-    const replacesOnDay = isOnDay(baseDayCode) || isAbsence(baseDayCode);
 
     if (isOnDay(dayCode)) {
       month.onDayCount += 1;
       month.paidHours += hours ?? profile.usualShiftHours;
     } else if (dayCode === 'T') {
       month.travelDayCount += 1;
-    } else if (profile.isLeavePaid && isAbsence(dayCode) && replacesOnDay) {
+    } else if (profile.isLeavePaid && isAbsenceDay(dayCode) && days.replacesOnDay(date)) {
       month.paidLeaveDayCount += 1;
       // 0 hours on a day of absence means that none were worked, not that it is unpaid.
       month.paidHours += hours || profile.usualShiftHours;
@@ -218,7 +212,7 @@ export function forecastScenario(
   const baseOnDayCount = countYearDays(workMonths, 'onDayCount');
   const unboundedOnDayCount =
     baseOnDayCount + changes.extraSwings * swingDayCount - changes.unpaidDays;
-  const onDayCount = Math.min(Math.max(unboundedOnDayCount, 0), yearDayCount);
+  const onDayCount = clampNumber(unboundedOnDayCount, 0, yearDayCount);
 
   const monthlyGross = calculateMonthlyGross(profile, workMonths, rate);
   const grossChange = toCents(

@@ -19,10 +19,8 @@ import {
   type ScenarioFormValues,
   toScenarioFormValues,
 } from '@/domain/payForms';
-import { findActivePattern } from '@/domain/schedule';
-import { usePatterns } from '@/hooks/calendar/useSchedule';
 import { usePayForecast } from '@/hooks/pay/usePayForecast';
-import { useToday } from '@/hooks/useToday';
+import { useSwingDayCount } from '@/hooks/pay/useSwingDayCount';
 import type { PayProfile } from '@/types/planner';
 import { formatCount } from '@/utils/formatCount';
 import { formatDollarDifference } from '@/utils/formatMoney';
@@ -34,12 +32,6 @@ const SIGNED_KEYBOARD_TYPE = Platform.select({
   ios: 'numbers-and-punctuation',
   android: 'numeric',
 } as const);
-
-/** Returns the on days of the current pattern's first block, or of a first pattern yet to start. */
-function useSwingDayCount(): number {
-  const patterns = usePatterns();
-  return (findActivePattern(patterns, useToday()) ?? patterns.at(-1))?.onDays ?? 0;
-}
 
 export function Simulator({ profile }: { profile: PayProfile }): ReactNode {
   const base = usePayForecast(profile);

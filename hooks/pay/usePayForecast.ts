@@ -1,18 +1,23 @@
 import { useMemo } from 'react';
 
+import { replacesOnDay } from '@/domain/paidLeave';
 import { countWorkByMonth, forecastPay, type PayForecast } from '@/domain/payForecast';
 import { getTaxYearRange } from '@/domain/tax';
-import { useBaseDayCodes, useDayCodes } from '@/hooks/calendar/useSchedule';
-import { usePlannerRecords } from '@/hooks/planner/usePlannerRecords';
+import { useDayCodes, useSchedule } from '@/hooks/calendar/useSchedule';
+import { useFollowedMembership } from '@/hooks/memberships/useMemberships';
 import type { PayProfile } from '@/types/planner';
 
 export function usePayForecast(profile: PayProfile): PayForecast {
   const { startDate, endDate } = getTaxYearRange(profile.taxYear);
   const dayCodes = useDayCodes(startDate, endDate);
-  const baseDayCodes = useBaseDayCodes(startDate, endDate);
-  const dayEntries = usePlannerRecords('dayEntry');
-  return useMemo(
-    () => forecastPay(profile, countWorkByMonth(profile, { dayCodes, baseDayCodes, dayEntries })),
-    [profile, dayCodes, baseDayCodes, dayEntries],
-  );
+  const schedule = useSchedule();
+  const followedMembership = useFollowedMembership();
+  return useMemo(() => {
+    const workMonths = countWorkByMonth(profile, {
+      dayCodes,
+      dayEntries: schedule.dayEntries,
+      replacesOnDay: (date) => replacesOnDay(schedule, followedMembership, date),
+    });
+    return forecastPay(profile, workMonths);
+  }, [profile, dayCodes, schedule, followedMembership]);
 }
