@@ -1,12 +1,21 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { endSession, startSession, useAuthStore } from '@/store/useAuthStore';
-import { mockApi } from '@/test/support/apiMock';
+import { startSession, useAuthStore } from '@/store/useAuthStore';
+import { syncPlanner } from '@/store/usePlannerStore';
+import { createErrorResponse, mockApi } from '@/test/support/apiMock';
 import { createSession } from '@/test/support/factories';
+import { mockSyncApi } from '@/test/support/fakeSyncServer';
 import { fillField, pressButton } from '@/test/support/interactions';
 import { seedPlannerRecords } from '@/test/support/plannerRecords';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { createTicketWrite } from '@/test/support/ticketRecords';
+
+async function loseSession() {
+  mockApi('POST /sync', createErrorResponse(401, 'Sign in to continue.'));
+  await act(syncPlanner);
+  await screen.findByRole('button', { name: 'Sign in' });
+  mockSyncApi();
+}
 
 test("a user's Undo is withdrawn when their session ends", async () => {
   await seedPlannerRecords([createTicketWrite('first-aid')]);
@@ -14,7 +23,7 @@ test("a user's Undo is withdrawn when their session ends", async () => {
   await pressButton('Delete');
   await screen.findByRole('button', { name: 'Undo' });
 
-  await act(async () => endSession());
+  await loseSession();
 
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
@@ -26,7 +35,7 @@ test("a user's open dialog closes when their session ends", async () => {
   await pressButton('Close');
   await screen.findByText('Discard your changes?');
 
-  await act(async () => endSession());
+  await loseSession();
 
   expect(screen.queryByText('Discard your changes?')).toBeNull();
 });
@@ -39,7 +48,7 @@ test("a slow response to one user does not replace the next user's profile", asy
   await renderApp('/settings');
   await pressButton(/^Name/);
   await pressButton('Save name');
-  await act(async () => endSession());
+  await loseSession();
   await act(async () => startSession({ ...createSession({ id: 'user-2' }), token: 'token-2' }));
 
   await advanceTime(30_000);
