@@ -1,23 +1,19 @@
 import type { ReactNode } from 'react';
-import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 
-import { EMAIL_INPUT_PROPS } from '@/components/auth/emailInputProps';
+import { EMAIL_INPUT_PROPS } from '@/components/auth/accountInputProps';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { HeroPanel } from '@/components/ui/HeroPanel';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useRequestCodeMutation } from '@/hooks/auth/useSignInMutations';
+import { useCodeRequest } from '@/hooks/auth/useCodeRequest';
 import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 
 export default function CreateAccountRoute(): ReactNode {
   const form = useForm({ defaultValues: { email: '' } });
-  const requestCodeMutation = useRequestCodeMutation();
-  const { submitForm, isSubmitting } = useFormSubmit(form, async ({ email }) => {
-    await requestCodeMutation.mutateAsync({ email });
-    router.push({ pathname: '/code', params: { email: email.trim() } });
-  });
+  const codeRequest = useCodeRequest();
+  const { submitForm, isSubmitting } = useFormSubmit(form, codeRequest.requestCode);
 
   return (
     <Screen

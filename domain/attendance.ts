@@ -1,6 +1,6 @@
 import type { AttendanceEntry, AttendanceStatus } from '@/types/attendance';
 
-export interface AttendanceGroups {
+interface AttendanceGroups {
   waiting: AttendanceEntry[];
   unasked: AttendanceEntry[];
   answered: AttendanceEntry[];

@@ -3,7 +3,7 @@ import type { AuditEvent } from '@/types/reports';
 
 const MIN_GROUP_SIZE = 4;
 
-export type AuditFeedItem = { key: string } & (
+type AuditFeedItem = { key: string } & (
   | { type: 'date'; date: CalendarDate }
   | { type: 'event'; event: AuditEvent }
   | { type: 'group'; events: AuditEvent[] }

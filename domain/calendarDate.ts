@@ -4,6 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { CalendarDate } from '@/types/calendar';
 
 const MS_PER_DAY = 86_400_000;
+export const DAYS_PER_WEEK = 7;
 
 // Date.parse reads YYYY-MM-DD as UTC, where no day is shortened by daylight saving.
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
@@ -30,6 +31,10 @@ export function listDates(startDate: CalendarDate, endDate: CalendarDate): Calen
   return Array.from({ length }, (_, dayIndex) => addDays(startDate, dayIndex));
 }
 
+export function getDayOfMonth(date: CalendarDate): number {
+  return Number(date.slice(8));
+}
+
 /** Monday is 0 and Sunday is 6. */
 export function getWeekdayIndex(date: CalendarDate): number {
   return (new Date(date).getUTCDay() + 6) % 7;
@@ -42,4 +47,10 @@ export function toLocalDate(date: CalendarDate): Date {
 
 export function toCalendarDate(localDate: Date): CalendarDate {
   return lightFormat(localDate, 'yyyy-MM-dd');
+}
+
+/** Returns Monday to Sunday of the week that holds date. */
+export function listWeekDates(date: CalendarDate): CalendarDate[] {
+  const monday = addDays(date, -getWeekdayIndex(date));
+  return listDates(monday, addDays(monday, DAYS_PER_WEEK - 1));
 }

@@ -1,4 +1,4 @@
-import { matchesMemberSearch } from '@/domain/crewTree';
+import { matchesMemberSearch } from '@/domain/memberSearch';
 import { getTicketStatus, type TicketStatus } from '@/domain/ticketStatus';
 import type { CalendarDate } from '@/types/calendar';
 import type { CrewTicketMatrix, CrewTicketRow, Member } from '@/types/sites';

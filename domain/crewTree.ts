@@ -8,25 +8,11 @@ export type CrewTreeRow =
   | { kind: 'member'; key: string; member: Member; depth: number };
 
 const MAX_SUGGESTION_COUNT = 12;
-const PHONE_QUERY_PATTERN = /^[\d\s()+-]+$/;
 const { compare: compareNames } = new Intl.Collator('en-AU', { numeric: true });
 
 export function getLinkStatus(member: Member): LinkStatus {
   if (member.isLinked) return 'linked';
   return member.isInvited ? 'invited' : 'uninvited';
-}
-
-/** Matches name, role and crew by text, and phone by digits, with or without a leading 0. */
-export function matchesMemberSearch(
-  member: Pick<Member, 'name' | 'role' | 'crewName'> & { phone?: string },
-  searchText: string,
-): boolean {
-  const query = searchText.trim().toLowerCase();
-  const digits = PHONE_QUERY_PATTERN.test(query) ? query.replace(/\D/g, '').replace(/^0/, '') : '';
-  if (digits !== '' && member.phone?.includes(digits)) return true;
-  return [member.name, member.role, member.crewName].some((text) =>
-    text.toLowerCase().includes(query),
-  );
 }
 
 export function listDistinctNames(names: string[]): string[] {

@@ -17,7 +17,7 @@ export interface EditableSchedule extends Schedule {
 }
 
 /** An omitted hours or note keeps the day's own. */
-export interface DayChange extends Partial<Pick<DayEntry, 'hours' | 'note'>> {
+interface DayChange extends Partial<Pick<DayEntry, 'hours' | 'note'>> {
   dayCode: DayCode;
 }
 

@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, getWeekdayIndex } from '@/domain/calendarDate';
+import { countDaysBetween, DAYS_PER_WEEK, listWeekDates } from '@/domain/calendarDate';
 import type { CalendarDate } from '@/types/calendar';
 import type { Habit, HabitLog } from '@/types/planner';
 
@@ -13,13 +13,11 @@ export interface Streak {
   unit: 'day' | 'week';
 }
 
-export const DAYS_PER_WEEK = 7;
-
 export function getHabitLogKey(habitId: string, date: CalendarDate): string {
   return `${habitId}:${date}`;
 }
 
-function parseHabitLogKey(key: string): { habitId: string; date: CalendarDate } {
+export function parseHabitLogKey(key: string): { habitId: string; date: CalendarDate } {
   const separatorIndex = key.indexOf(':');
   return { habitId: key.slice(0, separatorIndex), date: key.slice(separatorIndex + 1) };
 }
@@ -43,14 +41,6 @@ export function listTrackedHabits(
   });
   return Array.from(trackedHabitsById.values()).sort(
     (first, second) => Date.parse(first.habit.createdAt) - Date.parse(second.habit.createdAt),
-  );
-}
-
-/** Returns Monday to Sunday of the week that holds date. */
-export function listWeekDates(date: CalendarDate): CalendarDate[] {
-  const weekdayIndex = getWeekdayIndex(date);
-  return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) =>
-    addDays(date, dayIndex - weekdayIndex),
   );
 }
 

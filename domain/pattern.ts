@@ -1,11 +1,10 @@
-import { countDaysBetween, getWeekdayIndex } from '@/domain/calendarDate';
+import { countDaysBetween, DAYS_PER_WEEK, getWeekdayIndex } from '@/domain/calendarDate';
 import { getYear } from '@/domain/calendarMonth';
 import type { CalendarDate, DayCode } from '@/types/calendar';
 import type { Pattern, PatternBlock } from '@/types/planner';
 
 export const MAX_BLOCK_DAYS = 60;
 export const MAX_BLOCK_COUNT = 8;
-const DAYS_PER_WEEK = 7;
 
 /** What a user chooses, without dates. A weekly pattern takes its shifts from its first block. */
 export interface PatternDefinition extends Pick<

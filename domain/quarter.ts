@@ -1,11 +1,12 @@
 import { addDays, countDaysBetween } from '@/domain/calendarDate';
+import { getMonthStartDate, getYear } from '@/domain/calendarMonth';
 import type { CalendarDate } from '@/types/calendar';
 
 const QUARTER_MONTH_LABELS = ['Jan–Mar', 'Apr–Jun', 'Jul–Sep', 'Oct–Dec'];
 const QUARTER_START_PATTERN = /^20\d\d-(01|04|07|10)-01$/;
 const WEEK_COUNT = 13;
 
-export interface QuarterWeek {
+interface QuarterWeek {
   startDate: CalendarDate;
   startIndex: number;
   dayCount: number;
@@ -17,8 +18,7 @@ function getQuarterIndex(date: CalendarDate): number {
 
 /** Returns the first day of the quarter that is quarterCount quarters after the one with date. */
 export function addQuarters(date: CalendarDate, quarterCount: number): CalendarDate {
-  const monthIndex = (getQuarterIndex(date) + quarterCount) * 3;
-  return new Date(Date.UTC(new Date(date).getUTCFullYear(), monthIndex)).toISOString().slice(0, 10);
+  return getMonthStartDate(`${getYear(date)}-01-01`, (getQuarterIndex(date) + quarterCount) * 3);
 }
 
 export function getQuarterStart(date: CalendarDate): CalendarDate {
@@ -53,7 +53,7 @@ export function listQuarterWeeks(quarterStart: CalendarDate): QuarterWeek[] {
 
 /** Returns "Jan–Mar 2027". */
 export function formatQuarterMonths(date: CalendarDate): string {
-  return `${QUARTER_MONTH_LABELS[getQuarterIndex(date)]} ${date.slice(0, 4)}`;
+  return `${QUARTER_MONTH_LABELS[getQuarterIndex(date)]} ${getYear(date)}`;
 }
 
 /** Returns "Q1 · Jan–Mar 2027". */

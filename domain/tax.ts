@@ -1,6 +1,8 @@
 /** Australian resident tax, in dollars. A taxYear is the year in which the tax year ends. */
+import { getYear } from '@/domain/calendarMonth';
 import type { CalendarDate } from '@/types/calendar';
 import type { TaxBracket } from '@/types/planner';
+import { clampNumber } from '@/utils/clampNumber';
 
 interface TaxYearFigures {
   lowestRate: number;
@@ -26,7 +28,7 @@ const LOW_INCOME_OFFSET_TAPER: TaxBracket[] = [
 ];
 
 export function getTaxYear(date: CalendarDate): number {
-  const year = Number(date.slice(0, 4));
+  const year = getYear(date);
   return date.slice(5) >= '07-01' ? year + 1 : year;
 }
 
@@ -39,7 +41,7 @@ export function getTaxYearRange(taxYear: number): {
 
 /** Returns the year whose figures apply to taxYear: itself, or else the nearest known year. */
 export function getKnownTaxYear(taxYear: number): number {
-  return Math.min(Math.max(taxYear, FIRST_KNOWN_TAX_YEAR), LAST_KNOWN_TAX_YEAR);
+  return clampNumber(taxYear, FIRST_KNOWN_TAX_YEAR, LAST_KNOWN_TAX_YEAR);
 }
 
 export function getTaxBrackets(taxYear: number): TaxBracket[] {
@@ -75,7 +77,7 @@ export function calculateIncomeTax(
 
 export function calculateLowIncomeOffset(annualGross: number, incomeTax: number): number {
   const offset = MAX_LOW_INCOME_OFFSET - applyMarginalRates(annualGross, LOW_INCOME_OFFSET_TAPER);
-  return roundToCent(Math.min(Math.max(offset, 0), incomeTax));
+  return roundToCent(clampNumber(offset, 0, incomeTax));
 }
 
 export function calculateMedicareLevy(annualGross: number): number {

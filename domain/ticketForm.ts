@@ -24,7 +24,7 @@ export const ticketFormSchema = z
     message: 'Pick a date on or after the issue date.',
   });
 
-export type TicketFormValues = z.input<typeof ticketFormSchema>;
+type TicketFormValues = z.input<typeof ticketFormSchema>;
 export type TicketFormOutput = z.output<typeof ticketFormSchema>;
 
 export function toTicketFormValues(ticket?: Ticket): TicketFormValues {

@@ -4,7 +4,7 @@ import { addDays } from '@/domain/calendarDate';
 import type { CalendarDate } from '@/types/calendar';
 import type { Ticket } from '@/types/planner';
 
-export interface TicketReminder {
+interface TicketReminder {
   date: CalendarDate;
   /** 09:00 on date, in the device's time zone. */
   time: Date;

@@ -12,7 +12,7 @@ export interface SwingDayAverage {
   isNight: boolean;
 }
 
-export interface SwingTrend {
+interface SwingTrend {
   swingCount: number;
   days: SwingDayAverage[];
 }

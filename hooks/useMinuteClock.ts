@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { subscribeToClock } from '@/hooks/useToday';
+import { subscribeToClock } from '@/services/clock';
 
 const MS_PER_MINUTE = 60_000;
 

@@ -1,6 +1,7 @@
 import JSZip from 'jszip';
 import { unparse } from 'papaparse';
 
+import { parseHabitLogKey } from '@/domain/habits';
 import { readPhotoBytes } from '@/services/photos/photoTransfer';
 import type { User } from '@/types/auth';
 import type { RecordsByKind } from '@/types/planner';
@@ -23,7 +24,7 @@ function listRows(records: ReadonlyMap<string, object>, keyColumn: string): obje
 
 function listHabitLogRows({ habit, habitLog }: RecordsByKind): object[] {
   return [...habitLog.keys()].sort().map((key) => {
-    const [habitId, date] = key.split(':');
+    const { habitId, date } = parseHabitLogKey(key);
     return { habitId, habitName: habit.get(habitId)?.name ?? null, date, ...habitLog.get(key) };
   });
 }

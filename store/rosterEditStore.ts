@@ -22,7 +22,7 @@ interface StoredEdits {
   pendingEdits: RowEdit[];
 }
 
-export interface RosterEditState extends StoredEdits {
+interface RosterEditState extends StoredEdits {
   history: EditHistory;
   hasSaveFailed: boolean;
   queueEdits: (edits: RowEdit[], history: EditHistory) => void;

@@ -20,3 +20,14 @@ export async function savePlannerRecordsWithUndo<Kind extends RecordKind>(
     action: { label: 'Undo', onPress: () => savePlannerRecords(undoWrites).catch(showErrorToast) },
   });
 }
+
+/** Deletes a planner record and reports the result in a toast. It never rejects. */
+export function deleteRecordWithUndo(
+  kind: RecordKind,
+  key: string,
+  recordName: string,
+): Promise<void> {
+  return savePlannerRecordsWithUndo([{ kind, key, data: null }], `${recordName} deleted`).catch(
+    showErrorToast,
+  );
+}

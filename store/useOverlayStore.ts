@@ -8,7 +8,7 @@ export interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
-export interface ConfirmationOptions {
+interface ConfirmationOptions {
   title: string;
   message: string;
   confirmLabel: string;

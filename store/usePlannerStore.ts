@@ -6,7 +6,7 @@ import { createPlannerStorage } from '@/services/storage/plannerStorage';
 import { PlannerReplica, type ReplicaSnapshot } from '@/services/sync/PlannerReplica';
 import { syncReplica } from '@/services/sync/syncReplica';
 import { startSyncScheduler, type SyncScheduler } from '@/services/sync/syncScheduler';
-import { useAuthStore } from '@/store/useAuthStore';
+import { isUserSignedIn } from '@/store/useAuthStore';
 import type { SyncRequest, SyncResponse } from '@/types/planner';
 
 interface PlannerState extends ReplicaSnapshot {
@@ -44,7 +44,7 @@ function setSyncError(syncError: unknown): void {
 export function openPlanner(userId: string): void {
   async function sendRequest(body: SyncRequest): Promise<SyncResponse> {
     // apiClient sends the current session's token, whoever it belongs to.
-    if (useAuthStore.getState().session?.user.id !== userId) {
+    if (!isUserSignedIn(userId)) {
       throw new Error(`userId=${userId} is no longer signed in`);
     }
     return getResponseData(apiClient.POST('/sync', { body }));

@@ -4,3 +4,7 @@ const countFormat = new Intl.NumberFormat('en-AU');
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${countFormat.format(count)} ${count === 1 ? singular : plural}`;
 }
+
+export function formatPeopleCount(count: number): string {
+  return formatCount(count, 'person', 'people');
+}

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { toLocalDate } from '@/domain/calendarDate';
+import { getDayOfMonth, toLocalDate } from '@/domain/calendarDate';
 import type { CalendarDate } from '@/types/calendar';
 
 const DATE_PATTERNS = {
@@ -25,7 +25,7 @@ export function formatDateRange(startDate: CalendarDate, endDate: CalendarDate):
   const endText = formatDate(endDate, 'dayMonth');
   if (startDate === endDate) return endText;
   if (startDate.slice(0, 7) === endDate.slice(0, 7))
-    return `${Number(startDate.slice(8))}–${endText}`;
+    return `${getDayOfMonth(startDate)}–${endText}`;
   return `${formatDate(startDate, 'dayMonth')} – ${endText}`;
 }
 

@@ -1,4 +1,5 @@
-import { DAYS_PER_WEEK, type Streak } from '@/domain/habits';
+import { DAYS_PER_WEEK } from '@/domain/calendarDate';
+import type { Streak } from '@/domain/habits';
 
 /** Returns "Every day" or "4 a week · 6 week streak". */
 export function formatHabitSummary(targetPerWeek: number, { length, unit }: Streak): string {

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { SideScreen } from '@/components/navigation/SideScreen';
 import { CreateSiteForm } from '@/components/sites/CreateSiteForm';
 import { JoinSiteForm } from '@/components/sites/JoinSiteForm';
-import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SIDE_HOME_PATHS } from '@/constants/navigation';
 import { useSitesQuery } from '@/hooks/sites/useSitesQuery';
@@ -35,11 +35,7 @@ export default function CreateSiteRoute(): ReactNode {
           />
         )
       }
-      banner={
-        !isOnline && (
-          <Banner tone="warning" icon="cloud-off-outline" message="Offline – this needs signal" />
-        )
-      }
+      banner={!isOnline && <OfflineBanner message="Offline – this needs signal" />}
     >
       <SegmentedControl
         label="Create or join"

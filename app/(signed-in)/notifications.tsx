@@ -4,11 +4,11 @@ import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { NotificationRow } from '@/components/notifications/NotificationRow';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListCardItem } from '@/components/ui/ListCard';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { CONTENT_COLUMN_STYLE, Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -37,9 +37,7 @@ function NotificationsHeader({ unreadCount }: { unreadCount: number }): ReactNod
       backPath="/"
       trailing={unreadCount > 0 && markAllButton}
     >
-      {!isOnline && (
-        <Banner tone="warning" icon="cloud-off-outline" message="Offline · new ones need signal" />
-      )}
+      {!isOnline && <OfflineBanner message="Offline · new ones need signal" />}
     </ScreenHeader>
   );
 }

@@ -13,7 +13,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { SIDE_HOME_PATHS } from '@/constants/navigation';
 import { filterByStatus, groupAttendance } from '@/domain/attendance';
-import { matchesMemberSearch } from '@/domain/crewTree';
+import { matchesMemberSearch } from '@/domain/memberSearch';
 import { useAttendanceActions } from '@/hooks/attendance/useAttendanceActions';
 import { invalidateSiteQueries } from '@/services/api/queryClient';
 import type { Attendance, AttendanceEntry, AttendanceStatus } from '@/types/attendance';

@@ -3,23 +3,21 @@ import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { EMAIL_INPUT_PROPS } from '@/components/auth/emailInputProps';
+import { EMAIL_INPUT_PROPS } from '@/components/auth/accountInputProps';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Touchable } from '@/components/ui/Touchable';
-import { usePasswordSignInMutation, useRequestCodeMutation } from '@/hooks/auth/useSignInMutations';
+import { useCodeRequest } from '@/hooks/auth/useCodeRequest';
+import { usePasswordSignInMutation } from '@/hooks/auth/useSignInMutations';
 import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 
 export function SignInForm(): ReactNode {
   const form = useForm({ defaultValues: { email: '', password: '' } });
   const signInMutation = usePasswordSignInMutation();
-  const requestCodeMutation = useRequestCodeMutation();
+  const codeRequest = useCodeRequest();
   const passwordSubmit = useFormSubmit(form, signInMutation.mutateAsync);
-  const codeSubmit = useFormSubmit(form, async ({ email }) => {
-    await requestCodeMutation.mutateAsync({ email });
-    router.push({ pathname: '/code', params: { email: email.trim() } });
-  });
+  const codeSubmit = useFormSubmit(form, codeRequest.requestCode);
 
   return (
     <View className="w-full max-w-[440px] gap-3.5 p-6">
@@ -48,7 +46,7 @@ export function SignInForm(): ReactNode {
       <Button
         label="Email me a code"
         variant="secondary"
-        isLoading={requestCodeMutation.isPending}
+        isLoading={codeRequest.isPending}
         onPress={codeSubmit.submitForm}
       />
       <Touchable

@@ -10,3 +10,11 @@ export const NEW_PASSWORD_INPUT_PROPS = {
   isPassword: true,
   autoComplete: 'new-password',
 } satisfies Partial<TextFieldProps>;
+
+export const EMAIL_INPUT_PROPS: TextFieldProps = {
+  label: 'Email',
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+};

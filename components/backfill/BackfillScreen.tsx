@@ -15,6 +15,7 @@ import { listQueuedCandidates, sortOffers } from '@/domain/backfill';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { invalidateSiteQueries } from '@/services/api/queryClient';
 import type { Backfill, CoverMember } from '@/types/backfill';
+import { toggleItem } from '@/utils/toggleItem';
 
 export function BackfillScreen({ backfill }: { backfill: Backfill }): ReactNode {
   const { gap } = backfill;
@@ -32,13 +33,6 @@ export function BackfillScreen({ backfill }: { backfill: Backfill }): ReactNode 
   const visibleCandidates =
     hasLaterRounds && !isExpanded ? candidates.slice(0, laterRoundIndex) : candidates;
   const isActionable = gap.status === 'open' && gap.date >= today;
-
-  function toggleCandidate(memberId: string): void {
-    const isSkipped = skippedIds.includes(memberId);
-    setEditedSkippedIds(
-      isSkipped ? skippedIds.filter((id) => id !== memberId) : [...skippedIds, memberId],
-    );
-  }
 
   const sections: CardSection[] = [
     {
@@ -69,7 +63,7 @@ export function BackfillScreen({ backfill }: { backfill: Backfill }): ReactNode 
             onPress={() => setOpenMember(candidate)}
             onToggle={
               isActionable && !gap.isOffering
-                ? () => toggleCandidate(candidate.memberId)
+                ? () => setEditedSkippedIds(toggleItem(skippedIds, candidate.memberId))
                 : undefined
             }
           />

@@ -6,6 +6,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { listMonthDates } from '@/domain/calendarMonth';
+import { getTicketPath } from '@/domain/ticketWallet';
 import { type DayEvents, useDayEvents } from '@/hooks/calendar/useDayEvents';
 import type { CalendarDate, DayCode } from '@/types/calendar';
 import { formatCount } from '@/utils/formatCount';
@@ -27,7 +28,7 @@ function listAgendaItems(
     date,
     title: `${name} expires`,
     category: 'Ticket',
-    path: `/planner/tickets/${key}`,
+    path: getTicketPath(key),
   }));
   if (holidayName) items.push({ date, title: holidayName, category: 'Public holiday' });
   const hoursText = typeof entry?.hours === 'number' ? formatCount(entry.hours, 'hour') : null;

@@ -10,13 +10,8 @@ import { SiteSummary } from '@/components/crew/SiteSummary';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCardItem } from '@/components/ui/ListCard';
 import { CONTENT_COLUMN_STYLE } from '@/components/ui/Screen';
-import {
-  buildCrewTree,
-  type CrewTreeRow,
-  getLinkStatus,
-  type LinkStatus,
-  matchesMemberSearch,
-} from '@/domain/crewTree';
+import { buildCrewTree, type CrewTreeRow, getLinkStatus, type LinkStatus } from '@/domain/crewTree';
+import { matchesMemberSearch } from '@/domain/memberSearch';
 import { useCanManageSite } from '@/hooks/sites/useCanManageSite';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useListScrollReset } from '@/hooks/ui/useListScrollReset';

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
-import { matchesMemberSearch } from '@/domain/crewTree';
+import { matchesMemberSearch } from '@/domain/memberSearch';
 import { useListScrollReset } from '@/hooks/ui/useListScrollReset';
 import type { Member } from '@/types/sites';
 

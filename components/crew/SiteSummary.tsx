@@ -8,7 +8,7 @@ import type { ColorToken } from '@/constants/theme';
 import { getLinkStatus, type LinkStatus } from '@/domain/crewTree';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import type { Member, Site } from '@/types/sites';
-import { formatCount } from '@/utils/formatCount';
+import { formatCount, formatPeopleCount } from '@/utils/formatCount';
 
 const COUNTERS: { status: LinkStatus; label: string; color?: ColorToken }[] = [
   { status: 'linked', label: 'Joined', color: 'success' },
@@ -39,7 +39,7 @@ export function SiteSummary({
     <View className="gap-3 pb-3">
       <HeroPanel
         overline={site.accessLevel === 'supervisor' ? 'Your crew' : 'Whole site'}
-        title={`${formatCount(members.length, 'person', 'people')} in ${formatCount(crewCount, 'crew')}`}
+        title={`${formatPeopleCount(members.length)} in ${formatCount(crewCount, 'crew')}`}
         titleVariant="heading"
         caption={getCaption(site)}
       />

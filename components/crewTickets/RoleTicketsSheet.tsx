@@ -9,7 +9,7 @@ import { listDistinctNames } from '@/domain/crewTree';
 import { useSaveRoleTicketsMutation } from '@/hooks/sites/useCrewTickets';
 import { confirmDiscard, showErrorToast, showToast } from '@/store/useOverlayStore';
 import type { CrewTicketMatrix } from '@/types/sites';
-import { formatCount } from '@/utils/formatCount';
+import { formatPeopleCount } from '@/utils/formatCount';
 import { toggleItem } from '@/utils/toggleItem';
 
 interface RoleTicketsSheetProps {
@@ -60,7 +60,7 @@ export function RoleTicketsSheet({ matrix, onClose }: RoleTicketsSheetProps): Re
       hasUnsavedChanges={toggledIds.length > 0}
       footer={
         <Button
-          label={`Apply to ${formatCount(roleRows.length, 'person', 'people')}`}
+          label={`Apply to ${formatPeopleCount(roleRows.length)}`}
           disabled={toggledIds.length === 0}
           isLoading={saveMutation.isPending}
           onPress={() => saveRoleTickets().catch(showErrorToast)}

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ColorToken } from '@/constants/theme';
-import { addDays, getWeekdayIndex, listDates } from '@/domain/calendarDate';
+import { listWeekDates } from '@/domain/calendarDate';
 import type { CalendarDate } from '@/types/calendar';
 import type { IconName } from '@/types/icons';
 import type { FlyListDay } from '@/types/reports';
@@ -42,10 +42,9 @@ interface FlightWeekProps {
 
 /** The week of selectedDate, with the flight counts of the dates that are in days. */
 export function FlightWeek({ selectedDate, days, onSelect }: FlightWeekProps): ReactNode {
-  const monday = addDays(selectedDate, -getWeekdayIndex(selectedDate));
   return (
     <Card role="radiogroup" aria-label="Days of the week" className="flex-row">
-      {listDates(monday, addDays(monday, 6)).map((date) => {
+      {listWeekDates(selectedDate).map((date) => {
         const day = days.find((candidate) => candidate.date === date);
         const isSelected = date === selectedDate;
         const color = isSelected ? 'on-primary' : 'foreground';

@@ -4,7 +4,7 @@ import { GridText } from '@/components/grid/GridText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import type { GridMetrics } from '@/domain/grid/metrics';
-import { formatCount } from '@/utils/formatCount';
+import { formatPeopleCount } from '@/utils/formatCount';
 
 interface CrewHeadingProps {
   crewName: string;
@@ -26,7 +26,7 @@ export const CrewHeading = memo(function CrewHeading({
   const width = metrics.nameColumnWidth + metrics.viewportWidth;
   return (
     <Touchable
-      aria-label={`${crewName}, ${formatCount(memberCount, 'person', 'people')}`}
+      aria-label={`${crewName}, ${formatPeopleCount(memberCount)}`}
       aria-expanded={!isCollapsed}
       className="absolute left-0 flex-row items-center gap-1 border-b border-border bg-muted px-2"
       style={{ top, width, height: metrics.crewRowHeight }}

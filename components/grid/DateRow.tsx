@@ -6,7 +6,7 @@ import { GridText } from '@/components/grid/GridText';
 import { Icon } from '@/components/ui/Icon';
 import { FONT_FAMILIES } from '@/constants/theme';
 import { WEEKDAY_NAMES } from '@/constants/weekdays';
-import { getWeekdayIndex } from '@/domain/calendarDate';
+import { getDayOfMonth, getWeekdayIndex } from '@/domain/calendarDate';
 import { findTodayIndex } from '@/domain/grid/days';
 import { type GridMetrics, MAX_GRID_FONT_SCALE } from '@/domain/grid/metrics';
 import { listQuarterWeeks } from '@/domain/quarter';
@@ -35,7 +35,7 @@ function DayHeadings({ days, dayWindow, metrics }: DateRowProps): ReactNode {
     >
       {`${WEEKDAY_NAMES[getWeekdayIndex(date)][0]}\n`}
       <Text className="text-[13px]" style={{ fontFamily: FONT_FAMILIES.bold }}>
-        {Number(date.slice(8))}
+        {getDayOfMonth(date)}
       </Text>
     </Text>
   ));

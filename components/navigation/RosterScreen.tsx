@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { SideScreen, type SideScreenProps } from '@/components/navigation/SideScreen';
 import { SiteSwitcher } from '@/components/sites/SiteSwitcher';
-import { Banner } from '@/components/ui/Banner';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { invalidateSiteQueries } from '@/services/api/queryClient';
@@ -21,11 +21,7 @@ export function RosterScreen({ overline, ...screenProps }: RosterScreenProps): R
       {...screenProps}
       side="roster"
       overline={overline ?? (screenProps.backPath ? site.name : <SiteSwitcher />)}
-      banner={
-        !isOnline && (
-          <Banner tone="warning" icon="cloud-off-outline" message="Offline – roster is read-only" />
-        )
-      }
+      banner={!isOnline && <OfflineBanner message="Offline – roster is read-only" />}
     />
   );
 }

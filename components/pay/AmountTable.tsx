@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 
-export interface AmountRow {
+interface AmountRow {
   label: string;
   amounts: string[];
   isEmphasized?: boolean;
@@ -37,6 +37,8 @@ export function AmountTable({ label, columnLabels, rows, isDense }: AmountTableP
             variant="micro"
             weight="semibold"
             color="secondary"
+            // Larger text would break inside a word in the narrow columns.
+            allowFontScaling={!isDense}
             className={columnIndex === 0 ? labelClassName : 'flex-1 text-right'}
           >
             {columnLabel}

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { ScenarioChanges } from '@/domain/payForecast';
 import { usePlannerRecords } from '@/hooks/planner/usePlannerRecords';
-import { deleteRecordWithUndo } from '@/store/undoableDeletion';
+import { deleteRecordWithUndo } from '@/store/undoablePlannerWrites';
 import type { PayProfile } from '@/types/planner';
 import { formatDollarDifference } from '@/utils/formatMoney';
 import { formatScenarioChanges } from '@/utils/formatPay';
@@ -53,9 +53,7 @@ export function SavedScenarioList({
                 icon="trash-can-outline"
                 label={`Delete ${scenario.name}`}
                 color="secondary"
-                onPress={() =>
-                  deleteRecordWithUndo('scenario', scenarioId, scenario, scenario.name)
-                }
+                onPress={() => deleteRecordWithUndo('scenario', scenarioId, scenario.name)}
               />
             </View>
           );

@@ -13,12 +13,12 @@ import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 import { getErrorMessage } from '@/services/api/errors';
 import { updatePreferences } from '@/store/plannerWrites';
 
-const PARTNER_LINK_SCHEMA = z.object({
+const partnerLinkSchema = z.object({
   link: z.string().transform(parseShareToken).pipe(z.string('Paste the whole Flyday share link.')),
 });
 
 export function PartnerLinkForm(): ReactNode {
-  const form = useForm({ resolver: zodResolver(PARTNER_LINK_SCHEMA), defaultValues: { link: '' } });
+  const form = useForm({ resolver: zodResolver(partnerLinkSchema), defaultValues: { link: '' } });
   const { submitForm, isSubmitting } = useFormSubmit(form, ({ link: partnerShareToken }) =>
     fetchSharedCalendar(partnerShareToken).then(
       () => updatePreferences({ partnerShareToken }),

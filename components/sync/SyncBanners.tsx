@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { RejectedEditsSheet } from '@/components/sync/RejectedEditsSheet';
 import { Banner } from '@/components/ui/Banner';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { useIsSyncOverdue } from '@/hooks/planner/useIsSyncOverdue';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { syncPlanner, usePlannerStore } from '@/store/usePlannerStore';
@@ -15,7 +16,7 @@ function PendingEditsBanner(): ReactNode {
 
   if (!isOnline) {
     const detail = pendingCount > 0 ? pendingText : 'edits save on this device';
-    return <Banner tone="warning" icon="cloud-off-outline" message={`Offline · ${detail}`} />;
+    return <OfflineBanner message={`Offline · ${detail}`} />;
   }
   if (!isOverdue) return null;
   return (

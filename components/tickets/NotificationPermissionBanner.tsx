@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { useNotificationPermission } from '@/hooks/tickets/useNotificationPermission';
+import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
 import { requestNotificationPermission } from '@/store/useNotificationPermissionStore';
 
 /** Renders only on a phone that does not allow notifications. */

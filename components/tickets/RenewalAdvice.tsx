@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { addDays, clampDate } from '@/domain/calendarDate';
+import { getYear } from '@/domain/calendarMonth';
 import { findLastHomeBreakStart } from '@/domain/ticketWallet';
 import { useDayCodes } from '@/hooks/calendar/useSchedule';
 import type { CalendarDate } from '@/types/calendar';
@@ -12,7 +13,7 @@ const LOOKBACK_DAY_COUNT = 365;
 function describeLastBreak(startDate: CalendarDate | null, today: CalendarDate): string {
   if (!startDate) return 'No break at home before it expires. Ask about renewing on site.';
   if (startDate === today) return 'This is your last break before it expires. Renew it now.';
-  const isThisYear = startDate.slice(0, 4) === today.slice(0, 4);
+  const isThisYear = getYear(startDate) === getYear(today);
   return `Your last break to renew starts ${formatDate(startDate, isThisYear ? 'dayMonth' : 'dayMonthYear')}.`;
 }
 

@@ -10,7 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { getTicketPath, type WalletEntry } from '@/domain/ticketWallet';
-import { deleteRecordWithUndo } from '@/store/undoableDeletion';
+import { deleteRecordWithUndo } from '@/store/undoablePlannerWrites';
 import type { CalendarDate } from '@/types/calendar';
 import { formatExpiry } from '@/utils/formatExpiry';
 
@@ -45,7 +45,7 @@ export function TicketRow({
         rightThreshold={DELETE_THRESHOLD}
         overshootRight={false}
         renderRightActions={renderDeleteHint}
-        onSwipeableOpen={() => deleteRecordWithUndo('ticket', ticketId, ticket, ticket.name)}
+        onSwipeableOpen={() => deleteRecordWithUndo('ticket', ticketId, ticket.name)}
       >
         <View className="bg-surface py-0.5">
           <ListRow

@@ -1,4 +1,4 @@
-import { useNotificationTaps } from '@/hooks/tickets/useNotificationTaps';
+import { useNotificationTaps } from '@/hooks/notifications/useNotificationTaps';
 import { usePhotoTransferQuery, useUnusedPhotoCleanup } from '@/hooks/tickets/useTicketPhotos';
 import { useTicketReminders } from '@/hooks/tickets/useTicketReminders';
 

@@ -8,7 +8,7 @@ import { useThemeColors } from '@/hooks/ui/useTheme';
 
 const UNSELECTED_OPACITY = 0.35;
 
-export interface ChartBar {
+interface ChartBar {
   label: string;
   /** One value per series, stacked from the bottom. */
   values: number[];

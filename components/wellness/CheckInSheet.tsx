@@ -6,7 +6,7 @@ import { DateField } from '@/components/ui/DateField';
 import { Sheet } from '@/components/ui/Sheet';
 import { CheckInCard } from '@/components/wellness/CheckInCard';
 import { usePlannerRecord } from '@/hooks/planner/usePlannerRecords';
-import { deleteRecordWithUndo } from '@/store/undoableDeletion';
+import { deleteRecordWithUndo } from '@/store/undoablePlannerWrites';
 import type { CalendarDate } from '@/types/calendar';
 
 interface CheckInSheetProps {
@@ -27,7 +27,7 @@ export function CheckInSheet({ initialDate, today, onClose }: CheckInSheetProps)
           variant="secondary"
           onPress={() => {
             onClose();
-            void deleteRecordWithUndo('wellbeingLog', date, log, 'Check-in');
+            void deleteRecordWithUndo('wellbeingLog', date, 'Check-in');
           }}
         />
       )}

@@ -11,7 +11,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { SuggestionChips } from '@/components/ui/SuggestionChips';
-import { DAYS_PER_WEEK } from '@/domain/habits';
+import { DAYS_PER_WEEK } from '@/domain/calendarDate';
 import { nameSchema } from '@/domain/textInput';
 import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 import { savePlannerRecord } from '@/store/plannerWrites';

@@ -6,8 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
-import { addDays } from '@/domain/calendarDate';
-import { DAYS_PER_WEEK, listWeekDates } from '@/domain/habits';
+import { addDays, DAYS_PER_WEEK, getDayOfMonth, listWeekDates } from '@/domain/calendarDate';
 import { setHabitDone } from '@/store/habitWrites';
 import type { CalendarDate } from '@/types/calendar';
 import { formatDate, formatDateRange } from '@/utils/formatDate';
@@ -41,7 +40,7 @@ function DayCheckbox({
       onPress={() => setHabitDone(habitId, date, !isDone)}
     >
       <AppText variant="caption" weight="semibold" color={isDone ? 'on-accent' : 'secondary'}>
-        {Number(date.slice(8))}
+        {getDayOfMonth(date)}
       </AppText>
       {isDone && <Icon name="check-bold" size={14} color="on-accent" />}
     </Touchable>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { BarChart } from '@/components/ui/BarChart';
 import { Card } from '@/components/ui/Card';
-import { addDays, listDates } from '@/domain/calendarDate';
+import { addDays, getDayOfMonth, listDates } from '@/domain/calendarDate';
 import {
   calculateAverageScore,
   calculateWellbeingScore,
@@ -41,7 +41,7 @@ export function ScoreChart({
       <BarChart
         description="Wellbeing score by day. The list below has the figures."
         bars={days.map(({ date, log }) => ({
-          label: String(Number(date.slice(8))),
+          label: String(getDayOfMonth(date)),
           values: [log ? calculateWellbeingScore(log) : 0],
         }))}
         seriesColors={['night']}

@@ -27,7 +27,7 @@ export function formatClipboardText(block: DayCodeBlock): string {
   return block.map((dayCodes) => Array.from(dayCodes).join('\t')).join('\n');
 }
 
-export type ParsedClipboard = { block: DayCodeBlock } | { unknownText: string };
+type ParsedClipboard = { block: DayCodeBlock } | { unknownText: string };
 
 /** Parses tab-separated text. A line with fewer cells than the longest is padded with "-". */
 export function parseClipboardText(text: string): ParsedClipboard {

@@ -20,7 +20,7 @@ export type KeyCommand =
   | { type: 'fill'; dayCode: DayCode }
   | { type: 'undo' | 'redo' | 'selectAll' | 'deselect' };
 
-export type KeyPress = Pick<KeyboardEvent, 'key' | 'shiftKey' | 'ctrlKey' | 'metaKey' | 'altKey'>;
+type KeyPress = Pick<KeyboardEvent, 'key' | 'shiftKey' | 'ctrlKey' | 'metaKey' | 'altKey'>;
 
 function getShortcutCommand(letter: string, shiftKey: boolean): KeyCommand | null {
   if (letter === 'Z') return { type: shiftKey ? 'redo' : 'undo' };

@@ -1,7 +1,8 @@
 import type { GridMetrics } from '@/domain/grid/metrics';
-import { clampNumber, getCellRange } from '@/domain/grid/selection';
+import { getCellRange } from '@/domain/grid/selection';
 import type { CrewGroup, GridCell, GridSelection, Point, Rectangle } from '@/types/grid';
 import type { RosterRow } from '@/types/rosters';
+import { clampNumber } from '@/utils/clampNumber';
 
 const FILL_HANDLE_RADIUS = 6;
 

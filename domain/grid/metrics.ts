@@ -1,4 +1,5 @@
 import type { GridZoom } from '@/types/grid';
+import { clampNumber } from '@/utils/clampNumber';
 
 /** Grid text grows with the system's text size up to this factor, and so do its rows. */
 export const MAX_GRID_FONT_SCALE = 1.3;
@@ -35,7 +36,7 @@ interface GridMetricsInput {
 export function getGridMetrics(input: GridMetricsInput): GridMetrics {
   const { gridWidth, isWide, zoom, dayCount, fontScale } = input;
   const sizes = isWide ? WIDE_SIZES : PHONE_SIZES;
-  const scale = Math.min(Math.max(fontScale, 1), MAX_GRID_FONT_SCALE);
+  const scale = clampNumber(fontScale, 1, MAX_GRID_FONT_SCALE);
   const scaleSize = (size: number): number => Math.round(size * scale);
 
   const nameColumnWidth = scaleSize(sizes.name);

@@ -1,7 +1,7 @@
 import { groupRowsByCrew, isRowEmpty } from '@/domain/grid/rows';
 import type { RosterRow } from '@/types/rosters';
 
-export interface PresetTarget {
+interface PresetTarget {
   value: string;
   label: string;
   rows: RosterRow[];

@@ -1,4 +1,5 @@
-import { listDistinctNames, matchesMemberSearch } from '@/domain/crewTree';
+import { listDistinctNames } from '@/domain/crewTree';
+import { matchesMemberSearch } from '@/domain/memberSearch';
 import type { CrewGroup } from '@/types/grid';
 import type { RosterRow, RosterWarning } from '@/types/rosters';
 import { groupItems } from '@/utils/groupItems';

@@ -1,7 +1,7 @@
 import type { GridLayout } from '@/domain/grid/layout';
 import type { GridMetrics } from '@/domain/grid/metrics';
-import { clampNumber } from '@/domain/grid/selection';
 import type { DayWindow, GridCell, Point } from '@/types/grid';
+import { clampNumber } from '@/utils/clampNumber';
 
 const OVERSCAN_ROW_COUNT = 7;
 const WINDOW_STEP_ROW_COUNT = 2;

@@ -1,12 +1,9 @@
 import type { CellRange, GridCell, GridSelection } from '@/types/grid';
+import { clampNumber } from '@/utils/clampNumber';
 
 export interface GridExtent {
   rowCount: number;
   dayCount: number;
-}
-
-export function clampNumber(value: number, min: number, max: number): number {
-  return Math.max(min, Math.min(max, value));
 }
 
 export function getCellRange({ anchor, focus }: GridSelection): CellRange {

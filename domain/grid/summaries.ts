@@ -5,7 +5,7 @@ import { getRangeRows } from '@/domain/grid/selection';
 import type { DayCode } from '@/types/calendar';
 import type { CellRange, GridDay } from '@/types/grid';
 import type { Roster, RosterRow } from '@/types/rosters';
-import { formatCount } from '@/utils/formatCount';
+import { formatCount, formatPeopleCount } from '@/utils/formatCount';
 import { formatDate, formatDateRange } from '@/utils/formatDate';
 
 const OVERRIDE_NOTES = {
@@ -57,7 +57,7 @@ export function summarizeSelection(
   );
   const isOneRow = selectedRows.length === 1;
   return {
-    title: isOneRow ? selectedRows[0].name : formatCount(selectedRows.length, 'person', 'people'),
+    title: isOneRow ? selectedRows[0].name : formatPeopleCount(selectedRows.length),
     caption:
       dayCount === 1
         ? formatDate(firstDay.date)
@@ -71,7 +71,7 @@ export function summarizeSelection(
   };
 }
 
-export interface RosterStatus {
+interface RosterStatus {
   title: string;
   caption: string;
   isDraft: boolean;

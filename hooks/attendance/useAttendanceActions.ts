@@ -9,7 +9,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { showErrorToast, showToast } from '@/store/useOverlayStore';
 import type { AttendanceEntry, PhonedAnswerRequest } from '@/types/attendance';
 import type { CalendarDate } from '@/types/calendar';
-import { formatCount } from '@/utils/formatCount';
+import { formatPeopleCount } from '@/utils/formatCount';
 
 export interface AttendanceActions {
   canRecordAnswer: boolean;
@@ -55,7 +55,7 @@ export function useAttendanceActions(date: CalendarDate): AttendanceActions {
           onSuccess: ({ requestCount }) =>
             showToast({
               message: requestCount
-                ? `Asking ${formatCount(requestCount, 'person', 'people')} now`
+                ? `Asking ${formatPeopleCount(requestCount)} now`
                 : 'Everyone has already been asked',
             }),
           onError: showErrorToast,

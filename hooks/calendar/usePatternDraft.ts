@@ -13,7 +13,7 @@ import { useToday } from '@/hooks/useToday';
 import type { CalendarDate } from '@/types/calendar';
 import type { Pattern } from '@/types/planner';
 
-export interface PatternDraftValues {
+interface PatternDraftValues {
   definition: PatternDefinition;
   anchorDate: CalendarDate;
   effectiveFromDate: CalendarDate;

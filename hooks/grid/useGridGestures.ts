@@ -26,7 +26,7 @@ export interface GridGestureHandlers {
   onDragEnd: (isCompleted: boolean) => void;
 }
 
-export interface GridDrag {
+interface GridDrag {
   selection: GridSelection;
   /** The cells to repeat, when the drag started on the fill handle. */
   fillSourceRange: CellRange | null;

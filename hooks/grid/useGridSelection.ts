@@ -6,7 +6,7 @@ import type { CellRange, GridCell, GridDay, GridSelection } from '@/types/grid';
 import type { RosterRow } from '@/types/rosters';
 
 /** Unlike a GridCell, an address still means the same cell after rows are added or filtered. */
-export interface CellAddress {
+interface CellAddress {
   memberId: string;
   date: CalendarDate;
 }

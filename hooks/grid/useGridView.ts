@@ -16,6 +16,7 @@ import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 import type { CalendarDate } from '@/types/calendar';
 import type { CrewGroup, GridDay, GridZoom } from '@/types/grid';
 import type { RosterRow, RosterWarning } from '@/types/rosters';
+import { toggleItem } from '@/utils/toggleItem';
 
 /** What a grid shows of its rows: the zoom, the filter, the collapsed crews and the selection. */
 export interface GridView extends GridSelectionState {
@@ -62,9 +63,7 @@ export function useGridView(
   const { selectedRange } = selectionState;
 
   const toggleCrew = useCallback((crewName: string) => {
-    setCollapsedCrewNames((names) =>
-      names.includes(crewName) ? names.filter((name) => name !== crewName) : [...names, crewName],
-    );
+    setCollapsedCrewNames((names) => toggleItem(names, crewName));
   }, []);
 
   function updateFilter(changes: Partial<RowFilter>): void {

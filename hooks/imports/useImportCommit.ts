@@ -15,7 +15,7 @@ export interface FinishedImport {
   skippedRows: ImportRow[];
 }
 
-export interface ImportCommit {
+interface ImportCommit {
   validRowCount: number;
   skippedRowCount: number;
   paywall: Paywall;

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useNotificationPermission } from '@/hooks/tickets/useNotificationPermission';
+import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
 import { apiClient } from '@/services/api/client';
 import { registerPushDevice } from '@/services/push/registerPushDevice';
 

@@ -1,7 +1,7 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { getSiteToday } from '@/domain/siteDate';
-import { subscribeToClock } from '@/hooks/useToday';
+import { subscribeToClock } from '@/services/clock';
 import type { Site } from '@/types/sites';
 
 /** Returns site with a today that rolls over at the site's midnight, offline too. */

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
 import { usePlannerRecords } from '@/hooks/planner/usePlannerRecords';
 import { usePreferences } from '@/hooks/planner/usePreferences';
-import { useNotificationPermission } from '@/hooks/tickets/useNotificationPermission';
 import { useToday } from '@/hooks/useToday';
 import {
   cancelTicketReminders,

@@ -8,13 +8,13 @@ const MAX_FILE_MEGABYTES = 5;
 // .xls is listed so that the server can explain how to convert it.
 const PICKER_EXTENSIONS = ['.xlsx', '.xlsm', '.xls', '.csv', '.tsv', '.txt'];
 
-export interface PreviewRequest {
+interface PreviewRequest {
   file: File;
   sheetName?: string | null;
   mapping?: ImportMapping;
 }
 
-export interface CommitRequest extends PreviewRequest {
+interface CommitRequest extends PreviewRequest {
   importId: string;
   skippedRowCount: number;
 }

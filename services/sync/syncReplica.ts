@@ -3,6 +3,7 @@ import type { PlannerReplica } from '@/services/sync/PlannerReplica';
 import { formatSyncRecord, parseSyncRecord, takeBatch } from '@/services/sync/recordVersions';
 import type { SyncCheckpoint } from '@/services/sync/ReplicaStorage';
 import type { RecordVersion, SyncRequest, SyncResponse } from '@/types/planner';
+import { clampNumber } from '@/utils/clampNumber';
 
 const MAX_BATCH_SIZE = 500;
 // Codes with which the API refuses a whole body, for example over a NUL character in one note.
@@ -16,7 +17,7 @@ export interface SyncContext {
 
 /** Returns the smallest offset that puts serverTime between the request's start and its end. */
 function estimateClockOffset(serverTime: number, sentAt: number, receivedAt: number): number {
-  return serverTime - Math.min(Math.max(serverTime, sentAt), receivedAt);
+  return serverTime - clampNumber(serverTime, sentAt, receivedAt);
 }
 
 /** Sends batch, applies the response, and returns whether more changes are waiting. */

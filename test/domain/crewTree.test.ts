@@ -1,4 +1,5 @@
-import { buildCrewTree, listSuggestions, matchesMemberSearch } from '@/domain/crewTree';
+import { buildCrewTree, listSuggestions } from '@/domain/crewTree';
+import { matchesMemberSearch } from '@/domain/memberSearch';
 import { createMember } from '@/test/support/siteFactories';
 import type { Member } from '@/types/sites';
 

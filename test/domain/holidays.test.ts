@@ -1,23 +1,23 @@
 import { HOLIDAY_REGION_OPTIONS } from '@/constants/holidayRegions';
 import { findNextHolidayDate, getHolidayName, listHolidayNames } from '@/domain/holidays';
 
-it.each(HOLIDAY_REGION_OPTIONS)('has holidays for $label', ({ value }) => {
+test.each(HOLIDAY_REGION_OPTIONS)('has holidays for $label', ({ value }) => {
   expect(getHolidayName(value, '2031-12-25')).toBe('Christmas Day');
 });
 
-it('keeps a state holiday to its own region', () => {
+test('keeps a state holiday to its own region', () => {
   expect(getHolidayName('AU-WA', '2028-11-13')).toBe('Western Australia Day');
   expect(getHolidayName('AU-QLD', '2028-11-13')).toBeUndefined();
 });
 
-it('names a holiday and its observed day once', () => {
+test('names a holiday and its observed day once', () => {
   expect(listHolidayNames('AU-WA', '2027-12-24', '2027-12-31')).toEqual([
     'Christmas Day',
     'Boxing Day',
   ]);
 });
 
-it.each([
+test.each([
   ['2027-03-28', '2027-03-28'],
   ['2027-03-29', '2028-04-16'],
 ])('finds the next Easter Sunday from %s', (startDate, expectedDate) => {

@@ -2,7 +2,7 @@ import { findSharedBreaks, parseShareToken } from '@/domain/homeTogether';
 
 const TOKEN = '0123456789abcdef0123456789abcdef';
 
-it.each([
+test.each([
   `https://flyday.example/share/${TOKEN}`,
   `See when I'm home: https://flyday.example/share/${TOKEN}?source=sms `,
   `webcal://api.flyday.example/share/${TOKEN}/calendar.ics`,
@@ -10,11 +10,11 @@ it.each([
   expect(parseShareToken(text)).toBe(TOKEN);
 });
 
-it.each(['', 'Sam', 'https://flyday.example/share/0123'])('finds no token in "%s"', (text) => {
+test.each(['', 'Sam', 'https://flyday.example/share/0123'])('finds no token in "%s"', (text) => {
   expect(parseShareToken(text)).toBeNull();
 });
 
-it('lists the runs on which both people are off or on leave', () => {
+test('lists the runs on which both people are off or on leave', () => {
   const sharedBreaks = findSharedBreaks(
     { startDate: '2027-03-02', dayCodes: 'DOLOTOO' },
     { startDate: '2027-03-01', dayCodes: 'OOOONOO' },

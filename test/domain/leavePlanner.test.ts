@@ -27,7 +27,7 @@ function findLongestBreakByBruteForce(dayCodes: string, leaveDayCount: number) {
 }
 
 describe('findLeaveOptions', () => {
-  it('turns 14 days of leave into 28 at home on 2/1', () => {
+  test('turns 14 days of leave into 28 at home on 2/1', () => {
     expect(findOptions('DDDDDDDDDDDDDDOOOOOOO'.repeat(4), 14)[0]).toEqual({
       leaveStartDate: '2027-03-22',
       leaveEndDate: '2027-04-04',
@@ -38,7 +38,7 @@ describe('findLeaveOptions', () => {
     });
   });
 
-  it('agrees with a brute-force search', () => {
+  test('agrees with a brute-force search', () => {
     const dayCodesArbitrary = fc.string({
       unit: fc.constantFrom(...'DDDNOOOTLS-'),
       maxLength: 24,
@@ -57,19 +57,19 @@ describe('findLeaveOptions', () => {
     fc.assert(property, { seed: 20270301, numRuns: 500 });
   });
 
-  it('orders options by length and leaves out those that overlap a better one', () => {
+  test('orders options by length and leaves out those that overlap a better one', () => {
     const leaveStartDates = findOptions('DDODDOOODDO', 2).map((option) => option.leaveStartDate);
 
     expect(leaveStartDates).toEqual(['2027-03-04', '2027-03-09', '2027-03-01']);
   });
 
-  it('offers no leave after lastLeaveDate', () => {
+  test('offers no leave after lastLeaveDate', () => {
     expect(findOptions('DODOOO', 1, '2027-03-02')).toMatchObject([{ leaveEndDate: '2027-03-01' }]);
   });
 });
 
 describe('buildLeaveWrites', () => {
-  it('books the on days and cancels only the travel days inside the break', () => {
+  test('books the on days and cancels only the travel days inside the break', () => {
     const dayCodes = 'DTOTDTOTD';
     const schedule = {
       patterns: [],

@@ -17,7 +17,7 @@ function compileDefinition(fields: Partial<PatternDefinition>, anchorDate = MOND
 }
 
 describe('compileCycleDayCodes', () => {
-  it.each([
+  test.each([
     ['2/1', TWO_ONE_CYCLE],
     ['2/2', 'DDDDDDDDDDDDDDOOOOOOOOOOOOOO'],
     ['8/6', 'DDDDDDDDOOOOOO'],
@@ -35,13 +35,13 @@ describe('compileCycleDayCodes', () => {
     expect(compileDefinition({ blocks })).toBe(expectedDayCodes);
   });
 
-  it('rounds the day shifts up in days then nights', () => {
+  test('rounds the day shifts up in days then nights', () => {
     expect(
       compileDefinition({ blocks: [{ onDays: 5, offDays: 1, shiftMode: 'daysThenNights' }] }),
     ).toBe('DDDNNO');
   });
 
-  it.each([
+  test.each([
     [3, true, false, 'DDTOO'],
     [3, false, true, 'DDOOT'],
     [3, true, true, 'DDTOT'],
@@ -59,7 +59,7 @@ describe('compileCycleDayCodes', () => {
     },
   );
 
-  it('starts a weekly cycle on the weekday of its anchor', () => {
+  test('starts a weekly cycle on the weekday of its anchor', () => {
     const thursday = '2027-03-04';
 
     expect(compileDefinition({ kind: 'weekly', weekdays: [1, 5] }, thursday)).toBe('ODOODOO');
@@ -67,7 +67,7 @@ describe('compileCycleDayCodes', () => {
 });
 
 describe('createPattern', () => {
-  it('counts the on and off days of a weekly pattern from its weekdays', () => {
+  test('counts the on and off days of a weekly pattern from its weekdays', () => {
     const pattern = createPattern(
       { ...DEFAULT_PATTERN_DEFINITION, kind: 'weekly', weekdays: [1, 2, 3] },
       MONDAY,
@@ -79,7 +79,7 @@ describe('createPattern', () => {
 });
 
 describe('getPatternDayCode', () => {
-  it.each([
+  test.each([
     ['2027-02-21', 'D'],
     ['2027-02-22', 'O'],
     ['2027-02-28', 'O'],
@@ -90,7 +90,7 @@ describe('getPatternDayCode', () => {
     );
   });
 
-  it('has 12 October off for 14/7 from 28 September 2026', () => {
+  test('has 12 October off for 14/7 from 28 September 2026', () => {
     expect(
       getPatternDayCode({ anchorDate: '2026-09-28', cycleDayCodes: TWO_ONE_CYCLE }, '2026-10-12'),
     ).toBe('O');
@@ -98,7 +98,7 @@ describe('getPatternDayCode', () => {
 });
 
 describe('getFirstEffectiveFromDate', () => {
-  it.each([
+  test.each([
     ['the last 1 July in the first half of a year', '2027-03-01', '2027-06-30', '2026-07-01'],
     ['the last 1 January in the second half', '2027-03-01', '2027-07-01', '2027-01-01'],
     ['an anchor that is earlier than both', '2025-05-05', '2027-03-09', '2025-05-05'],

@@ -2,7 +2,7 @@ import { type DayType, resolveBaseDayCodes, resolveDayCodes } from '@/domain/sch
 import scheduleCases from '@/test/fixtures/scheduleCases.json';
 import { createDayEntry, createPatternWrite } from '@/test/support/patterns';
 
-it.each(scheduleCases)(
+test.each(scheduleCases)(
   '$name',
   ({ patterns, dayEntries, followedRoster, startDate, endDate, expectedDayCodes }) => {
     const schedule = {
@@ -15,7 +15,7 @@ it.each(scheduleCases)(
   },
 );
 
-it('leaves day entries out of the base day codes', () => {
+test('leaves day entries out of the base day codes', () => {
   const schedule = {
     patterns: [createPatternWrite().data],
     dayEntries: new Map([['2027-03-14', createDayEntry({ type: 'leave' })]]),

@@ -9,7 +9,7 @@ import { createTicketWrite } from '@/test/support/ticketRecords';
 beforeEach(() => seedPlannerRecords([createPatternWrite()]));
 
 describe('countdown', () => {
-  it('counts down to home while on site', async () => {
+  test('counts down to home while on site', async () => {
     await renderApp('/planner/calendar');
 
     expect(await screen.findByText('Home Mon 15 Mar')).toBeOnTheScreen();
@@ -17,7 +17,7 @@ describe('countdown', () => {
     expect(screen.getByText('Days · back on site 22 Mar')).toBeOnTheScreen();
   });
 
-  it('counts down to fly-in from midnight on the first day at home', async () => {
+  test('counts down to fly-in from midnight on the first day at home', async () => {
     await renderApp('/planner/calendar', { now: new Date('2027-03-14T23:59') });
     await screen.findByText('Home Mon 15 Mar');
 
@@ -29,13 +29,13 @@ describe('countdown', () => {
 });
 
 describe('month view', () => {
-  it('marks a public holiday', async () => {
+  test('marks a public holiday', async () => {
     await renderApp('/planner/calendar');
 
     expect(await screen.findByLabelText('Fri 26 March, Days, Good Friday')).toBeOnTheScreen();
   });
 
-  it('marks and names a ticket that expires', async () => {
+  test('marks and names a ticket that expires', async () => {
     await seedPlannerRecords([
       createTicketWrite('ticket-1', { name: 'CPR', expiryDate: '2027-03-18' }),
     ]);
@@ -45,7 +45,7 @@ describe('month view', () => {
     expect(screen.getByText('CPR expires')).toBeOnTheScreen();
   });
 
-  it('moves to the next month', async () => {
+  test('moves to the next month', async () => {
     await renderApp('/planner/calendar');
 
     await pressButton('Next month');
@@ -53,7 +53,7 @@ describe('month view', () => {
     expect(screen.getByLabelText('Mon 5 April, Off')).toBeOnTheScreen();
   });
 
-  it('returns to today from another month', async () => {
+  test('returns to today from another month', async () => {
     await renderApp('/planner/calendar?month=2028-06');
 
     await pressButton('Today');
@@ -61,7 +61,7 @@ describe('month view', () => {
     expect(screen.getByLabelText('Tue 9 March, Days, today')).toBeOnTheScreen();
   });
 
-  it('stops at the last supported month', async () => {
+  test('stops at the last supported month', async () => {
     await renderApp('/planner/calendar?month=2150-01');
 
     expect(await screen.findByRole('heading', { name: 'December 2099' })).toBeOnTheScreen();
@@ -70,7 +70,7 @@ describe('month view', () => {
 });
 
 describe('year view', () => {
-  it('totals the days on site and off', async () => {
+  test('totals the days on site and off', async () => {
     await renderApp('/planner/calendar');
 
     await pressControl('tab', 'Year');
@@ -79,7 +79,7 @@ describe('year view', () => {
     expect(screen.getByText('119')).toBeOnTheScreen();
   });
 
-  it('opens a month', async () => {
+  test('opens a month', async () => {
     await renderApp('/planner/calendar');
     await pressControl('tab', 'Year');
 
@@ -96,21 +96,21 @@ describe('Am I home on…?', () => {
     await pressButton('Am I home on…?');
   });
 
-  it('answers for a picked date', async () => {
+  test('answers for a picked date', async () => {
     await pickDate('Date', '2027-04-06');
 
     expect(screen.getByText('Yes, home')).toBeOnTheScreen();
     expect(screen.getByText('Fly in Mon 12 Apr')).toBeOnTheScreen();
   });
 
-  it('answers for Easter from its shortcut', async () => {
+  test('answers for Easter from its shortcut', async () => {
     await pressButton(/Sun 28 Mar 2027/);
 
     expect(screen.getByText('No, on days')).toBeOnTheScreen();
     expect(screen.getByText('Home Mon 5 Apr')).toBeOnTheScreen();
   });
 
-  it('shows Christmas on the calendar', async () => {
+  test('shows Christmas on the calendar', async () => {
     await pressButton(/Christmas/);
     await pressButton('Show on calendar');
 

@@ -10,13 +10,13 @@ async function openLeavePlanner(patternWrite = createPatternWrite()) {
   await renderApp('/planner/leave-planner');
 }
 
-it('starts with one swing of leave', async () => {
+test('starts with one swing of leave', async () => {
   await openLeavePlanner();
 
   expect(await screen.findByText('Take 14 days, get 28 at home')).toBeOnTheScreen();
 });
 
-it('recalculates for another number of leave days', async () => {
+test('recalculates for another number of leave days', async () => {
   await openLeavePlanner();
 
   await pressButton('Decrease leave days');
@@ -24,7 +24,7 @@ it('recalculates for another number of leave days', async () => {
   expect(screen.getByText('Take 13 days, get 20 at home')).toBeOnTheScreen();
 });
 
-it('names the holidays that a break covers', async () => {
+test('names the holidays that a break covers', async () => {
   await openLeavePlanner();
 
   expect(
@@ -32,7 +32,7 @@ it('names the holidays that a break covers', async () => {
   ).toBeOnTheScreen();
 });
 
-it('adds leave to the calendar with one tap', async () => {
+test('adds leave to the calendar with one tap', async () => {
   await openLeavePlanner();
 
   await pressButton('Add to calendar: 22 Mar – 4 Apr');
@@ -42,13 +42,13 @@ it('adds leave to the calendar with one tap', async () => {
   expect(getPlannerRecords('dayEntry').get('2027-04-04')?.type).toBe('leave');
 });
 
-it('says when the next 12 months have too few on days', async () => {
+test('says when the next 12 months have too few on days', async () => {
   await openLeavePlanner(createPatternWrite({ effectiveFromDate: '2030-01-01' }));
 
   expect(await screen.findByText('Not enough days on')).toBeOnTheScreen();
 });
 
-it('offers to set up a swing when there is none', async () => {
+test('offers to set up a swing when there is none', async () => {
   await renderApp('/planner/leave-planner');
 
   expect(await screen.findByRole('button', { name: 'Set up my swing' })).toBeOnTheScreen();

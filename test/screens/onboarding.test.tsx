@@ -14,7 +14,7 @@ async function saveSwing() {
   return Array.from(getPlannerRecords('pattern').values())[0];
 }
 
-it('fills the calendar from a preset and a first day on shift', async () => {
+test('fills the calendar from a preset and a first day on shift', async () => {
   await renderApp('/planner/calendar');
 
   await pressControl('radio', /^2\/2/);
@@ -25,13 +25,13 @@ it('fills the calendar from a preset and a first day on shift', async () => {
   expect(screen.getByRole('button', { name: 'Thu 25 March, Off' })).toBeOnTheScreen();
 });
 
-it('starts a first pattern on the last 1 July', async () => {
+test('starts a first pattern on the last 1 July', async () => {
   await renderApp('/planner/calendar');
 
   expect((await saveSwing()).effectiveFromDate).toBe('2026-07-01');
 });
 
-it('previews the year of the chosen swing', async () => {
+test('previews the year of the chosen swing', async () => {
   await renderApp('/planner/calendar');
 
   await pickDate('First day on shift', '2027-03-01');
@@ -40,7 +40,7 @@ it('previews the year of the chosen swing', async () => {
   expect(screen.getByLabelText('March: 24 Days, 7 Off')).toBeOnTheScreen();
 });
 
-it('keeps the shifts and travel days when the preset changes', async () => {
+test('keeps the shifts and travel days when the preset changes', async () => {
   await renderApp('/planner/calendar');
 
   await pressControl('radio', 'Nights');
@@ -51,7 +51,7 @@ it('keeps the shifts and travel days when the preset changes', async () => {
   expect((await saveSwing()).cycleDayCodes).toBe('NNNNNNNNNTOOOO');
 });
 
-it('builds a custom swing from blocks', async () => {
+test('builds a custom swing from blocks', async () => {
   await renderApp('/planner/calendar');
 
   await pressControl('radio', /^Custom/);
@@ -63,7 +63,7 @@ it('builds a custom swing from blocks', async () => {
   expect((await saveSwing()).cycleDayCodes).toBe('DDDOODOO');
 });
 
-it('builds a weekly schedule from weekdays', async () => {
+test('builds a weekly schedule from weekdays', async () => {
   await renderApp('/planner/calendar');
 
   await pressControl('radio', /^Weekly/);
@@ -74,7 +74,7 @@ it('builds a weekly schedule from weekdays', async () => {
   expect(screen.getByRole('button', { name: 'Fri 12 March, Off' })).toBeOnTheScreen();
 });
 
-it('keeps the last work day of a weekly schedule', async () => {
+test('keeps the last work day of a weekly schedule', async () => {
   await renderApp('/planner/calendar');
   await pressControl('radio', /^Weekly/);
 
@@ -85,7 +85,7 @@ it('keeps the last work day of a weekly schedule', async () => {
   expect(screen.getByRole('checkbox', { name: 'Friday' })).toBeChecked();
 });
 
-it('shows the holidays of the chosen region', async () => {
+test('shows the holidays of the chosen region', async () => {
   await renderApp('/planner/calendar');
 
   await pickOption('Public holidays', 'South Australia');
@@ -94,7 +94,7 @@ it('shows the holidays of the chosen region', async () => {
   expect(screen.getByText('Adelaide Cup Day')).toBeOnTheScreen();
 });
 
-it('suggests the holiday region of the time zone', async () => {
+test('suggests the holiday region of the time zone', async () => {
   await seedPlannerRecords([
     {
       kind: 'preferences',
@@ -109,7 +109,7 @@ it('suggests the holiday region of the time zone', async () => {
   expect(screen.getByText('Eight Hours Day')).toBeOnTheScreen();
 });
 
-it('leaves the other planner screens reachable without a pattern', async () => {
+test('leaves the other planner screens reachable without a pattern', async () => {
   await renderApp('/planner/calendar');
 
   await pressControl('tab', 'More');

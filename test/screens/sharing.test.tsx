@@ -35,7 +35,7 @@ describe('Share', () => {
     await screen.findByLabelText('Share my swing');
   }
 
-  it('creates a link', async () => {
+  test('creates a link', async () => {
     const requests = mockApi('POST /share', PUBLIC_SETTINGS);
     await openShare({ isPublic: false, token: null, url: null });
 
@@ -45,7 +45,7 @@ describe('Share', () => {
     expect(requests[0].body).toEqual({ action: 'create' });
   });
 
-  it('copies the link', async () => {
+  test('copies the link', async () => {
     await openShare();
 
     await pressButton('Copy link');
@@ -53,7 +53,7 @@ describe('Share', () => {
     expect(Clipboard.setStringAsync).toHaveBeenCalledWith(SHARE_URL);
   });
 
-  it('sends the link through the share sheet', async () => {
+  test('sends the link through the share sheet', async () => {
     const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     await openShare();
 
@@ -62,7 +62,7 @@ describe('Share', () => {
     expect(shareSpy).toHaveBeenCalledWith({ message: `See when I'm home: ${SHARE_URL}` });
   });
 
-  it('makes the swing private', async () => {
+  test('makes the swing private', async () => {
     const requests = mockApi('PATCH /share', { ...PUBLIC_SETTINGS, isPublic: false });
     await openShare();
 
@@ -72,7 +72,7 @@ describe('Share', () => {
     expect(requests[0].body).toEqual({ isPublic: false });
   });
 
-  it('revokes the link after a confirmation', async () => {
+  test('revokes the link after a confirmation', async () => {
     const requests = mockApi('POST /share', { isPublic: true, token: null, url: null });
     await openShare();
 
@@ -83,7 +83,7 @@ describe('Share', () => {
     expect(requests[0].body).toEqual({ action: 'revoke' });
   });
 
-  it('still shows the link when revoking fails', async () => {
+  test('still shows the link when revoking fails', async () => {
     mockApi('POST /share', createErrorResponse(500, 'Something went wrong on our side.'));
     await openShare();
 
@@ -94,7 +94,7 @@ describe('Share', () => {
     expect(screen.getByText(SHARE_URL)).toBeOnTheScreen();
   });
 
-  it('allows no change while offline', async () => {
+  test('allows no change while offline', async () => {
     await openShare();
 
     await setOnline(false);
@@ -112,20 +112,20 @@ describe('home viewer', () => {
     mockApi(CALENDAR_ROUTE, SHARED_CALENDAR);
   });
 
-  it('counts down to home without an account', async () => {
+  test('counts down to home without an account', async () => {
     await openLink();
 
     expect(await screen.findByText('Home in 6 days')).toBeOnTheScreen();
   });
 
-  it('shows days that cannot be edited', async () => {
+  test('shows days that cannot be edited', async () => {
     await openLink();
 
     expect(await screen.findByLabelText('Wed 10 March, Nights')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /10 March/ })).toBeNull();
   });
 
-  it('opens the calendar subscription', async () => {
+  test('opens the calendar subscription', async () => {
     const openSpy = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await openLink();
 
@@ -134,7 +134,7 @@ describe('home viewer', () => {
     expect(openSpy).toHaveBeenCalledWith(`webcal://localhost:8000/share/${TOKEN}/calendar.ics`);
   });
 
-  it('hides a loaded calendar once its link is revoked', async () => {
+  test('hides a loaded calendar once its link is revoked', async () => {
     await openLink();
     await screen.findByText('Home in 6 days');
 
@@ -160,7 +160,7 @@ describe('Home together', () => {
     await pressButton('Find our days');
   }
 
-  it('shows the days on which both are home', async () => {
+  test('shows the days on which both are home', async () => {
     mockApi(CALENDAR_ROUTE, SHARED_CALENDAR);
     await openHomeTogether();
 
@@ -171,7 +171,7 @@ describe('Home together', () => {
     expect(screen.getByLabelText('Fri 19 March, Only you home')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['sam', 'Paste the whole Flyday share link.'],
     [SHARE_URL, 'This calendar is not shared'],
   ])('refuses %s on the field', async (text, expectedMessage) => {
@@ -184,7 +184,7 @@ describe('Home together', () => {
     expect(getPlannerRecords('preferences').get('default')?.partnerShareToken).toBeNull();
   });
 
-  it('asks for a new link when the stored one is revoked', async () => {
+  test('asks for a new link when the stored one is revoked', async () => {
     mockNotShared();
     await openHomeTogether(TOKEN);
 

@@ -16,7 +16,7 @@ function listStartDates() {
   return Array.from(getPlannerRecords('pattern').keys());
 }
 
-it('starts a changed swing today and leaves the earlier one as it was', async () => {
+test('starts a changed swing today and leaves the earlier one as it was', async () => {
   await seedPlannerRecords([FIRST_PATTERN]);
   await renderApp('/planner/swing');
 
@@ -29,7 +29,7 @@ it('starts a changed swing today and leaves the earlier one as it was', async ()
   expect(getPlannerRecords('pattern').get('2026-01-01')).toEqual(FIRST_PATTERN.data);
 });
 
-it('puts the first day on shift on a future start date', async () => {
+test('puts the first day on shift on a future start date', async () => {
   await seedPlannerRecords([FIRST_PATTERN]);
   await renderApp('/planner/swing');
 
@@ -39,7 +39,7 @@ it('puts the first day on shift on a future start date', async () => {
   expect(screen.getByLabelText('First day on shift: Mon 3 May')).toBeOnTheScreen();
 });
 
-it('corrects a swing in place', async () => {
+test('corrects a swing in place', async () => {
   await seedPlannerRecords([FIRST_PATTERN]);
   await renderApp('/planner/swing');
 
@@ -52,7 +52,7 @@ it('corrects a swing in place', async () => {
   ]);
 });
 
-it('moves the start of a swing without leaving a copy', async () => {
+test('moves the start of a swing without leaving a copy', async () => {
   await seedPlannerRecords([FIRST_PATTERN]);
   await renderApp('/planner/swing');
 
@@ -63,7 +63,7 @@ it('moves the start of a swing without leaving a copy', async () => {
   expect(listStartDates()).toEqual(['2026-06-01']);
 });
 
-it('keeps a swing with the same start date when its replacement is cancelled', async () => {
+test('keeps a swing with the same start date when its replacement is cancelled', async () => {
   await seedPlannerRecords([SECOND_PATTERN]);
   await renderApp('/planner/swing');
 
@@ -74,7 +74,7 @@ it('keeps a swing with the same start date when its replacement is cancelled', a
   expect(getPlannerRecords('pattern').get('2027-03-09')).toEqual(SECOND_PATTERN.data);
 });
 
-it('continues the earlier swing when a later one is deleted', async () => {
+test('continues the earlier swing when a later one is deleted', async () => {
   await seedPlannerRecords([FIRST_PATTERN, SECOND_PATTERN]);
   await renderApp('/planner/swing');
 
@@ -84,7 +84,7 @@ it('continues the earlier swing when a later one is deleted', async () => {
   expect(await screen.findByText('Since 1 Jan 2026')).toBeOnTheScreen();
 });
 
-it('sets up a first swing that fills the tax year', async () => {
+test('sets up a first swing that fills the tax year', async () => {
   await renderApp('/planner/swing');
 
   await pressButton('Set up my swing');

@@ -10,7 +10,7 @@ import { usePlannerRecords } from '@/hooks/planner/usePlannerRecords';
 import { useToday } from '@/hooks/useToday';
 import type { CalendarDate } from '@/types/calendar';
 
-export default function CheckInsScreen(): ReactNode {
+export default function CheckInsRoute(): ReactNode {
   const logs = usePlannerRecords('wellbeingLog');
   const today = useToday();
   const [openDate, setOpenDate] = useState<CalendarDate | null>(null);

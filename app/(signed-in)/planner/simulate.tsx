@@ -5,7 +5,7 @@ import { Simulator } from '@/components/pay/Simulator';
 import { SINGLETON_KEY } from '@/constants/planner';
 import { usePlannerRecord } from '@/hooks/planner/usePlannerRecords';
 
-export default function SimulateScreen(): ReactNode {
+export default function SimulateRoute(): ReactNode {
   const profile = usePlannerRecord('payProfile', SINGLETON_KEY);
   return profile ? <Simulator profile={profile} /> : <Redirect href="/planner/pay" />;
 }

@@ -5,7 +5,7 @@ import { AuditFilterBar } from '@/components/audit/AuditFilterBar';
 import { RosterScreen } from '@/components/navigation/RosterScreen';
 import type { AuditFilter } from '@/hooks/reports/useAuditFeed';
 
-export default function AuditScreen(): ReactNode {
+export default function AuditRoute(): ReactNode {
   const [filter, setFilter] = useState<AuditFilter>({});
   return (
     <RosterScreen

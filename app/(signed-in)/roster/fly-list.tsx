@@ -13,7 +13,7 @@ import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatDate } from '@/utils/formatDate';
 
-export default function FlyListScreen(): ReactNode {
+export default function FlyListRoute(): ReactNode {
   const { today } = useCurrentSite();
   const isOnline = useIsOnline();
   const [date, setDate] = useState(today);

@@ -9,7 +9,7 @@ import { RosterScreen } from '@/components/navigation/RosterScreen';
 import type { FinishedImport } from '@/hooks/imports/useImportCommit';
 import { useImportDraft } from '@/hooks/imports/useImportDraft';
 
-export default function ImportExportScreen(): ReactNode {
+export default function ImportExportRoute(): ReactNode {
   const editor = useImportDraft();
   const [summary, setSummary] = useState<FinishedImport | null>(null);
   const { draft } = editor;

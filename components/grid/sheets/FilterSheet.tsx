@@ -12,11 +12,11 @@ import {
   listFieldOptions,
 } from '@/domain/grid/rows';
 import type { GridView } from '@/hooks/grid/useGridView';
-import { formatCount } from '@/utils/formatCount';
+import { formatPeopleCount } from '@/utils/formatCount';
 
 export function FilterSheet({ view, onClose }: { view: GridView; onClose: () => void }): ReactNode {
   const { allRows, groups, filter, updateFilter } = view;
-  const matchCountText = formatCount(countGroupRows(groups), 'person', 'people');
+  const matchCountText = formatPeopleCount(countGroupRows(groups));
   return (
     <Sheet
       title="Filter"

@@ -22,7 +22,7 @@ import type { RosterWorkspace } from '@/hooks/grid/useRosterWorkspace';
 import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 import { showToast } from '@/store/useOverlayStore';
 import type { CalendarDate } from '@/types/calendar';
-import { formatCount } from '@/utils/formatCount';
+import { formatPeopleCount } from '@/utils/formatCount';
 import { formatPatternDetails, formatPatternName } from '@/utils/formatPattern';
 
 interface PresetValues {
@@ -58,7 +58,7 @@ export function PresetSheet({ workspace }: { workspace: RosterWorkspace }): Reac
   const { control } = form;
   const [targetValue, definition] = useWatch({ control, name: ['targetValue', 'definition'] });
   const targetRows = targets.find(({ value }) => value === targetValue)?.rows ?? [];
-  const peopleText = formatCount(targetRows.length, 'person', 'people');
+  const peopleText = formatPeopleCount(targetRows.length);
 
   const { submitForm, isSubmitting } = useFormSubmit(form, async ({ anchorDate, startDate }) => {
     if (!(await editor.saveEdits())) return;

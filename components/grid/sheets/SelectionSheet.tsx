@@ -9,10 +9,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Stepper } from '@/components/ui/Stepper';
 import { countDaysBetween } from '@/domain/calendarDate';
-import { clampNumber, createRangeSelection } from '@/domain/grid/selection';
+import { createRangeSelection } from '@/domain/grid/selection';
 import type { RosterWorkspace } from '@/hooks/grid/useRosterWorkspace';
 import type { CalendarDate } from '@/types/calendar';
 import type { CellRange } from '@/types/grid';
+import { clampNumber } from '@/utils/clampNumber';
 
 interface RangeControlsProps {
   workspace: RosterWorkspace;

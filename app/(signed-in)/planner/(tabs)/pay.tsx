@@ -9,7 +9,7 @@ import { usePlannerRecord } from '@/hooks/planner/usePlannerRecords';
 import { useToday } from '@/hooks/useToday';
 import { formatTaxYear } from '@/utils/formatPay';
 
-export default function PayScreen(): ReactNode {
+export default function PayRoute(): ReactNode {
   const profile = usePlannerRecord('payProfile', SINGLETON_KEY);
   const today = useToday();
   const taxYear = profile?.taxYear ?? getTaxYear(today);

@@ -10,7 +10,7 @@ import { usePlannerRecords } from '@/hooks/planner/usePlannerRecords';
 // A longer wallet would push the Add button off the screen, so it moves to the footer.
 const MAX_TICKET_COUNT_WITHOUT_FOOTER = 5;
 
-export default function TicketsScreen(): ReactNode {
+export default function TicketsRoute(): ReactNode {
   const tickets = usePlannerRecords('ticket');
   const [isFormOpen, setIsFormOpen] = useState(false);
   const hasFooter = tickets.size > MAX_TICKET_COUNT_WITHOUT_FOOTER;

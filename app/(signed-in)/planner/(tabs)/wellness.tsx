@@ -10,7 +10,7 @@ import { HelpLinesRow } from '@/components/wellness/HelpLinesRow';
 import { SwingTrendCard } from '@/components/wellness/SwingTrendCard';
 import { useToday } from '@/hooks/useToday';
 
-export default function WellnessScreen(): ReactNode {
+export default function WellnessRoute(): ReactNode {
   const today = useToday();
   return (
     <PlannerScreen overline="Only you see this" title="Wellness">

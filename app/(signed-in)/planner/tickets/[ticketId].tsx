@@ -11,11 +11,11 @@ import { navigateBack } from '@/components/ui/ScreenHeader';
 import { getTicketStatus } from '@/domain/ticketStatus';
 import { usePlannerRecord } from '@/hooks/planner/usePlannerRecords';
 import { useToday } from '@/hooks/useToday';
-import { deleteRecordWithUndo } from '@/store/undoableDeletion';
+import { deleteRecordWithUndo } from '@/store/undoablePlannerWrites';
 
 const WALLET_PATH = '/planner/tickets';
 
-export default function TicketScreen(): ReactNode {
+export default function TicketRoute(): ReactNode {
   const { ticketId } = useLocalSearchParams<{ ticketId: string }>();
   const ticket = usePlannerRecord('ticket', ticketId);
   const today = useToday();
@@ -44,7 +44,7 @@ export default function TicketScreen(): ReactNode {
         variant="secondary"
         onPress={() => {
           navigateBack(WALLET_PATH);
-          void deleteRecordWithUndo('ticket', ticketId, ticket, ticket.name);
+          void deleteRecordWithUndo('ticket', ticketId, ticket.name);
         }}
       />
       <Button

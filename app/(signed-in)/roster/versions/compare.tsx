@@ -13,7 +13,7 @@ import { formatQuarter } from '@/domain/quarter';
 import { useQuarterParam } from '@/hooks/versions/useQuarterParam';
 import { useVersionListQuery } from '@/hooks/versions/useVersions';
 
-export default function CompareVersionsScreen(): ReactNode {
+export default function CompareVersionsRoute(): ReactNode {
   const quarterStart = useQuarterParam();
   const { from, to } = useLocalSearchParams<{ from?: string; to?: string }>();
   const query = useVersionListQuery(quarterStart);

@@ -6,7 +6,7 @@ import { QuarterStepper } from '@/components/versions/QuarterStepper';
 import { VersionList } from '@/components/versions/VersionList';
 import { useQuarterParam } from '@/hooks/versions/useQuarterParam';
 
-export default function VersionsScreen(): ReactNode {
+export default function VersionsRoute(): ReactNode {
   const quarterStart = useQuarterParam();
   return (
     <RosterScreen

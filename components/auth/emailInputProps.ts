@@ -1,9 +1,0 @@
-import type { TextFieldProps } from '@/components/ui/TextField';
-
-export const EMAIL_INPUT_PROPS: TextFieldProps = {
-  label: 'Email',
-  inputMode: 'email',
-  autoComplete: 'email',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-};
