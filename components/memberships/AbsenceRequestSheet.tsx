@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { AbsenceFields } from '@/components/absences/AbsenceFields';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FooterSummary } from '@/components/ui/FooterSummary';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Sheet } from '@/components/ui/Sheet';
 import { countDayCodes } from '@/domain/dayCodeRange';
 import { resolveBaseDayCodes } from '@/domain/schedule';
@@ -85,9 +85,7 @@ export function AbsenceRequestSheet({
         </FooterSummary>
       }
     >
-      {!isOnline && (
-        <Banner tone="warning" icon="cloud-off-outline" message={text.offlineMessage} />
-      )}
+      {!isOnline && <OfflineBanner message={text.offlineMessage} />}
       <AbsenceFields form={form} today={today} notePlaceholder="Your site sees this" />
     </Sheet>
   );

@@ -1,10 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 
 import { OwnAbsenceList } from '@/components/memberships/OwnAbsenceList';
 import { RosterChangesBanner } from '@/components/memberships/RosterChangesBanner';
 import { ShiftQuestionCard } from '@/components/memberships/ShiftQuestionCard';
 import { TicketSharingList } from '@/components/memberships/TicketSharingList';
-import { JoinSiteForm } from '@/components/sites/JoinSiteForm';
 import { HeroPanel } from '@/components/ui/HeroPanel';
 import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
@@ -12,9 +12,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { getRangeEndDate } from '@/domain/dayCodeRange';
+import { buildPastDayWrites } from '@/domain/siteRoster';
+import { useSchedule } from '@/hooks/calendar/useSchedule';
 import { useLeaveSiteMutation } from '@/hooks/memberships/useMembershipMutations';
 import { useFollowedMembership } from '@/hooks/memberships/useMemberships';
-import { updatePreferences } from '@/store/plannerWrites';
+import { useToday } from '@/hooks/useToday';
+import { savePlannerRecords, updatePreferences } from '@/store/plannerWrites';
 import { requestConfirmation, showErrorToast } from '@/store/useOverlayStore';
 import type { Membership } from '@/types/memberships';
 import { formatDate } from '@/utils/formatDate';
@@ -26,6 +29,15 @@ interface MembershipProps {
 function FollowRosterRow({ membership }: MembershipProps): ReactNode {
   const followedMembership = useFollowedMembership();
   const isFollowed = followedMembership === membership;
+  const schedule = useSchedule();
+  const today = useToday();
+
+  async function setFollowed(isOn: boolean): Promise<void> {
+    if (isOn && followedMembership)
+      await savePlannerRecords(buildPastDayWrites(schedule, membership.roster, today));
+    await updatePreferences({ followedSiteId: isOn ? membership.siteId : null });
+  }
+
   return (
     <SwitchRow
       title="Follow site roster"
@@ -35,9 +47,7 @@ function FollowRosterRow({ membership }: MembershipProps): ReactNode {
           : 'Fills your calendar, pay and share link'
       }
       value={isFollowed}
-      onChange={(isOn) =>
-        updatePreferences({ followedSiteId: isOn ? membership.siteId : null }).catch(showErrorToast)
-      }
+      onChange={(isOn) => setFollowed(isOn).catch(showErrorToast)}
     />
   );
 }
@@ -69,7 +79,6 @@ function LeaveSiteRow({ membership }: MembershipProps): ReactNode {
 
 export function MembershipDetails({ membership }: MembershipProps): ReactNode {
   const { siteName, role, crewName, roster, questions } = membership;
-  const [isJoining, setIsJoining] = useState(false);
   return (
     <>
       <HeroPanel
@@ -97,10 +106,9 @@ export function MembershipDetails({ membership }: MembershipProps): ReactNode {
         <ListRow
           icon="link-plus"
           title="Join another site"
-          onPress={() => setIsJoining(!isJoining)}
+          onPress={() => router.push('/planner/join-site')}
         />
       </ListCard>
-      {isJoining && <JoinSiteForm />}
     </>
   );
 }

@@ -1,4 +1,5 @@
-import { differsFromRoster, listUnseenChanges } from '@/domain/siteRoster';
+import { buildPastDayWrites, differsFromRoster, listUnseenChanges } from '@/domain/siteRoster';
+import { createDayEntry } from '@/test/support/patterns';
 import type { DayCode } from '@/types/calendar';
 
 function createChange(fromDayCode: DayCode, toDayCode: DayCode, publishDate: string) {
@@ -42,3 +43,19 @@ it.each([
     expect(differsFromRoster(schedule, '2027-03-20')).toBe(expected);
   },
 );
+
+it("buildPastDayWrites skips edited days, unrostered days and the next roster's days", () => {
+  const schedule = {
+    patterns: [],
+    dayEntries: new Map([['2027-03-01', createDayEntry({ type: 'sick' })]]),
+    followedRoster: { startDate: '2027-03-01', dayCodes: 'D-DD' },
+  };
+
+  const writes = buildPastDayWrites(
+    schedule,
+    { startDate: '2027-03-04', dayCodes: 'N' },
+    '2027-03-09',
+  );
+
+  expect(writes.map(({ key }) => key)).toEqual(['2027-03-03']);
+});

@@ -6,6 +6,7 @@ import {
   createAbsence,
   createMembership,
   createShiftQuestion,
+  FOLLOW_SITE_WRITE,
   mockMembership,
 } from '@/test/support/membershipFactories';
 import { getPlannerRecords, seedPlannerRecords } from '@/test/support/plannerRecords';
@@ -29,6 +30,14 @@ it('offers to join with an invitation when the user is on no site', async () => 
   expect(await screen.findByLabelText('Invitation link')).toBeOnTheScreen();
 });
 
+it('opens the invitation form for another site', async () => {
+  await openMyCrew();
+
+  await pressButton(/Join another site/);
+
+  expect(await screen.findByLabelText('Invitation link')).toBeOnTheScreen();
+});
+
 it('retries a failed first load', async () => {
   mockApi('GET /memberships', createErrorResponse(500, 'Server fault.'));
   await renderApp('/planner/my-crew');
@@ -40,16 +49,28 @@ it('retries a failed first load', async () => {
   expect(await screen.findByText('Red Hill Mine')).toBeOnTheScreen();
 });
 
-it('follows the selected one of two sites', async () => {
-  const otherMembership = createMembership({ siteId: 'site-2', siteName: 'Blue Lake' });
-  mockApi('GET /memberships', { memberships: [createMembership(), otherMembership] });
-  await renderApp('/planner/my-crew');
-  await screen.findByText('Fitter · A crew');
+describe('following a second site', () => {
+  beforeEach(async () => {
+    const roster = { startDate: '2027-03-09', dayCodes: 'DD' };
+    const otherMembership = createMembership({ siteId: 'site-2', siteName: 'Blue Lake', roster });
+    mockApi('GET /memberships', { memberships: [createMembership(), otherMembership] });
+    await seedPlannerRecords([FOLLOW_SITE_WRITE]);
+    await renderApp('/planner/my-crew');
+    await screen.findByText('Fitter · A crew');
 
-  await pickOption('Site', 'Blue Lake');
-  await fireEventAsync(screen.getByLabelText('Follow site roster'), 'valueChange', true);
+    await pickOption('Site', 'Blue Lake');
+    await fireEventAsync(screen.getByLabelText('Follow site roster'), 'valueChange', true);
+  });
 
-  expect(getPlannerRecords('preferences').get('default')?.followedSiteId).toBe('site-2');
+  it('replaces the first site', () => {
+    expect(getPlannerRecords('preferences').get('default')?.followedSiteId).toBe('site-2');
+  });
+
+  it("keeps the first site's past days as entries", () => {
+    expect([...getPlannerRecords('dayEntry')]).toEqual([
+      ['2027-03-08', { type: 'on', shiftType: 'night', hours: null, note: null }],
+    ]);
+  });
 });
 
 it.each([
