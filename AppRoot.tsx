@@ -1,16 +1,14 @@
 import '@/global.css';
 
-import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { type AppDependencies, AppDependenciesContext } from '@/hooks/useAppDependencies';
-
-const routeContext = require.context('./app');
+import { AppRouter } from '@/router/AppRouter';
 
 export function AppRoot({ dependencies }: { dependencies: AppDependencies }): ReactNode {
   return (
     <AppDependenciesContext value={dependencies}>
-      <ExpoRoot context={routeContext} />
+      <AppRouter />
     </AppDependenciesContext>
   );
 }

@@ -2,7 +2,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
 // A directory imports only those after it.
-const LAYERS = ['app', 'components', 'hooks', 'store', 'services', 'domain', 'types'];
+const LAYERS = ['router', 'app', 'components', 'hooks', 'store', 'services', 'domain', 'types'];
 
 const BARREL_IMPORTS = ['date-fns', '@expo/vector-icons', '@expo-google-fonts/lexend'].map(
   (name) => ({
@@ -39,7 +39,10 @@ module.exports = defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     ignores: ['test/**'],
-    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
   },
   ...LAYERS.map(createLayerConfig),
 ]);

@@ -1,12 +1,24 @@
 import { execSync } from 'node:child_process';
 
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
 import { API_URL, WEB_URL } from './test/e2e/support/urls';
 
 const chromiumPath =
   process.env.CHROMIUM_PATH ??
   execSync('command -v chromium || command -v chromium-browser || true').toString().trim();
+
+type WebServer = Exclude<PlaywrightTestConfig['webServer'], unknown[] | undefined>;
+
+/** Runs the npm script exportScript against API_URL, then serves its outputDirectory. */
+export function createWebServer(exportScript: string, outputDirectory: string): WebServer {
+  return {
+    command: `npm run ${exportScript} && npx serve ${outputDirectory} --single --no-clipboard --no-request-logging --listen tcp://${new URL(WEB_URL).host}`,
+    url: WEB_URL,
+    env: { EXPO_PUBLIC_API_URL: API_URL, NO_UPDATE_CHECK: '1' },
+    timeout: 900_000,
+  };
+}
 
 const testServers = [
   {
@@ -15,12 +27,7 @@ const testServers = [
     env: { WEB_APP_URL: WEB_URL } as Record<string, string>,
     gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 } as const,
   },
-  {
-    command: `expo export dev --platform web --output-dir dist && serve dev/dist --single --no-clipboard --no-request-logging --listen tcp://${new URL(WEB_URL).host}`,
-    url: WEB_URL,
-    env: { EXPO_PUBLIC_API_URL: API_URL, NO_UPDATE_CHECK: '1' },
-    timeout: 900_000,
-  },
+  createWebServer('export:dev', 'dev/dist/web'),
 ];
 
 export default defineConfig({

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,7 +8,9 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useAuthStore } from '@/store/useAuthStore';
 
 export default function NotFoundRoute(): ReactNode {
-  const homePath = useAuthStore((state) => (state.session ? '/' : '/sign-in'));
+  const isSignedIn = useAuthStore((state) => state.session !== null);
+  // A signed-out browser has not loaded the protected routes, so their paths also match this one.
+  if (!isSignedIn) return <Redirect href="/sign-in" />;
   return (
     <Screen header={<ScreenHeader overline="Flyday" title="Page not found" />}>
       <EmptyState
@@ -16,7 +18,7 @@ export default function NotFoundRoute(): ReactNode {
         title="There's nothing here"
         message="The link may be old or mistyped."
       >
-        <Button label="Go to Flyday" onPress={() => router.replace(homePath)} />
+        <Button label="Go to Flyday" onPress={() => router.replace('/')} />
       </EmptyState>
     </Screen>
   );

@@ -7,6 +7,8 @@ const repositoryRoot = path.resolve(__dirname, '..');
 /** projectRoot is the directory whose package.json names the entry point. */
 module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
+  // An export inlines this variable, but Metro's cache key does not include it.
+  config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
   config.watchFolders = [repositoryRoot];
   config.resolver.blockList = [
     config.resolver.blockList,

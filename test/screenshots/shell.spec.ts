@@ -33,7 +33,14 @@ for (const side of ['planner', 'roster']) {
 }
 
 test('not found', async ({ page }) => {
-  await page.goto('/missing');
+  await openApp(page, await signInSeedUser('worker'), '/missing');
   await expect(page.getByText('Page not found')).toBeVisible();
   await captureScreen(page, 'not-found');
+});
+
+test('failed download of the signed-in routes', async ({ page }) => {
+  await page.route(/FullRouter/, (route) => route.abort());
+  await openApp(page, await signInSeedUser('worker'));
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'app-download-failed');
 });

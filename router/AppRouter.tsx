@@ -1,0 +1,1 @@
+export { FullRouter as AppRouter } from '@/router/FullRouter';
