@@ -4,13 +4,15 @@ import { API_URL } from '@/config/serverUrl';
 import type { SiteEvent } from '@/types/sites';
 
 const POLL_INTERVAL_MS = 15_000;
+// A socket stays connected while the server's Redis is down, but misses other processes' events.
+const CONNECTED_POLL_INTERVAL_MS = 120_000;
 
 interface SiteSubscription {
   token: string;
   siteId: string;
   onEvent: (eventName: SiteEvent['name']) => void;
   onConnectionChange: (isConnected: boolean) => void;
-  /** Called every POLL_INTERVAL_MS while the socket is disconnected. */
+  /** Called every POLL_INTERVAL_MS while the socket is disconnected, and less often otherwise. */
   onPoll: () => void;
 }
 
@@ -45,9 +47,13 @@ export function subscribeToSite({
     onPoll();
     reconnectIfClosed();
   }, POLL_INTERVAL_MS);
+  const connectedPollIntervalId = setInterval(() => {
+    if (socket.connected) onPoll();
+  }, CONNECTED_POLL_INTERVAL_MS);
 
   return () => {
     clearInterval(pollIntervalId);
+    clearInterval(connectedPollIntervalId);
     socket.off('disconnect');
     socket.disconnect();
   };

@@ -52,12 +52,20 @@ test('events during a request cause one more request', async () => {
   expect(requests).toHaveLength(2);
 });
 
-test('a connected client does not poll', async () => {
+test('a connected client does not poll every 15 seconds', async () => {
   const requests = mockCrew(CHANGED_MEMBERS);
 
   await advanceTime(45_000);
 
   expect(requests).toHaveLength(0);
+});
+
+test('a connected client shows a change whose event was lost within 2 minutes', async () => {
+  mockCrew(CHANGED_MEMBERS);
+
+  await advanceTime(120_000);
+
+  expect(await screen.findByText('Cody Ngata')).toBeVisible();
 });
 
 test('a disconnected client polls every 15 seconds', async () => {
