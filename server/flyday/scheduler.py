@@ -10,6 +10,7 @@ from flyday.attendance.jobs import mark_overdue_requests, send_due_requests
 from flyday.auth.cleanup import delete_expired_credentials
 from flyday.backfill.offers import advance_all_rounds
 from flyday.clock import get_current_time
+from flyday.database import isolate_transaction
 from flyday.messaging.delivery import deliver_due_messages
 from flyday.messaging.outbox import delete_old_messages
 from flyday.notifications.delivery import deliver_due_notifications
@@ -34,7 +35,8 @@ JOB_INTERVALS: dict[Callable[[], None], timedelta] = {
 
 
 def run_job(app: Flask, job: Callable[[], None]) -> None:
-    with app.app_context():
+    # APScheduler would log an exception's message, which can hold personal data.
+    with app.app_context(), isolate_transaction(f"job={job.__name__}"):
         job()
 
 

@@ -11,6 +11,7 @@ from sqlalchemy import delete
 from flyday.auth.models import SocketConnection
 from flyday.auth.sessions import authenticate_token, close_sockets
 from flyday.database import db
+from flyday.exception_log import log_exception
 from flyday.realtime import get_site_room, socketio
 from flyday.schemas import ApiModel
 from flyday.sites.access import find_site_access
@@ -64,6 +65,13 @@ def close_site_sockets(site_id: UUID, user_id: UUID) -> None:
     close_sockets(SocketConnection.site_id == site_id, SocketConnection.user_id == user_id)
 
 
+def handle_socket_error(error: BaseException) -> bool:
+    """Return False, which refuses the socket if error came from connect_socket."""
+    log_exception(error, "a socket")
+    return False
+
+
 def register_socket_handlers() -> None:
+    socketio.on_error_default(handle_socket_error)
     socketio.on_event("connect", connect_socket)
     socketio.on_event("disconnect", disconnect_socket)
