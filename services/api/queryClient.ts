@@ -1,15 +1,24 @@
-import { type Query, QueryClient } from '@tanstack/react-query';
+import { type Query, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { ApiError } from '@/services/api/errors';
 
 export const QUERY_CACHE_LIFETIME_MS = 21 * 24 * 60 * 60 * 1000;
 const MAX_RETRY_COUNT = 1;
+const ACCESS_LOST_STATUSES = [403, 404];
 
-function isRefusal(error: unknown): boolean {
+function isRefusal(error: Error): boolean {
   return error instanceof ApiError && error.status >= 400 && error.status < 500;
 }
 
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    // A failed query keeps its data, which would show a revoked calendar again without signal.
+    onError: (error, query) => {
+      if (error instanceof ApiError && ACCESS_LOST_STATUSES.includes(error.status)) {
+        query.setState({ data: undefined });
+      }
+    },
+  }),
   defaultOptions: {
     queries: {
       gcTime: QUERY_CACHE_LIFETIME_MS,
@@ -20,7 +29,7 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
     // The default drops a query whose last refetch failed, as it does when signal fades.
     dehydrate: {
-      shouldDehydrateQuery: ({ state }) => state.data !== undefined && !isRefusal(state.error),
+      shouldDehydrateQuery: ({ state }) => state.data !== undefined,
     },
   },
 });

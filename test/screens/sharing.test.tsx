@@ -144,6 +144,19 @@ describe('home viewer', () => {
     expect(await screen.findByText('This calendar is not shared')).toBeOnTheScreen();
     expect(screen.queryByText('Home in 6 days')).toBeNull();
   });
+
+  test('keeps a revoked calendar hidden when a later request fails', async () => {
+    await openLink();
+    await screen.findByText('Home in 6 days');
+    mockNotShared();
+    await act(() => queryClient.refetchQueries());
+
+    mockApi(CALENDAR_ROUTE, createErrorResponse(429, 'Too many requests.'));
+    await act(() => queryClient.refetchQueries());
+
+    expect(await screen.findByText('Too many requests.')).toBeOnTheScreen();
+    expect(screen.queryByText('Home in 6 days')).toBeNull();
+  });
 });
 
 describe('Home together', () => {
