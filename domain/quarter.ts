@@ -60,3 +60,8 @@ export function formatQuarterMonths(date: CalendarDate): string {
 export function formatQuarter(date: CalendarDate): string {
   return `Q${getQuarterIndex(date) + 1} · ${formatQuarterMonths(date)}`;
 }
+
+/** Returns the route of the roster grid for the quarter that holds date. */
+export function getGridPath(date: CalendarDate): string {
+  return `/roster/grid?quarter=${getQuarterStart(date)}`;
+}

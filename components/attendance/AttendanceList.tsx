@@ -11,9 +11,9 @@ import { Button } from '@/components/ui/Button';
 import { type CardSection, CardSectionList } from '@/components/ui/CardSectionList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
-import { SIDE_HOME_PATHS } from '@/constants/navigation';
 import { filterByStatus, groupAttendance } from '@/domain/attendance';
 import { matchesMemberSearch } from '@/domain/memberSearch';
+import { getGridPath } from '@/domain/quarter';
 import { useAttendanceActions } from '@/hooks/attendance/useAttendanceActions';
 import { invalidateSiteQueries } from '@/services/api/queryClient';
 import type { Attendance, AttendanceEntry, AttendanceStatus } from '@/types/attendance';
@@ -27,7 +27,7 @@ function EmptyAttendance({ attendance }: { attendance: Attendance }): ReactNode 
     <Button
       label="Open the roster grid"
       variant="accent"
-      onPress={() => router.navigate(SIDE_HOME_PATHS.roster)}
+      onPress={() => router.navigate(getGridPath(attendance.date))}
     />
   );
   if (attendance.entries.length > 0) {

@@ -14,7 +14,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { QueryFallback } from '@/components/ui/QueryContent';
 import { CONTENT_COLUMN_STYLE } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { formatQuarterMonths, getQuarterStart } from '@/domain/quarter';
+import { formatQuarterMonths, getGridPath } from '@/domain/quarter';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import type { CalendarDate } from '@/types/calendar';
 import type { FlyList } from '@/types/reports';
@@ -50,10 +50,7 @@ function EmptyFlyList({
       title="No published roster"
       message={`The fly list fills in once the ${formatQuarterMonths(flyList.date)} roster is published.`}
     >
-      <Button
-        label="Go to the grid"
-        onPress={() => router.dismissTo(`/roster/grid?quarter=${getQuarterStart(flyList.date)}`)}
-      />
+      <Button label="Go to the grid" onPress={() => router.dismissTo(getGridPath(flyList.date))} />
     </EmptyState>
   );
 }

@@ -10,7 +10,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { CONTENT_COLUMN_STYLE } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { VersionCard } from '@/components/versions/VersionCard';
-import { formatQuarterMonths } from '@/domain/quarter';
+import { formatQuarterMonths, getGridPath } from '@/domain/quarter';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { useVersionListQuery } from '@/hooks/versions/useVersions';
 import type { CalendarDate } from '@/types/calendar';
@@ -19,7 +19,7 @@ export function VersionList({ quarterStart }: { quarterStart: CalendarDate }): R
   const query = useVersionListQuery(quarterStart);
   const refreshControl = usePullToRefresh(query.refetch);
   const draftNumber = query.data?.draftNumber;
-  const openGrid = (): void => router.dismissTo(`/roster/grid?quarter=${quarterStart}`);
+  const openGrid = (): void => router.dismissTo(getGridPath(quarterStart));
   return (
     <FlashList
       tabIndex={0}

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
+import { getGridPath } from '@/domain/quarter';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { apiClient, getResponseData } from '@/services/api/client';
 import { invalidateSiteQueries } from '@/services/api/queryClient';
@@ -33,7 +34,7 @@ export function useRestoreVersion(): ApiMutation<void, RosterVersion> {
         params: { path: { siteId, versionId: version.id } },
       });
       await invalidateSiteQueries();
-      router.dismissTo(`/roster/grid?quarter=${version.quarterStart}`);
+      router.dismissTo(getGridPath(version.quarterStart));
       showToast({ message: `Draft started from version ${version.number}.` });
     },
     onError: (error) => showErrorToast(error),

@@ -209,6 +209,16 @@ test('with nothing published the screen leads to the grid', async () => {
   expect(app.getPathname()).toBe('/roster/grid');
 });
 
+test("an unpublished date leads to its own quarter's grid", async () => {
+  const { app } = await openAttendance(
+    createAttendance([], { date: '2027-04-02', isPublished: false }),
+  );
+
+  await pressButton('Open the roster grid');
+
+  expect(app.getSearchParams()).toEqual({ quarter: '2027-04-01' });
+});
+
 test('the screen says when WhatsApp is not set up', async () => {
   await openAttendance(createAttendance([PENDING_ENTRY], { hasMessageChannel: false }));
 

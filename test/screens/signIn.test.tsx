@@ -77,9 +77,15 @@ test('a 401 returns to Sign-in', async () => {
 });
 
 test('an unknown link offers a way back', async () => {
-  await renderApp('/missing', { session: null });
+  await renderApp('/missing');
 
   await pressButton('Go to Flyday');
+
+  expect(await screen.findByRole('button', { name: 'Use this swing' })).toBeOnTheScreen();
+});
+
+test('an unknown link opens Sign-in for a signed-out user', async () => {
+  await renderApp('/missing', { session: null });
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });

@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { VersionDiff } from '@/components/versions/VersionDiff';
 import { VersionPicker } from '@/components/versions/VersionPicker';
-import { formatQuarter } from '@/domain/quarter';
+import { formatQuarter, getGridPath } from '@/domain/quarter';
 import { useQuarterParam } from '@/hooks/versions/useQuarterParam';
 import { useVersionListQuery } from '@/hooks/versions/useVersions';
 
@@ -36,7 +36,7 @@ export default function CompareVersionsRoute(): ReactNode {
             >
               <Button
                 label="Go to the grid"
-                onPress={() => router.dismissTo(`/roster/grid?quarter=${quarterStart}`)}
+                onPress={() => router.dismissTo(getGridPath(quarterStart))}
               />
             </EmptyState>
           )}
