@@ -1,11 +1,11 @@
-import { countDaysBetween, DAYS_PER_WEEK, listWeekDates } from '@/domain/calendarDate';
+import { addDays, DAYS_PER_WEEK, listWeekDates } from '@/domain/calendarDate';
 import type { CalendarDate } from '@/types/calendar';
 import type { Habit, HabitLog } from '@/types/planner';
 
 export interface TrackedHabit {
   habitId: string;
   habit: Habit;
-  doneDates: CalendarDate[];
+  isDoneOn: (date: CalendarDate) => boolean;
 }
 
 export interface Streak {
@@ -31,15 +31,12 @@ export function listTrackedHabits(
   habits: ReadonlyMap<string, Habit>,
   logs: ReadonlyMap<string, HabitLog>,
 ): TrackedHabit[] {
-  const trackedHabitsById = new Map<string, TrackedHabit>();
-  habits.forEach((habit, habitId) =>
-    trackedHabitsById.set(habitId, { habitId, habit, doneDates: [] }),
-  );
-  logs.forEach(({ done }, key) => {
-    const { habitId, date } = parseHabitLogKey(key);
-    if (done) trackedHabitsById.get(habitId)?.doneDates.push(date);
-  });
-  return Array.from(trackedHabitsById.values()).sort(
+  const trackedHabits = Array.from(habits, ([habitId, habit]) => ({
+    habitId,
+    habit,
+    isDoneOn: (date: CalendarDate) => logs.get(getHabitLogKey(habitId, date))?.done ?? false,
+  }));
+  return trackedHabits.sort(
     (first, second) => Date.parse(first.habit.createdAt) - Date.parse(second.habit.createdAt),
   );
 }
@@ -53,26 +50,17 @@ function countMetPeriods(isPeriodMet: (periodsAgo: number) => boolean): number {
 
 /** A daily habit counts days in a row. Any other counts weeks in a row that met targetPerWeek. */
 export function calculateStreak(
-  doneDates: CalendarDate[],
+  isDoneOn: TrackedHabit['isDoneOn'],
   targetPerWeek: number,
   today: CalendarDate,
 ): Streak {
-  const isDaily = targetPerWeek === DAYS_PER_WEEK;
-  const period = isDaily
-    ? { dayCount: 1, endDate: today, target: 1 }
-    : {
-        dayCount: DAYS_PER_WEEK,
-        endDate: listWeekDates(today)[DAYS_PER_WEEK - 1],
-        target: targetPerWeek,
-      };
-
-  const doneCounts = new Map<number, number>();
-  for (const date of doneDates) {
-    const periodsAgo = Math.floor(countDaysBetween(date, period.endDate) / period.dayCount);
-    doneCounts.set(periodsAgo, (doneCounts.get(periodsAgo) ?? 0) + 1);
+  if (targetPerWeek === DAYS_PER_WEEK) {
+    const isDayMet = (daysAgo: number): boolean => isDoneOn(addDays(today, -daysAgo));
+    return { length: countMetPeriods(isDayMet), unit: 'day' };
   }
-  const length = countMetPeriods(
-    (periodsAgo) => (doneCounts.get(periodsAgo) ?? 0) >= period.target,
-  );
-  return { length, unit: isDaily ? 'day' : 'week' };
+  function isWeekMet(weeksAgo: number): boolean {
+    const weekDates = listWeekDates(addDays(today, -weeksAgo * DAYS_PER_WEEK));
+    return weekDates.filter(isDoneOn).length >= targetPerWeek;
+  }
+  return { length: countMetPeriods(isWeekMet), unit: 'week' };
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { DayCounter } from '@/components/calendar/DayCounter';
@@ -39,7 +39,10 @@ interface CountdownHeroProps {
   isShared?: boolean;
 }
 
-export function CountdownHero({ getDayCode, isShared }: CountdownHeroProps): ReactNode {
+export const CountdownHero = memo(function CountdownHero({
+  getDayCode,
+  isShared,
+}: CountdownHeroProps): ReactNode {
   const today = useToday();
   const status = useMemo(() => getSwingStatus(getDayCode, today), [getDayCode, today]);
   const { overline, event, caption } = describeCountdown(status);
@@ -69,4 +72,4 @@ export function CountdownHero({ getDayCode, isShared }: CountdownHeroProps): Rea
       {status.progress && <ProgressBar {...status.progress} />}
     </HeroPanel>
   );
-}
+});

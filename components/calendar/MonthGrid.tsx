@@ -20,6 +20,7 @@ interface DaySource {
 
 // Calendar passes no custom props to its dayComponent.
 const DaySourceContext = createContext<(DaySource & { today: CalendarDate }) | null>(null);
+const MemoizedCalendar = memo(Calendar);
 const MemoizedDayCell = memo(DayCell);
 
 function MonthDay({ date }: { date?: DateData }): ReactNode {
@@ -59,7 +60,7 @@ export function MonthGrid({ monthStartDate, onSwipe, ...daySource }: MonthGridPr
   return (
     <View {...swipeHandlers} className="web:touch-pan-y web:select-none">
       <DaySourceContext value={{ ...daySource, today }}>
-        <Calendar
+        <MemoizedCalendar
           initialDate={monthStartDate}
           firstDay={1}
           hideExtraDays

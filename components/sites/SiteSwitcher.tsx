@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -56,7 +56,7 @@ function SiteListSheet({ onClose }: { onClose: () => void }): ReactNode {
 }
 
 /** The header overline that names the current site and opens the list of sites. */
-export function SiteSwitcher(): ReactNode {
+export const SiteSwitcher = memo(function SiteSwitcher(): ReactNode {
   const site = useCurrentSite();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -75,4 +75,4 @@ export function SiteSwitcher(): ReactNode {
       {isOpen && <SiteListSheet onClose={() => setIsOpen(false)} />}
     </>
   );
-}
+});

@@ -15,17 +15,17 @@ const WEEKS_PER_PAGE = 4;
 
 interface HabitHistoryGridProps {
   habitId: string;
-  doneDates: CalendarDate[];
+  isDoneOn: (date: CalendarDate) => boolean;
   today: CalendarDate;
 }
 
 function DayCheckbox({
   habitId,
-  doneDates,
+  isDoneOn,
   today,
   date,
 }: HabitHistoryGridProps & { date: CalendarDate }): ReactNode {
-  const isDone = doneDates.includes(date);
+  const isDone = isDoneOn(date);
   return (
     <Touchable
       role="checkbox"

@@ -16,9 +16,9 @@ interface HabitRowProps extends TrackedHabit {
   onOpen: () => void;
 }
 
-export function HabitRow({ habitId, habit, doneDates, today, onOpen }: HabitRowProps): ReactNode {
+export function HabitRow({ habitId, habit, isDoneOn, today, onOpen }: HabitRowProps): ReactNode {
   const { name, targetPerWeek } = habit;
-  const isDoneToday = doneDates.includes(today);
+  const isDoneToday = isDoneOn(today);
   const recentDates = listDates(addDays(today, 1 - DAYS_PER_WEEK), today);
   return (
     <View className="flex-row items-center pr-3.5">
@@ -31,14 +31,14 @@ export function HabitRow({ habitId, habit, doneDates, today, onOpen }: HabitRowP
             {name}
           </AppText>
           <AppText variant="caption" color="secondary">
-            {formatHabitSummary(targetPerWeek, calculateStreak(doneDates, targetPerWeek, today))}
+            {formatHabitSummary(targetPerWeek, calculateStreak(isDoneOn, targetPerWeek, today))}
           </AppText>
         </View>
         <View className="flex-row gap-0.5">
           {recentDates.map((date) => (
             <View
               key={date}
-              className={clsx('h-5 w-2', doneDates.includes(date) ? 'bg-leave' : 'bg-muted')}
+              className={clsx('h-5 w-2', isDoneOn(date) ? 'bg-leave' : 'bg-muted')}
             />
           ))}
         </View>

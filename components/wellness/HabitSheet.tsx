@@ -20,13 +20,13 @@ interface HabitSheetProps extends TrackedHabit {
 export function HabitSheet({
   habitId,
   habit,
-  doneDates,
+  isDoneOn,
   today,
   onClose,
 }: HabitSheetProps): ReactNode {
   const [isFormOpen, setIsFormOpen] = useState(false);
-  const streak = calculateStreak(doneDates, habit.targetPerWeek, today);
-  const weekDoneCount = listWeekDates(today).filter((date) => doneDates.includes(date)).length;
+  const streak = calculateStreak(isDoneOn, habit.targetPerWeek, today);
+  const weekDoneCount = listWeekDates(today).filter(isDoneOn).length;
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -65,7 +65,7 @@ export function HabitSheet({
           },
         ]}
       />
-      <HabitHistoryGrid habitId={habitId} doneDates={doneDates} today={today} />
+      <HabitHistoryGrid habitId={habitId} isDoneOn={isDoneOn} today={today} />
       {isFormOpen && (
         <HabitFormSheet habitId={habitId} habit={habit} onClose={() => setIsFormOpen(false)} />
       )}

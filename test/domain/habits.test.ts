@@ -3,7 +3,7 @@ import { calculateStreak, listTrackedHabits } from '@/domain/habits';
 /** 1 March 2027 is a Monday. */
 function calculateMarchStreak(targetPerWeek: number, doneDays: number[], today: string) {
   const doneDates = doneDays.map((day) => `2027-03-${String(day).padStart(2, '0')}`);
-  return calculateStreak(doneDates, targetPerWeek, today);
+  return calculateStreak((date) => doneDates.includes(date), targetPerWeek, today);
 }
 
 test('a target of 3, done Monday, Wednesday and Friday, keeps its streak', () => {
@@ -47,5 +47,7 @@ test("a habit's done dates leave out unticked days and other habits", () => {
     ['swim:2027-03-03', { done: true }],
   ]);
 
-  expect(listTrackedHabits(habits, logs)[0].doneDates).toEqual(['2027-03-01']);
+  const [{ isDoneOn }] = listTrackedHabits(habits, logs);
+
+  expect(['2027-03-01', '2027-03-02', '2027-03-03'].filter(isDoneOn)).toEqual(['2027-03-01']);
 });
