@@ -28,9 +28,10 @@ export function AttendanceToolbar({ date, onDateChange }: AttendanceToolbarProps
   ];
   const isOtherDate = options.every((option) => option.value !== date);
   return (
-    <View className="flex-row items-center justify-between gap-1">
+    <View className="flex-row flex-wrap items-center justify-between gap-1">
       <View className="shrink flex-row">
         <SegmentedControl
+          isCompact
           label="Day"
           optionRole="tab"
           options={options}

@@ -61,6 +61,7 @@ function CalendarHeader({ view }: { view: CalendarView }): ReactNode {
         />
       </View>
       <SegmentedControl
+        isCompact
         label="Calendar view"
         optionRole="tab"
         options={MODE_OPTIONS}

@@ -38,7 +38,7 @@ function PublishedVersion({ version, rows, headcounts }: RosterVersionDetail): R
           />
           <View className="flex-row items-center gap-2">
             <GridSearch view={view} />
-            {isWide && <ZoomControl view={view} className="ml-auto" />}
+            {isWide && <ZoomControl view={view} isCompact className="ml-auto" />}
           </View>
         </>
       }

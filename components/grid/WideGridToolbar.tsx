@@ -37,7 +37,7 @@ export function WideGridToolbar({ workspace }: { workspace: RosterWorkspace }): 
       <QuarterButton quarterStart={rosterKey.quarterStart} offset={-1} />
       <QuarterButton quarterStart={rosterKey.quarterStart} offset={1} />
       <GridSearch view={view} />
-      <ZoomControl view={view} className="ml-auto" />
+      <ZoomControl view={view} isCompact className="ml-auto" />
       <Button
         label="Apply preset"
         variant="secondary"

@@ -10,9 +10,11 @@ const ZOOM_OPTIONS = [
 
 export function ZoomControl({
   view,
+  isCompact,
   className,
 }: {
   view: GridView;
+  isCompact?: boolean;
   className?: string;
 }): ReactNode {
   return (
@@ -21,6 +23,7 @@ export function ZoomControl({
       options={ZOOM_OPTIONS}
       value={view.zoom}
       onChange={view.setZoom}
+      isCompact={isCompact}
       className={className}
     />
   );

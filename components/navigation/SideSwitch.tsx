@@ -5,7 +5,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { type Side, SIDE_HOME_PATHS, SIDE_OPTIONS } from '@/constants/navigation';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 
-export function SideSwitch({ side }: { side: Side }): ReactNode {
+export function SideSwitch({ side, isCompact }: { side: Side; isCompact?: boolean }): ReactNode {
   function openSide(selectedSide: Side): void {
     if (selectedSide !== side) router.dismissTo(SIDE_HOME_PATHS[selectedSide]);
   }
@@ -13,6 +13,7 @@ export function SideSwitch({ side }: { side: Side }): ReactNode {
     <SegmentedControl
       label="Side"
       optionRole="tab"
+      isCompact={isCompact}
       options={SIDE_OPTIONS}
       value={side}
       onChange={openSide}
@@ -22,5 +23,5 @@ export function SideSwitch({ side }: { side: Side }): ReactNode {
 
 /** The switch in a tab screen's header. On a wide screen the sidebar has it instead. */
 export function HeaderSideSwitch({ side }: { side: Side }): ReactNode {
-  return useIsWideLayout() ? null : <SideSwitch side={side} />;
+  return useIsWideLayout() ? null : <SideSwitch side={side} isCompact />;
 }

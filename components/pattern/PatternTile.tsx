@@ -23,10 +23,18 @@ export function PatternTile({ title, caption, isSelected, onPress }: PatternTile
       )}
       onPress={onPress}
     >
-      <AppText variant="heading" color={isSelected ? 'on-hero' : 'foreground'}>
+      <AppText
+        variant="heading"
+        color={isSelected ? 'on-hero' : 'foreground'}
+        maxFontSizeMultiplier={1.25}
+      >
         {title}
       </AppText>
-      <AppText variant="caption" color={isSelected ? 'accent' : 'secondary'}>
+      <AppText
+        variant="caption"
+        color={isSelected ? 'accent' : 'secondary'}
+        maxFontSizeMultiplier={1.5}
+      >
         {caption}
       </AppText>
     </Touchable>

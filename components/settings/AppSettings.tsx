@@ -30,7 +30,7 @@ function SegmentedRow<Value extends string>(props: SegmentedRowProps<Value>): Re
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2 px-3.5 py-2.5">
       <AppText weight="semibold">{props.label}</AppText>
-      <SegmentedControl {...props} className="min-w-[192px]" />
+      <SegmentedControl {...props} isCompact />
     </View>
   );
 }

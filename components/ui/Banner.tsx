@@ -29,7 +29,7 @@ export function Banner({
       </AppText>
       {action && (
         <Touchable
-          className="min-h-11 min-w-11 items-center justify-center"
+          className="min-h-11 min-w-11 max-w-[40%] items-center justify-center"
           onPress={action.onPress}
         >
           <AppText variant="caption" weight="bold" color={foreground} className="underline">

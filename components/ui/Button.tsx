@@ -55,6 +55,7 @@ export function Button({
         variant={isCompact ? 'caption' : 'body'}
         weight="bold"
         color={color}
+        maxFontSizeMultiplier={1.5}
         className="shrink text-center"
       >
         {label}

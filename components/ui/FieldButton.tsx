@@ -33,7 +33,8 @@ export function FieldButton({
     >
       <AppText
         color={isPlaceholder ? 'placeholder' : 'foreground'}
-        numberOfLines={1}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.6}
         className="flex-1"
       >
         {text}

@@ -15,8 +15,10 @@ export function FooterSummary({ title, caption, children }: FooterSummaryProps):
   return (
     <View className="flex-row items-center gap-3">
       <View aria-live="polite" className="flex-1">
-        <AppText variant="heading">{title}</AppText>
-        <AppText variant="caption" color="secondary">
+        <AppText variant="heading" maxFontSizeMultiplier={1.3}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.3}>
           {caption}
         </AppText>
       </View>

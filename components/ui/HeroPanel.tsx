@@ -23,8 +23,8 @@ export function HeroPanel({
 }: HeroPanelProps): ReactNode {
   return (
     <View className="gap-3 border-b-4 border-accent bg-hero p-4">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1 gap-0.5">
+      <View className="flex-row flex-wrap items-center gap-3">
+        <View className="min-w-[50%] flex-1 gap-0.5">
           <AppText variant="overline" color="accent">
             {overline}
           </AppText>

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 
 export function SectionHeader({ title, action }: { title: string; action?: ReactNode }): ReactNode {
   return (
-    <View className="flex-row items-center justify-between gap-3 pt-1">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 pt-1">
       <AppText
         role="heading"
         aria-level={2}

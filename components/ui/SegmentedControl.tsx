@@ -17,6 +17,8 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
   /** tab switches what the screen shows; radio picks a value. */
   optionRole?: 'radio' | 'tab';
+  /** Required beside other content: on a phone, options that grow take the whole row. */
+  isCompact?: boolean;
   className?: string;
 }
 
@@ -26,6 +28,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
   optionRole = 'radio',
+  isCompact,
   className,
 }: SegmentedControlProps<Value>): ReactNode {
   const isTabList = optionRole === 'tab';
@@ -44,7 +47,8 @@ export function SegmentedControl<Value extends string | number>({
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}
             className={clsx(
-              'min-h-11 min-w-11 shrink grow items-center justify-center px-3',
+              'min-h-11 min-w-11 shrink items-center justify-center px-3',
+              !isCompact && 'grow',
               isSelected && 'bg-primary',
             )}
             onPress={() => onChange(option.value)}

@@ -62,6 +62,7 @@ export function SwingTrendCard({ today }: { today: CalendarDate }): ReactNode {
           </AppText>
         </View>
         <SegmentedControl
+          isCompact
           label="Chart"
           optionRole="tab"
           options={MEASURE_OPTIONS}

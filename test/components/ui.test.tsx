@@ -1,20 +1,15 @@
-import { renderAsync, screen } from '@testing-library/react-native';
-import type { ReactElement } from 'react';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { CrashScreen } from '@/components/navigation/CrashScreen';
 import { DateField } from '@/components/ui/DateField';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
 import { pickDate, pickOption, pressButton } from '@/test/support/interactions';
-
-const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
-
-function renderComponent(element: ReactElement) {
-  jest.useFakeTimers();
-  return renderAsync(<SafeAreaInsetsContext value={INSETS}>{element}</SafeAreaInsetsContext>);
-}
+import { renderComponent } from '@/test/support/renderComponent';
 
 test('DateField reports the picked date as YYYY-MM-DD', async () => {
   const onChange = jest.fn();
@@ -23,6 +18,16 @@ test('DateField reports the picked date as YYYY-MM-DD', async () => {
   await pickDate('Expiry', '2027-03-18');
 
   expect(onChange).toHaveBeenCalledWith('2027-03-18');
+});
+
+test("DateField does not reopen Android's dialog on a render", async () => {
+  const openMock = jest.mocked(DateTimePickerAndroid.open).mockClear();
+  await renderComponent(<DateField label="Expiry" value={null} onChange={jest.fn()} />);
+  await pressButton(/^Expiry: /);
+
+  await screen.rerenderAsync(<DateField label="Expiry" value={null} onChange={jest.fn()} />);
+
+  expect(openMock).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
 test('SelectField reports the picked value', async () => {
@@ -46,6 +51,21 @@ test('TextField reveals a password on request', async () => {
   await pressButton('Show characters');
 
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+});
+
+test('TextField announces its error to a screen reader', async () => {
+  await renderComponent(<TextField label="Name" errorMessage="Fill this in." />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Name: Fill this in.');
+});
+
+test('SwitchRow labels the native switch', async () => {
+  await renderComponent(<SwitchRow title="Ticket reminders" value onChange={jest.fn()} />);
+
+  expect(screen.getByLabelText('Ticket reminders')).toHaveProp(
+    'accessibilityLabel',
+    'Ticket reminders',
+  );
 });
 
 test.each([

@@ -65,7 +65,7 @@ export function OptionsSheet({ workspace, children }: OptionsSheetProps): ReactN
         <QuarterButton quarterStart={quarterStart} offset={1} />
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <ZoomControl view={view} className="grow" />
+        <ZoomControl view={view} className="grow basis-36" />
         <Button
           label="Undo"
           icon="undo"
