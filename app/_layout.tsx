@@ -5,6 +5,7 @@ import { type ReactNode, useEffect } from 'react';
 
 import { AppTheme } from '@/components/navigation/AppTheme';
 import { OverlayHost } from '@/components/ui/OverlayHost';
+import { STACK_SCREEN_OPTIONS } from '@/constants/navigation';
 import { useAppReady } from '@/hooks/ui/useAppReady';
 import { queryClient } from '@/services/api/queryClient';
 import { startConnectivityMonitor } from '@/services/connectivity';
@@ -27,7 +28,7 @@ export default function RootLayout(): ReactNode {
   return (
     <QueryClientProvider client={queryClient}>
       <AppTheme>
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack screenOptions={STACK_SCREEN_OPTIONS}>
           <Stack.Protected guard={isSignedIn}>
             <Stack.Screen name="(signed-in)" />
           </Stack.Protected>

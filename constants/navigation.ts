@@ -21,6 +21,12 @@ export const SIDE_OPTIONS: { value: Side; label: string }[] = [
   { value: 'roster', label: 'Roster' },
 ];
 
+export const STACK_SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back by default, including the swipe to the previous month.
+  fullScreenGestureEnabled: false,
+};
+
 export const NOTIFICATIONS_PATH = '/notifications';
 
 const ACCOUNT_DESTINATIONS: Destination[] = [

@@ -14,11 +14,14 @@ import { isNotSharedError, useSharedCalendarQuery } from '@/hooks/sharing/useSha
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAuthStore } from '@/store/useAuthStore';
 
+// A link can launch the phone app on this screen, which has no address bar to leave by.
+const SIGNED_OUT_BACK_PATH = Platform.OS === 'web' ? undefined : '/sign-in';
+
 export default function SharedCalendarRoute(): ReactNode {
   const { token } = useLocalSearchParams<{ token: string }>();
   const calendarQuery = useSharedCalendarQuery(token);
   const isOnline = useIsOnline();
-  const backPath = useAuthStore((state) => (state.session ? '/' : undefined));
+  const backPath = useAuthStore((state) => (state.session ? '/' : SIGNED_OUT_BACK_PATH));
 
   const header = (
     <ScreenHeader

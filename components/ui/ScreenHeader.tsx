@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { CONTENT_COLUMN_STYLE } from '@/components/ui/Screen';
+import { useAndroidBackButton } from '@/hooks/ui/useAndroidBackButton';
 
 export interface ScreenHeaderProps {
   overline: ReactNode;
@@ -22,6 +23,13 @@ export function navigateBack(fallbackPath: string): void {
   else router.replace(fallbackPath);
 }
 
+function BackButton({ backPath }: { backPath: string }): ReactNode {
+  const goBack = useCallback(() => navigateBack(backPath), [backPath]);
+  // After a deep link there is no history, so Android's own handling would close the app.
+  useAndroidBackButton(goBack);
+  return <IconButton icon="chevron-left" label="Back" className="-ml-2 -mr-1" onPress={goBack} />;
+}
+
 export function ScreenHeader({
   overline,
   title,
@@ -33,14 +41,7 @@ export function ScreenHeader({
   return (
     <View className="gap-3 px-4 py-3" style={isFullWidth ? undefined : CONTENT_COLUMN_STYLE}>
       <View className="min-h-[46px] flex-row items-center gap-2">
-        {backPath ? (
-          <IconButton
-            icon="chevron-left"
-            label="Back"
-            className="-ml-2 -mr-1"
-            onPress={() => navigateBack(backPath)}
-          />
-        ) : null}
+        {backPath ? <BackButton backPath={backPath} /> : null}
         <View className="flex-1">
           {typeof overline === 'string' ? (
             <AppText variant="overline" color="secondary" numberOfLines={1}>
@@ -49,7 +50,13 @@ export function ScreenHeader({
           ) : (
             overline
           )}
-          <AppText role="heading" variant="title" numberOfLines={2}>
+          {/* With large text, a single word shrinks instead of breaking. */}
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={title.includes(' ') ? 2 : 1}
+            adjustsFontSizeToFit
+          >
             {title}
           </AppText>
         </View>

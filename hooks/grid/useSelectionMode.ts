@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
+import { useAndroidBackButton } from '@/hooks/ui/useAndroidBackButton';
 import { useTabBarStore } from '@/store/useTabBarStore';
 
 /** While the caller is on screen, hides the tab bar and makes Android's back button call onExit. */
@@ -13,14 +13,5 @@ export function useSelectionMode(onExit: () => void): void {
     }, []),
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onExit();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onExit]),
-  );
+  useAndroidBackButton(onExit);
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Stack } from 'expo-router';
 
+import { STACK_SCREEN_OPTIONS } from '@/constants/navigation';
+
 export default function PlannerLayout(): ReactNode {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Stack screenOptions={STACK_SCREEN_OPTIONS} />;
 }
