@@ -14,9 +14,14 @@ export interface AbsenceSeries {
   color: ColorToken;
 }
 
-export const ABSENCE_SERIES: AbsenceSeries[] = [
+/** No reply is not one of these, because the member may still have worked the shift. */
+export const MISSED_SHIFT_SERIES: AbsenceSeries[] = [
   { key: 'noCount', label: 'Said No', color: 'night' },
   { key: 'noShowCount', label: 'No-show', color: 'accent' },
   { key: 'sickCount', label: 'Sick', color: 'sick' },
+];
+
+export const ABSENCE_SERIES: AbsenceSeries[] = [
+  ...MISSED_SHIFT_SERIES,
   { key: 'noReplyCount', label: 'No reply', color: 'travel' },
 ];

@@ -5,15 +5,13 @@ export function calculatePercent(count: number, totalCount: number): number {
   return totalCount === 0 ? 0 : (100 * count) / totalCount;
 }
 
-/** No reply is left out, because the member may still have worked the shift. */
-export function countMissedShifts({ noCount, noShowCount, sickCount }: AbsenceCounts): number {
-  return noCount + noShowCount + sickCount;
+export function countShifts(counts: AbsenceCounts, series: AbsenceSeries[]): number {
+  return series.reduce((sum, { key }) => sum + counts[key], 0);
 }
 
 /** Returns the percentage of the group's shifts that fall in any of series. */
 export function calculateRate(counts: AbsenceCounts, series: AbsenceSeries[]): number {
-  const matchingCount = series.reduce((sum, { key }) => sum + counts[key], 0);
-  return calculatePercent(matchingCount, counts.shiftCount);
+  return calculatePercent(countShifts(counts, series), counts.shiftCount);
 }
 
 /** Sorts the highest rate first. */

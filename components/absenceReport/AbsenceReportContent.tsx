@@ -8,9 +8,9 @@ import { Button } from '@/components/ui/Button';
 import { CounterRow } from '@/components/ui/CounterRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeroPanel } from '@/components/ui/HeroPanel';
-import { ABSENCE_SERIES, type AbsenceSeries } from '@/constants/absences';
+import { ABSENCE_SERIES, type AbsenceSeries, MISSED_SHIFT_SERIES } from '@/constants/absences';
 import { SIDE_HOME_PATHS } from '@/constants/navigation';
-import { calculatePercent, calculateRate, countMissedShifts } from '@/domain/absenceRates';
+import { calculatePercent, calculateRate, countShifts } from '@/domain/absenceRates';
 import type { AbsenceReport } from '@/types/absences';
 import { formatAbsenceRate } from '@/utils/describeAbsence';
 import { formatCount } from '@/utils/formatCount';
@@ -35,7 +35,7 @@ export function AbsenceReportContent({ report }: { report: AbsenceReport }): Rea
     );
   }
 
-  const missedCount = countMissedShifts(total);
+  const missedCount = countShifts(total, MISSED_SHIFT_SERIES);
   return (
     <>
       <HeroPanel
@@ -52,7 +52,13 @@ export function AbsenceReportContent({ report }: { report: AbsenceReport }): Rea
           onPress: () => setSelectedSeries(series === selectedSeries ? null : series),
         }))}
       />
-      <RateCharts report={report} series={selectedSeries ? [selectedSeries] : ABSENCE_SERIES} />
+      <AppText variant="caption" color="secondary">
+        The charts show missed shifts. Tap a rate to chart it alone.
+      </AppText>
+      <RateCharts
+        report={report}
+        series={selectedSeries ? [selectedSeries] : MISSED_SHIFT_SERIES}
+      />
       <CoverCharts report={report} />
       <AppText variant="caption" color="secondary">
         Rates are shares of rostered shifts. A missed shift is a No, a no-show or a sick day.
