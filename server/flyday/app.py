@@ -2,6 +2,7 @@ from pathlib import Path
 from typing import Literal
 
 from apiflask import APIFlask
+from flask import Flask
 from flask_compress import Compress
 from flask_cors import CORS
 from flask_jwt_extended import JWTManager
@@ -84,6 +85,13 @@ def register_request_hooks(app: APIFlask) -> None:
     app.register_error_handler(Exception, handle_unexpected_exception)
 
 
+def trust_proxies(app: Flask, proxy_count: int) -> None:
+    # Flask documents this assignment as the way to add middleware.
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=proxy_count, x_proto=proxy_count
+    )
+
+
 def create_app(
     settings: Settings, dependencies: Dependencies, async_mode: Literal["threading", "gevent"]
 ) -> APIFlask:
@@ -96,7 +104,7 @@ def create_app(
         SQLALCHEMY_ENGINE_OPTIONS=DATABASE_ENGINE_OPTIONS,
         RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
         COMPRESS_MIMETYPES=["application/json", "text/calendar"],
-        # For gzip. The default of 6 takes over twice as long and saves about a tenth more.
+        # For gzip, whose default of 6 is slow on a large roster.
         COMPRESS_LEVEL=3,
         OPENAPI_VERSION="3.1.0",
         AUTO_SERVERS=False,
@@ -119,10 +127,7 @@ def create_app(
         app, async_mode=async_mode, message_queue=settings.redis_url, cors_allowed_origins="*"
     )
     register_socket_handlers()
-    # Flask documents this assignment as the way to add middleware.
-    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
-        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
-    )
+    trust_proxies(app, settings.trusted_proxy_count)
 
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)

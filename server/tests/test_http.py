@@ -1,3 +1,4 @@
+import gzip
 import logging
 
 import pytest
@@ -6,6 +7,7 @@ from sqlalchemy.exc import OperationalError
 
 from flyday import production
 from flyday.database import db
+from tests.factories import create_crew_member
 
 
 @pytest.fixture
@@ -44,6 +46,16 @@ def test_request_log_omits_the_query(anonymous_client, caplog):
 
     assert "method=GET route=/health status=200" in caplog.text
     assert "secret" not in caplog.text
+
+
+def test_large_response_is_compressed(client, site):
+    for _ in range(5):
+        create_crew_member(site)
+    path = f"/sites/{site.id}/members"
+
+    response = client.get(path, headers={"Accept-Encoding": "gzip"})
+
+    assert gzip.decompress(response.data) == client.get(path).data
 
 
 def test_error_response_has_security_headers(anonymous_client):
