@@ -5,51 +5,24 @@ from uuid import UUID
 
 from flyday.attendance.absent_members import list_absences
 from flyday.attendance.answers import store_answer
-from flyday.attendance.cancellation import cancel_member_attendance, cancel_requests, list_open_gaps
+from flyday.attendance.cancellation import cancel_member_attendance
 from flyday.attendance.deliveries import handle_delivery_attempted
 from flyday.attendance.jobs import repeat_scheduled_send
 from flyday.attendance.models import ABSENT_STATUSES, AttendanceRequest
+from flyday.attendance.reconciliation import reconcile_requests
 from flyday.attendance.requests import ensure_request, find_request, get_send_time, list_requests
 from flyday.backfill.gaps import cancel_gap, change_gap_shift
 from flyday.backfill.models import Gap
-from flyday.backfill.shifts import SHIFT_TYPES_BY_DAY_CODE, get_closing_time
 from flyday.backfill.signals import cover_assigned, cover_cancelled
 from flyday.clock import get_current_time
 from flyday.database import db
 from flyday.messaging.signals import delivery_attempted
-from flyday.rosters.effective_roster import get_effective_day_codes
 from flyday.rosters.quarters import get_quarter_end
 from flyday.rosters.signals import absences_requested, roster_published
 from flyday.schemas import MAX_DATE
 from flyday.sites.member_filter import match_members
 from flyday.sites.models import CrewMember, Site
 from flyday.sites.signals import member_archived
-
-
-def reconcile_requests(site: Site, requests: list[AttendanceRequest]) -> None:
-    """Cancel or move each of requests, which are in date order, to match the effective roster."""
-    if not requests:
-        return
-    start_date = requests[0].date
-    member_ids = {request.member_id for request in requests}
-    day_codes = get_effective_day_codes(site.id, start_date, requests[-1].date, member_ids)
-    open_gaps = {(gap.member_id, gap.date): gap for gap in list_open_gaps(requests)}
-    obsolete_requests = []
-    for request in requests:
-        day_code = day_codes[request.member_id][(request.date - start_date).days]
-        shift_type = SHIFT_TYPES_BY_DAY_CODE.get(day_code)
-        is_sick_day = day_code == "S" and request.answer_source == "sick"
-        if shift_type == request.shift_type or is_sick_day:
-            continue
-        # An absence carries over to the other shift. A Yes does not, so the member is asked again.
-        if shift_type is None or request.status not in ABSENT_STATUSES:
-            obsolete_requests.append(request)
-        else:
-            request.shift_type = shift_type
-            request.closes_at = get_closing_time(site, request.date, shift_type)
-            if gap := open_gaps.get((request.member_id, request.date)):
-                change_gap_shift(gap, shift_type)
-    cancel_requests(obsolete_requests)
 
 
 def handle_roster_published(site: Site, *, quarter_start: date, member_ids: set[UUID]) -> None:
@@ -78,10 +51,13 @@ def handle_cover_assigned(gap: Gap, *, member: CrewMember) -> None:
 def handle_cover_cancelled(gap: Gap, *, member: CrewMember) -> None:
     if cover_request := find_request(member.id, gap.date):
         reconcile_requests(gap.site, [cover_request])
+    if gap.status != "open":
+        return
     absent_request = find_request(gap.member_id, gap.date)
-    is_still_absent = absent_request and absent_request.status in ABSENT_STATUSES
-    if gap.status == "open" and not is_still_absent:
+    if absent_request is None or absent_request.status not in ABSENT_STATUSES:
         cancel_gap(gap)
+    elif absent_request.shift_type != gap.shift_type:
+        change_gap_shift(gap, absent_request.shift_type)
 
 
 def handle_absences_requested(

@@ -1,4 +1,5 @@
 from datetime import date, datetime
+from uuid import UUID
 
 from sqlalchemy import delete, literal, select
 from sqlalchemy.dialects.postgresql import insert
@@ -92,6 +93,15 @@ def list_effective_changes(roster: QuarterRoster) -> list[RowChange]:
     ]
 
 
+def get_replanned_member_ids(roster: QuarterRoster) -> set[UUID]:
+    published = {row.member_id: row.planned_day_codes for row in roster.published_rows}
+    return {
+        row.member_id
+        for row in roster.rows
+        if row.planned_day_codes != published.get(row.member_id)
+    }
+
+
 def publish_version(
     access: SiteAccess, quarter_start: date, revision: int, published_at: datetime
 ) -> RosterVersion:
@@ -123,8 +133,7 @@ def publish_version(
     )
     record_user_action(access, "publish", action, [row.member_id for row in row_changes])
     emit_site_event("roster:published", site.id, quarter_start=quarter_start)
-    effective_changes = list_effective_changes(roster)
-    notify_changed_members(site, quarter_start, effective_changes)
-    member_ids = {row.member_id for row in effective_changes}
+    notify_changed_members(site, quarter_start, list_effective_changes(roster))
+    member_ids = get_replanned_member_ids(roster)
     roster_published.send(site, quarter_start=quarter_start, member_ids=member_ids)
     return version

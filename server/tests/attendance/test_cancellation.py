@@ -22,10 +22,17 @@ from tests.backfill.factories import (
     create_candidate,
     create_gap,
     get_gap_status,
+    get_gap_url,
     get_offer_statuses,
     send_offers,
 )
-from tests.rosters.factories import create_override, publish_roster
+from tests.rosters.factories import (
+    JANUARY_1,
+    create_override,
+    edit_roster,
+    publish_draft,
+    publish_roster,
+)
 
 
 def publish_off(client, site, member):
@@ -85,7 +92,7 @@ def test_publishing_the_absent_member_onto_nights_moves_the_gap(client, site):
 
     publish_roster(site, SHIFT_DATE, {gap.member: "N"})
 
-    assert [each["shiftType"] for each in list_gaps(client, site)] == ["night"]
+    assert [gap["shiftType"] for gap in list_gaps(client, site)] == ["night"]
 
 
 def test_yes_to_a_day_shift_does_not_confirm_the_night_that_replaces_it(client, site):
@@ -98,6 +105,27 @@ def test_yes_to_a_day_shift_does_not_confirm_the_night_that_replaces_it(client, 
 
     assert get_status(client, member) == "pending"
     assert "night shift on Tue 9 Mar" in deliver_messages(member)[-1].text
+
+
+def test_publishing_a_sick_member_onto_nights_moves_the_gap(client, site):
+    member = create_rostered_member(site)
+    edit_roster(site, SHIFT_DATE, {member: "N"})
+    record_sick_days(site, member, {SHIFT_DATE: "day"})
+    create_override(member, "S", SHIFT_DATE)
+
+    publish_draft(site, JANUARY_1)
+
+    assert [gap["shiftType"] for gap in list_gaps(client, site)] == ["night"]
+
+
+def test_gap_reopens_on_the_shift_published_while_it_was_filled(client, site):
+    gap = create_gap(client, site)
+    assign_cover(client, gap, create_candidate(gap))
+    publish_roster(site, SHIFT_DATE, {gap.member: "N"})
+
+    response = client.delete(f"{get_gap_url(gap)}/cover")
+
+    assert response.json["gap"]["shiftType"] == "night"
 
 
 def test_publishing_other_days_keeps_a_sick_gap(client, site):
