@@ -35,7 +35,7 @@ export function MemberSheet({ member, memberList, onClose }: MemberSheetProps): 
     const isConfirmed = await requestConfirmation({
       title: `Remove ${member.name}?`,
       message:
-        'They come off the roster and lose access to this site. Published versions keep their shifts.',
+        'They come off the roster and lose access to this site. Published versions keep their shifts. To bring them back, add the same name and mobile.',
       confirmLabel: 'Remove from site',
       isDestructive: true,
     });
