@@ -2,8 +2,10 @@
 
 from itertools import count
 
+from sqlalchemy import select
 from werkzeug.security import generate_password_hash
 
+from flyday.audit.models import AuditEvent
 from flyday.auth.models import User
 from flyday.database import db
 from flyday.sites.models import CrewMember, Site
@@ -47,3 +49,8 @@ def create_crew_member(site, **columns):
         "crew_name": "A crew",
     }
     return save_row(CrewMember(site_id=site.id, **defaults | columns))
+
+
+def list_audit_texts(kind=None):
+    statement = select(AuditEvent.text).order_by(AuditEvent.id)
+    return list(db.session.scalars(statement.filter_by(kind=kind) if kind else statement))

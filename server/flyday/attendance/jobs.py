@@ -17,13 +17,13 @@ from flyday.backfill.shifts import get_closing_time
 from flyday.clock import get_current_time
 from flyday.database import db, insert_if_absent, isolate_transaction
 from flyday.formatting import format_count, format_date
+from flyday.planner.record_schemas import MAX_RUN_DAYS
 from flyday.realtime import emit_site_event
 from flyday.rosters.quarters import ONE_DAY
 from flyday.sites.locking import lock_site
 from flyday.sites.models import Site
 
-# The longest swing that a pattern allows.
-FOLLOW_UP_PERIOD = timedelta(days=60)
+FOLLOW_UP_PERIOD = timedelta(days=MAX_RUN_DAYS)
 
 
 def get_follow_up_member_ids(site_id: UUID, day: date) -> set[UUID]:

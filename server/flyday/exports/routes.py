@@ -19,8 +19,10 @@ ANY_MEDIA_TYPE = "*/*"
 blueprint = APIBlueprint("exports", __name__, url_prefix="/sites/<uuid:site_id>/export")
 
 
-def send_crew_table(rows: list[list[CellValue]], base_name: str, format: ExportFormat) -> Response:
-    if format == "csv":
+def send_crew_table(
+    rows: list[list[CellValue]], base_name: str, file_format: ExportFormat
+) -> Response:
+    if file_format == "csv":
         return send_csv(rows, f"{base_name}.csv")
     return send_download(build_table_workbook("Crew", rows), XLSX_MEDIA_TYPE, f"{base_name}.xlsx")
 

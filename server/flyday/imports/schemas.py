@@ -12,7 +12,7 @@ from flyday.imports.limits import (
     MAX_IMPORT_ROW_COUNT,
     MAX_SWING_LABEL_COUNT,
 )
-from flyday.rosters.schemas import MAX_CYCLE_DAY_COUNT
+from flyday.planner.record_schemas import MAX_CYCLE_DAY_COUNT
 from flyday.schemas import MAX_NAME_LENGTH, ApiModel, CalendarDate, DayCodes
 
 ImportField = Literal[

@@ -7,7 +7,16 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, AwareDatetime, Field
 
-from flyday.schemas import MAX_DATE, ApiModel, CalendarDate, DayCodes, Name, Note, ShiftType
+from flyday.schemas import (
+    MAX_DATE,
+    ApiModel,
+    CalendarDate,
+    DayCodes,
+    HolidayRegion,
+    Name,
+    Note,
+    ShiftType,
+)
 
 RecordKind = Literal[
     "pattern",
@@ -27,6 +36,7 @@ DEFAULT_TIMEZONE = "Australia/Perth"
 TIMEZONE_NAMES = available_timezones()
 MAX_BLOCK_COUNT = 8
 MAX_RUN_DAYS = 60
+MAX_CYCLE_DAY_COUNT = MAX_BLOCK_COUNT * 2 * MAX_RUN_DAYS
 MAX_DAY_RATE = 10_000
 MAX_ANNUAL_SALARY = 5_000_000
 MIN_ISSUE_DATE = date(1950, 1, 1)
@@ -67,7 +77,7 @@ class PatternData(RecordData):
     travel_on_last_off_day: bool
     anchor_date: CalendarDate
     effective_from_date: CalendarDate
-    cycle_day_codes: DayCodes = Field(max_length=MAX_BLOCK_COUNT * 2 * MAX_RUN_DAYS)
+    cycle_day_codes: DayCodes = Field(max_length=MAX_CYCLE_DAY_COUNT)
 
 
 class DayEntryData(RecordData):
@@ -160,7 +170,7 @@ class PreferencesData(RecordData):
     record_kind = "preferences"
 
     default_side: Literal["planner", "roster"]
-    holiday_region: str = Field(pattern=r"^AU-(ACT|NSW|NT|QLD|SA|TAS|VIC|WA)$")
+    holiday_region: HolidayRegion
     timezone: Annotated[str, AfterValidator(normalize_timezone)]
     notifications: NotificationPreferences
     followed_site_id: UUID | None

@@ -22,7 +22,8 @@ def list_questions(*conditions: ColumnElement[bool]) -> list[OutboxMessage]:
         .where(OutboxMessage.question_id.is_not(None), *conditions)
         .order_by(OutboxMessage.created_at)
     )
-    return list({each.question_id: each for each in db.session.scalars(statement)}.values())
+    newest_messages = {message.question_id: message for message in db.session.scalars(statement)}
+    return list(newest_messages.values())
 
 
 def list_phone_questions(reply: Reply) -> list[OutboxMessage]:

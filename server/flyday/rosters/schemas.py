@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, field_validator
 
+from flyday.planner.record_schemas import MAX_CYCLE_DAY_COUNT
 from flyday.rosters.quarters import MAX_QUARTER_DAY_COUNT, get_quarter_start
 from flyday.schemas import (
     ApiModel,
@@ -18,8 +19,6 @@ from flyday.sites.plans import MAX_MEMBER_COUNT
 
 MAX_EDIT_COUNT = 20_000
 MAX_MINIMUM_COUNT = 100
-# Eight blocks of 60 on days and 60 off days, after the first block.
-MAX_CYCLE_DAY_COUNT = 9 * 120
 MAX_DIFF_OFFSET = 2 * MAX_MEMBER_COUNT * MAX_QUARTER_DAY_COUNT
 
 OverrideKind = Literal["cover", "leave", "sick"]

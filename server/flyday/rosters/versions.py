@@ -73,7 +73,8 @@ def find_published_until_date(site_id: UUID) -> date | None:
 def build_day_codes_column(version: RosterVersion, quarter_start: date) -> ColumnElement[str]:
     """Build the expression for the codes that a row of version gives in the quarter.
 
-    A row of an earlier quarter continues its preset, or is empty if it has none.
+    A row of an earlier quarter continues its preset, or is empty if it has none. This is
+    expand_cycle in SQL, so that one query reads or copies a whole crew.
     """
     if version.quarter_start == quarter_start:
         return RosterRow.day_codes.expression

@@ -25,14 +25,6 @@ from flyday.sharing.shared_calendar import read_shared_calendar
 blueprint = APIBlueprint("sharing", __name__)
 
 
-@blueprint.after_request
-def add_privacy_headers(response: Response) -> Response:
-    response.headers["Cache-Control"] = "no-store"
-    response.headers["Referrer-Policy"] = "no-referrer"
-    response.headers["X-Robots-Tag"] = "noindex, nofollow"
-    return response
-
-
 def build_settings_response(share: ShareSettings | None) -> ShareSettingsResponse:
     if share is None:
         return ShareSettingsResponse(is_public=False, token=None, url=None)

@@ -107,6 +107,7 @@ def add_member(access: SiteAccess, request: MemberRequest) -> MemberResponse:
     require_member_capacity(access.site, added_count=1)
     archived_member = find_archived_member(access.site, request)
     member = archived_member or CrewMember(id=uuid4(), site_id=access.site.id)
+    # save_member then checks that access may grant any higher level.
     member.access_level = "worker"
     save_member(access, member, request)
     member.archived_at = None

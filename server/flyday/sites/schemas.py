@@ -6,7 +6,7 @@ from zoneinfo import available_timezones
 from phonenumbers import SUPPORTED_REGIONS
 from pydantic import AfterValidator, Field
 
-from flyday.schemas import ApiModel, CalendarDate, Name, create_field_error
+from flyday.schemas import ApiModel, CalendarDate, HolidayRegion, Name, create_field_error
 from flyday.sites.models import DEFAULT_FATIGUE_LIMIT_DAYS, AccessLevel, AttendanceMode, Plan
 from flyday.sites.ticket_types import MAX_TICKET_TYPE_COUNT
 
@@ -41,7 +41,6 @@ def validate_fatigue_limit(day_count: int) -> int:
 
 Timezone = Annotated[str, AfterValidator(validate_timezone)]
 Country = Annotated[str, AfterValidator(validate_country)]
-HolidayRegion = Annotated[str, Field(pattern=r"^AU-(ACT|NSW|NT|QLD|SA|TAS|VIC|WA)$")]
 FatigueLimit = Annotated[int, AfterValidator(validate_fatigue_limit)]
 TicketNames = Annotated[list[Name], Field(max_length=MAX_TICKET_TYPE_COUNT)]
 

@@ -58,7 +58,10 @@ def test_deletion_revokes_every_token(client, user, create_client):
 
     client.delete("/me")
 
-    assert [each.get("/me").status_code for each in (client, second_device_client)] == [401, 401]
+    assert [device.get("/me").status_code for device in (client, second_device_client)] == [
+        401,
+        401,
+    ]
 
 
 def test_deletion_ends_the_share_link(client, user, anonymous_client):

@@ -6,14 +6,12 @@ from uuid import uuid4
 from flask import current_app
 from sqlalchemy import select
 
-from flyday.audit.models import AuditEvent
 from flyday.clock import get_current_time
 from flyday.database import db
 from flyday.dependencies import get_dependencies
 from flyday.interfaces import Reply
 from flyday.messaging.delivery import deliver_due_messages
 from flyday.notifications.models import Notification
-from flyday.scheduler import run_job
 from tests.factories import create_crew_member
 from tests.rosters.factories import publish_roster
 
@@ -22,7 +20,8 @@ SHIFT_DATE = date(2027, 3, 9)
 
 def run_isolated(job):
     """Run job in its own application context and database session, as the scheduler does."""
-    run_job(current_app, job)
+    with current_app.app_context():
+        job()
 
 
 def run_concurrently(app, jobs):
@@ -30,7 +29,8 @@ def run_concurrently(app, jobs):
 
     def run_after_barrier(job):
         barrier.wait()
-        run_job(app, job)
+        with app.app_context():
+            job()
 
     with ThreadPoolExecutor(len(jobs)) as executor:
         list(executor.map(run_after_barrier, jobs))
@@ -112,11 +112,6 @@ def press_button(member, answer):
 
 def type_reply(member, text):
     deliver_reply(build_reply(member, text))
-
-
-def list_audit_texts(kind):
-    statement = select(AuditEvent.text).filter_by(kind=kind).order_by(AuditEvent.id)
-    return list(db.session.scalars(statement))
 
 
 def list_gap_notification_bodies(user):

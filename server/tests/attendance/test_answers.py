@@ -14,7 +14,6 @@ from tests.attendance.factories import (
     deliver_reply,
     get_request,
     get_status,
-    list_audit_texts,
     list_gap_notification_bodies,
     list_gaps,
     press_button,
@@ -22,6 +21,7 @@ from tests.attendance.factories import (
     run_isolated,
     set_no_show,
 )
+from tests.factories import list_audit_texts
 
 
 @pytest.fixture

@@ -6,13 +6,12 @@ from tests.attendance.factories import (
     create_rostered_member,
     deliver_messages,
     get_status,
-    list_audit_texts,
     press_button,
     run_isolated,
     send_requests,
     type_reply,
 )
-from tests.factories import create_crew_member, create_site
+from tests.factories import create_crew_member, create_site, list_audit_texts
 
 
 @pytest.mark.parametrize("queue_time", ["2027-03-08 18:00", "2027-03-09 06:00"])

@@ -9,12 +9,11 @@ from tests.attendance.factories import (
     create_rostered_member,
     deliver_messages,
     get_status,
-    list_audit_texts,
     record_answer,
     run_concurrently,
     run_isolated,
 )
-from tests.factories import create_site
+from tests.factories import create_site, list_audit_texts
 
 # (time zone, shift date, 18:00 the day before in UTC, 05:00 in UTC). Daylight saving ends early
 # on 4 April 2027 and starts early on 3 October 2027.

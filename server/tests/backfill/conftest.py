@@ -1,9 +1,9 @@
 import pytest
 
-from tests.attendance.fixtures import client, owner, set_time, site
+from tests.attendance.fixtures import owner
 from tests.backfill.factories import create_gap
 
-__all__ = ["client", "owner", "set_time", "site"]
+__all__ = ["owner"]
 
 
 @pytest.fixture

@@ -4,7 +4,6 @@ from flyday.backfill.offers import advance_all_rounds
 from tests.attendance.factories import (
     create_rostered_member,
     deliver_messages,
-    list_audit_texts,
     list_gap_notification_bodies,
     list_gaps,
     press_button,
@@ -19,7 +18,7 @@ from tests.backfill.factories import (
     get_offer_statuses,
     send_offers,
 )
-from tests.factories import create_site
+from tests.factories import create_site, list_audit_texts
 from tests.sites.factories import create_crew_ticket, create_required_ticket
 
 

@@ -2,22 +2,15 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import date, timedelta
 from uuid import uuid4
 
-from sqlalchemy import select
-
-from flyday.audit.models import AuditEvent
 from flyday.database import db
 from flyday.rosters.quarters import get_next_quarter_start, get_quarter_start
 from flyday.sites.member_tickets import get_member_tickets
-from tests.factories import create_crew_member, save_row
+from tests.factories import create_crew_member, list_audit_texts, save_row
 from tests.imports.factories import AMY_LINE, HEADER, create_crew_csv, create_csv
 from tests.sites.factories import create_crew_ticket, create_required_ticket
 
 AMY_PHONE = "+61412345678"
 ONE_BAD_PHONE_CSV = create_csv(HEADER, AMY_LINE, "Bob Li,0412,Rigger,B crew")
-
-
-def list_audit_lines():
-    return list(db.session.scalars(select(AuditEvent.text)))
 
 
 def commit_amy(importer, extra_headers, extra_cells, **mapping_changes):
@@ -43,7 +36,7 @@ def get_only_member_tickets(site):
 def test_preview_stores_nothing(importer):
     importer.preview_file(create_csv(HEADER, AMY_LINE))
 
-    assert (importer.get_members_by_name(), list_audit_lines()) == ({}, [])
+    assert (importer.get_members_by_name(), list_audit_texts()) == ({}, [])
 
 
 def test_rows_with_errors_block_the_commit_until_confirmed(importer):
@@ -74,7 +67,7 @@ def test_2000_rows_import(importer):
 def test_commit_writes_one_audit_line(importer, site):
     commit_swing(importer, site.get_today())
 
-    assert list_audit_lines() == [
+    assert list_audit_texts() == [
         "Morgan Reid imported crew from crew.csv (1 added, 1 given a swing)"
     ]
 
@@ -86,7 +79,7 @@ def test_retry_returns_the_first_result_and_writes_nothing(importer):
     retry_response = importer.commit_file(ONE_BAD_PHONE_CSV, 1, import_id)
 
     assert retry_response.json == first_response.json
-    assert len(list_audit_lines()) == 1
+    assert len(list_audit_texts()) == 1
 
 
 def test_simultaneous_retries_import_once(importer):
@@ -97,7 +90,7 @@ def test_simultaneous_retries_import_once(importer):
         responses = list(executor.map(commit_crew, [uuid4()] * 2))
 
     assert [response.json["addedCount"] for response in responses] == [50, 50]
-    assert len(list_audit_lines()) == 1
+    assert len(list_audit_texts()) == 1
 
 
 def test_refusal_after_members_are_written_leaves_nothing(importer):

@@ -17,9 +17,9 @@ from tests.attendance.factories import (
     deliver_messages,
     get_request,
     get_status,
-    list_audit_texts,
     list_gaps,
 )
+from tests.factories import list_audit_texts
 from tests.messaging.factories import create_whatsapp_channel
 
 WEBHOOK_PATH = "/webhooks/whatsapp"
@@ -139,6 +139,8 @@ def test_only_a_retryable_failure_is_sent_again(
 def test_message_is_parsed(fields, expected_replies):
     body = WebhookBody.model_validate(build_body(messages=[build_message(**fields)]))
 
-    replies = [(each.text, each.payload, each.context_message_id) for each in body.list_replies()]
+    replies = [
+        (reply.text, reply.payload, reply.context_message_id) for reply in body.list_replies()
+    ]
 
     assert replies == expected_replies

@@ -1,3 +1,3 @@
-from tests.attendance.fixtures import client, owner, set_time, site
+from tests.attendance.fixtures import owner
 
-__all__ = ["client", "owner", "set_time", "site"]
+__all__ = ["owner"]

@@ -1,9 +1,8 @@
 import pytest
 
 from flyday.clock import get_current_time
-from tests.factories import create_crew_member, create_site
+from tests.factories import create_crew_member, create_site, list_audit_texts
 from tests.rosters.factories import JANUARY_1, publish_roster
-from tests.sites.factories import list_audit_texts
 
 
 def test_new_site_has_empty_first_draft(roster, member):

@@ -1,4 +1,6 @@
-from tests.sites.factories import list_audit_texts
+import pytest
+
+from tests.factories import list_audit_texts
 
 TWO_ONE_CYCLE = "D" * 14 + "O" * 7
 
@@ -110,3 +112,18 @@ def test_preset_writes_one_audit_line(roster, member):
     assert list_audit_texts() == [
         "Morgan Reid applied 14 on, 7 off to Bree Walsh for Q1 Jan–Mar 2027, from 1 Mar"
     ]
+
+
+@pytest.mark.parametrize("cycle_day_codes", ["N", TWO_ONE_CYCLE, "D" * 60 + "T" + "O" * 59])
+@pytest.mark.parametrize("anchor_date", ["2000-01-01", "2027-04-01", "2099-12-31"])
+def test_continued_preset_equals_same_preset_applied_directly(
+    roster, member, other_crew_member, cycle_day_codes, anchor_date
+):
+    next_quarter = roster.select_quarter("2027-04-01")
+    roster.apply_preset(member, cycle_day_codes, anchor_date)
+
+    next_quarter.apply_preset(other_crew_member, cycle_day_codes, anchor_date)
+
+    continued_day_codes = next_quarter.read_day_codes(member)
+    assert len(continued_day_codes) == 91
+    assert continued_day_codes == next_quarter.read_day_codes(other_crew_member)

@@ -1,7 +1,3 @@
-from sqlalchemy import select
-
-from flyday.audit.models import AuditEvent
-from flyday.database import db
 from flyday.sites.models import CrewTicket, RequiredTicket
 from flyday.sites.ticket_types import ensure_ticket_types
 from tests.factories import create_crew_member, create_user, save_row
@@ -59,7 +55,3 @@ def get_invitation_path(url):
 
 def invite_member(client, member):
     return get_invitation_path(client.post(f"{get_member_path(member)}/invitations").json["url"])
-
-
-def list_audit_texts():
-    return list(db.session.scalars(select(AuditEvent.text).order_by(AuditEvent.id)))

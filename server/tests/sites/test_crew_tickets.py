@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 
 from flyday.sites.member_tickets import get_member_tickets, list_lapsing_tickets
-from tests.factories import create_crew_member, create_site
+from tests.factories import create_crew_member, create_site, list_audit_texts
 from tests.planner.factories import create_planner_record
 from tests.sites.factories import (
     build_member_body,
@@ -12,7 +12,6 @@ from tests.sites.factories import (
     create_required_ticket,
     create_ticket_type,
     get_member_path,
-    list_audit_texts,
 )
 
 

@@ -8,9 +8,9 @@ from flyday.auth.models import User
 from flyday.database import db
 from flyday.planner.reading import find_record
 from flyday.planner.record_schemas import TicketData
-from tests.factories import create_crew_member, create_site, create_user
+from tests.factories import create_crew_member, create_site, create_user, list_audit_texts
 from tests.planner.factories import create_planner_record
-from tests.sites.factories import build_site_body, create_linked_member, list_audit_texts
+from tests.sites.factories import build_site_body, create_linked_member
 
 
 def list_sites(client):

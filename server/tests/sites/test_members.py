@@ -3,13 +3,12 @@ import pytest
 from flyday.notifications.creation import notify_users
 from flyday.planner.reading import find_record
 from flyday.planner.record_schemas import TicketData
-from tests.factories import create_crew_member, create_site
+from tests.factories import create_crew_member, create_site, list_audit_texts
 from tests.planner.factories import create_planner_record
 from tests.sites.factories import (
     build_member_body,
     create_linked_member,
     get_member_path,
-    list_audit_texts,
 )
 
 ending_access = pytest.mark.parametrize("path_suffix", ["", "/link"], ids=["archive", "unlink"])

@@ -9,6 +9,7 @@ from flyday.notifications.models import Notification
 from flyday.planner.mutations import delete_record
 from flyday.wallet.reminders import send_ticket_reminders
 from tests.factories import create_user
+from tests.notifications.factories import register_device
 from tests.planner.factories import create_planner_record
 
 
@@ -35,15 +36,6 @@ def create_ticket(user, key=None, expiry_date="2027-03-31", expiry_set_at="2027-
 
 def list_notification_titles():
     return list(db.session.scalars(select(Notification.title).order_by(Notification.created_at)))
-
-
-def register_device(client, device_token, schedules_local_reminders):
-    body = {
-        "deviceToken": device_token,
-        "platform": "ios",
-        "schedulesLocalReminders": schedules_local_reminders,
-    }
-    assert client.put("/me/push-device", json=body).status_code == 200
 
 
 def test_ticket_is_reminded_30_and_7_days_before_expiry(user, run_job_at):
