@@ -8,5 +8,5 @@ module.exports = {
   scheme,
   platforms,
   userInterfaceStyle,
-  web: { ...web, favicon: '../assets/favicon.png' },
+  web: { ...web, favicon: require.resolve('../assets/favicon.png') },
 };

@@ -5,8 +5,6 @@ import { AppDownloadScreen } from '@/components/navigation/AppDownloadScreen';
 import { registerServiceWorker } from '@/services/serviceWorker';
 import { useAuthStore } from '@/store/useAuthStore';
 
-if (__DEV__) require('@/router/FullRouter');
-
 const publicRouteContext = require.context('../app', true, /^\.\/(?!\(signed-in\)).+\.tsx$/);
 
 /**

@@ -8,6 +8,7 @@ import { applyEdits } from '@/domain/grid/edits';
 import { mockApi } from '@/test/support/apiMock';
 import { createSite } from '@/test/support/factories';
 import { createRoster, QUARTER_START } from '@/test/support/gridFactories';
+import { pressButton } from '@/test/support/interactions';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 import type { Roster, RosterEdit } from '@/types/rosters';
 import type { Site } from '@/types/sites';
@@ -82,4 +83,33 @@ export async function dragAcrossCells(startCell: Cell, endCell: Cell, endState: 
     { state: State.ACTIVE, ...getCellPoint(endCell) },
     { state: endState, ...getCellPoint(endCell) },
   ]);
+}
+
+export async function scrollGrid(
+  testId: 'grid-rows' | 'grid-days',
+  offset: { x?: number; y?: number },
+) {
+  await fireEventAsync.scroll(screen.getByTestId(testId), {
+    nativeEvent: { contentOffset: { x: 0, y: 0, ...offset } },
+  });
+}
+
+export function countMountedViews() {
+  return screen.root.findAll((element) => typeof element.type === 'string').length;
+}
+
+/** Sets cell to Leave, waits for the save, and returns the labels of the rows that rendered. */
+export async function listRowsRenderedByEdit(cell: Cell): Promise<string[]> {
+  const getRowProps = () =>
+    screen.getAllByLabelText(/Member \d+[:,] (Days|Fitter)/).map(({ props }) => props);
+  // An element keeps its props object until its component renders again.
+  const initialRowProps = new Set(getRowProps());
+
+  await tapCell(cell);
+  await pressButton('Set to Leave');
+  await advanceTime(SAVE_DELAY_MS);
+
+  return getRowProps()
+    .filter((props) => !initialRowProps.has(props))
+    .map((props) => props['aria-label']);
 }

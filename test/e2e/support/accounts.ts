@@ -8,7 +8,11 @@ import type { Session } from '@/types/auth';
 export const SEED_PASSWORD = 'flyday-test-password';
 
 /** Calls the real API, for arranging and checking data. route is like "POST /sites". */
-export async function callApi(session: Session | null, route: string, body?: object) {
+export async function callApi(
+  session: Pick<Session, 'token'> | null,
+  route: string,
+  body?: object,
+) {
   const [method, path] = route.split(' ');
   const response = await fetch(API_URL + path, {
     method,
