@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ChartCard } from '@/components/absenceReport/ChartCard';
-import { AmountTable } from '@/components/pay/AmountTable';
+import { AmountTable } from '@/components/ui/AmountTable';
 import { Banner } from '@/components/ui/Banner';
 import { BarChart } from '@/components/ui/BarChart';
 import { calculatePercent } from '@/domain/absenceRates';

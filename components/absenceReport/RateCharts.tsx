@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ChartCard } from '@/components/absenceReport/ChartCard';
-import { AmountTable } from '@/components/pay/AmountTable';
+import { AmountTable } from '@/components/ui/AmountTable';
 import { AppText } from '@/components/ui/AppText';
 import { BarChart } from '@/components/ui/BarChart';
 import { LegendItem } from '@/components/ui/LegendItem';

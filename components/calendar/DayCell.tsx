@@ -11,6 +11,7 @@ import {
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { getDayOfMonth } from '@/domain/calendarDate';
 import type { CalendarDate } from '@/types/calendar';
 import { formatDate } from '@/utils/formatDate';
 
@@ -46,7 +47,7 @@ export function DayCell({
   const content = (
     <>
       <AppText weight="semibold" color={foreground} maxFontSizeMultiplier={1.4}>
-        {Number(date.slice(8))}
+        {getDayOfMonth(date)}
       </AppText>
       <View className="min-h-[14px]">
         {icon && <Icon name={icon} size={14} color={foreground} />}

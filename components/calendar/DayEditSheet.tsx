@@ -12,7 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { DAY_CODE_STYLES } from '@/constants/dayCodes';
 import { MAX_DATE } from '@/constants/limits';
-import { addDays } from '@/domain/calendarDate';
+import { addDays, clampDate } from '@/domain/calendarDate';
 import { resolveBaseDayCode, type Schedule } from '@/domain/schedule';
 import { differsFromRoster } from '@/domain/siteRoster';
 import { getSwingStatus } from '@/domain/swingStatus';
@@ -98,7 +98,7 @@ export function DayEditSheet({
           label="Until"
           className="flex-[2]"
           minDate={date}
-          maxDate={[addDays(date, MAX_RANGE_DAY_COUNT - 1), MAX_DATE].sort()[0]}
+          maxDate={clampDate(addDays(date, MAX_RANGE_DAY_COUNT - 1), date, MAX_DATE)}
         />
         <FormTextField
           control={control}

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { DayCodeTile } from '@/components/ui/DayCodeTile';
-import { Icon } from '@/components/ui/Icon';
+import { DayCodeChange } from '@/components/ui/DayCodeChange';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -23,10 +22,8 @@ function ChangeRow({ change }: { change: OwnRosterChange }): ReactNode {
       title={formatDate(date, 'weekdayDayFullMonth')}
       subtitle={`${DAY_CODE_STYLES[fromDayCode].label} to ${DAY_CODE_STYLES[toDayCode].label}`}
       trailing={
-        <View aria-hidden className="flex-row items-center gap-2">
-          <DayCodeTile dayCode={fromDayCode} />
-          <Icon name="arrow-right" size={16} />
-          <DayCodeTile dayCode={toDayCode} />
+        <View aria-hidden>
+          <DayCodeChange change={change} />
         </View>
       }
     />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { AmountTable } from '@/components/pay/AmountTable';
+import { AmountTable } from '@/components/ui/AmountTable';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { PAY_AMOUNTS } from '@/constants/pay';
 import type { PayAmounts, PayForecast } from '@/domain/payForecast';

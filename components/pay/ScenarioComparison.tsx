@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { AmountTable } from '@/components/pay/AmountTable';
+import { AmountTable } from '@/components/ui/AmountTable';
 import { PAY_AMOUNTS } from '@/constants/pay';
 import type { PayForecast } from '@/domain/payForecast';
 import { formatDollarDifference, formatWholeDollars } from '@/utils/formatMoney';

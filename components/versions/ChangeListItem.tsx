@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { DayCodeTile } from '@/components/ui/DayCodeTile';
-import { Icon } from '@/components/ui/Icon';
+import { DayCodeChange } from '@/components/ui/DayCodeChange';
 import { ListCardItem } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -36,13 +35,7 @@ export function ChangeListItem({ changes, index }: ChangeListItemProps): ReactNo
         <ListRow
           title={change.memberName}
           subtitle={formatChangeDates(change)}
-          trailing={
-            <View className="flex-row items-center gap-2">
-              <DayCodeTile dayCode={change.fromDayCode} />
-              <Icon name="arrow-right" size={16} />
-              <DayCodeTile dayCode={change.toDayCode} />
-            </View>
-          }
+          trailing={<DayCodeChange change={change} />}
         />
       </ListCardItem>
     </View>

@@ -18,7 +18,7 @@ import type { CalendarDate, DayCode } from '@/types/calendar';
 import { formatCount } from '@/utils/formatCount';
 import { formatDateRange } from '@/utils/formatDate';
 
-const DAY_EDIT_SCHEMA = z.object({
+const dayEditSchema = z.object({
   pickedDayCode: z.custom<DayCode>().nullable(),
   endDate: z.string(),
   skipsOffDays: z.boolean(),
@@ -29,8 +29,8 @@ const DAY_EDIT_SCHEMA = z.object({
   ),
 });
 
-type DayEditInput = z.input<typeof DAY_EDIT_SCHEMA>;
-type DayEditOutput = z.output<typeof DAY_EDIT_SCHEMA>;
+type DayEditInput = z.input<typeof dayEditSchema>;
+type DayEditOutput = z.output<typeof dayEditSchema>;
 
 interface DayEditForm {
   control: Control<DayEditInput, unknown, DayEditOutput>;
@@ -52,7 +52,7 @@ export function useDayEditForm(startDate: CalendarDate, onDone: () => void): Day
   const schedule = useSchedule();
   const entry = schedule.dayEntries.get(startDate);
   const form = useForm<DayEditInput, unknown, DayEditOutput>({
-    resolver: zodResolver(DAY_EDIT_SCHEMA),
+    resolver: zodResolver(dayEditSchema),
     defaultValues: {
       pickedDayCode: null,
       endDate: startDate,

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { EditableSchedule } from '@/domain/dayEdit';
-import { resolveBaseDayCodes, resolveDayCodes } from '@/domain/schedule';
+import { resolveDayCodes } from '@/domain/schedule';
 import { useFollowedMembership } from '@/hooks/memberships/useMemberships';
 import { usePlannerRecords } from '@/hooks/planner/usePlannerRecords';
 import type { CalendarDate } from '@/types/calendar';
@@ -35,14 +35,5 @@ export function useDayCodes(startDate: CalendarDate, endDate: CalendarDate): str
   return useMemo(
     () => resolveDayCodes(schedule, startDate, endDate),
     [schedule, startDate, endDate],
-  );
-}
-
-/** Returns the codes that the days from startDate to endDate have without day entries. */
-export function useBaseDayCodes(startDate: CalendarDate, endDate: CalendarDate): string {
-  const { patterns, followedRoster } = useSchedule();
-  return useMemo(
-    () => resolveBaseDayCodes({ patterns, followedRoster }, startDate, endDate),
-    [patterns, followedRoster, startDate, endDate],
   );
 }

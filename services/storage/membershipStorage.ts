@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { writeWithEviction } from '@/services/storage/plannerStorage';
 import { getUserStorageKey } from '@/services/storage/userStorage';
+import { writeWithEviction } from '@/services/storage/writeWithEviction';
 import type { Membership, MembershipSnapshot, QueuedAbsence } from '@/types/memberships';
 
 // These are outside the query cache, which expires and is evicted, because the calendar needs them.

@@ -9,24 +9,24 @@ function createChange(fromDayCode: DayCode, toDayCode: DayCode, publishDate: str
 describe('listUnseenChanges', () => {
   const changes = [createChange('D', 'N', '2027-03-01'), createChange('N', 'O', '2027-03-02')];
 
-  it('merges two publishes of one date into the net change', () => {
+  test('merges two publishes of one date into the net change', () => {
     expect(listUnseenChanges(changes, undefined)).toEqual([createChange('D', 'O', '2027-03-02')]);
   });
 
-  it('omits a publish that was seen', () => {
+  test('omits a publish that was seen', () => {
     expect(listUnseenChanges(changes, '2027-03-01T00:00:00Z')).toEqual([
       createChange('N', 'O', '2027-03-02'),
     ]);
   });
 
-  it('omits a date that was changed back', () => {
+  test('omits a date that was changed back', () => {
     expect(
       listUnseenChanges([...changes, createChange('O', 'D', '2027-03-03')], undefined),
     ).toEqual([]);
   });
 });
 
-it.each([
+test.each([
   ['leave', 'D', true],
   ['leave', 'L', false],
   ['leave', '-', false],
@@ -44,7 +44,7 @@ it.each([
   },
 );
 
-it("buildPastDayWrites skips edited days, unrostered days and the next roster's days", () => {
+test("buildPastDayWrites skips edited days, unrostered days and the next roster's days", () => {
   const schedule = {
     patterns: [],
     dayEntries: new Map([['2027-03-01', createDayEntry({ type: 'sick' })]]),

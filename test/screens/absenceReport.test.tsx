@@ -42,14 +42,14 @@ async function openReport(fields: Partial<AbsenceReport> = {}) {
   return requests;
 }
 
-it('leaves no-replies out of the missed shifts', async () => {
+test('leaves no-replies out of the missed shifts', async () => {
   await openReport();
 
   expect(await screen.findByText('7 of 200 shifts since 1 Jan 2027')).toBeOnTheScreen();
   expect(screen.getByText('3.5%')).toBeOnTheScreen();
 });
 
-it('ranks crews by the selected rate', async () => {
+test('ranks crews by the selected rate', async () => {
   await openReport();
   expect(await screen.findByText('Highest: A crew, 5.0%')).toBeOnTheScreen();
 
@@ -58,7 +58,7 @@ it('ranks crews by the selected rate', async () => {
   expect(screen.getByText('Highest: B crew, 2.0%')).toBeOnTheScreen();
 });
 
-it("lists a chart's figures on request", async () => {
+test("lists a chart's figures on request", async () => {
   await openReport();
 
   await pressButton('Show figures: By day of swing');
@@ -68,14 +68,14 @@ it("lists a chart's figures on request", async () => {
   ).toBeOnTheScreen();
 });
 
-it('shows the share of gaps filled and the time to fill', async () => {
+test('shows the share of gaps filled and the time to fill', async () => {
   await openReport();
 
   expect(await screen.findByText('75%: 3 of 4 gaps')).toBeOnTheScreen();
   expect(screen.getByText('Half were filled within 1 h 15 min')).toBeOnTheScreen();
 });
 
-it('loads another period', async () => {
+test('loads another period', async () => {
   const requests = await openReport();
 
   await pressControl('radio', '12 months');
@@ -84,7 +84,7 @@ it('loads another period', async () => {
   expect(requests.at(-1)?.query).toEqual({ monthCount: '12' });
 });
 
-it('points to the grid when no shift has been worked', async () => {
+test('points to the grid when no shift has been worked', async () => {
   await openReport({ total: createCounts('total', { shiftCount: 0 }), byCrew: [], bySwingDay: [] });
 
   expect(await screen.findByRole('button', { name: 'Open the roster grid' })).toBeOnTheScreen();

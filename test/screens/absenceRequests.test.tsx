@@ -30,7 +30,7 @@ beforeEach(async () => {
   await seedPlannerRecords([createPatternWrite()]);
 });
 
-it('requests leave for a date range', async () => {
+test('requests leave for a date range', async () => {
   const requests = mockApi(SEND_ROUTE);
   await renderApp('/planner/my-crew');
 
@@ -46,7 +46,7 @@ it('requests leave for a date range', async () => {
   ]);
 });
 
-it('marks overlapping dates and keeps the note', async () => {
+test('marks overlapping dates and keeps the note', async () => {
   mockMembership({ absences: [createAbsence()] });
   await renderApp('/planner/my-crew');
 
@@ -58,7 +58,7 @@ it('marks overlapping dates and keeps the note', async () => {
   expect(screen.getByDisplayValue('Wedding')).toBeOnTheScreen();
 });
 
-it('shows "Not sent yet" after an offline restart', async () => {
+test('shows "Not sent yet" after an offline restart', async () => {
   await reportSickOffline();
 
   await screen.unmountAsync();
@@ -67,7 +67,7 @@ it('shows "Not sent yet" after an offline restart', async () => {
   expect(await screen.findByText('Not sent yet')).toBeOnTheScreen();
 });
 
-it('sends a queued report on reconnect', async () => {
+test('sends a queued report on reconnect', async () => {
   const requests = mockApi(SEND_ROUTE);
   await reportSickOffline();
 
@@ -78,7 +78,7 @@ it('sends a queued report on reconnect', async () => {
   expect(screen.queryByText('Not sent yet')).not.toBeOnTheScreen();
 });
 
-it('resends after a server fault', async () => {
+test('resends after a server fault', async () => {
   mockApi(SEND_ROUTE, createErrorResponse(503, 'Unavailable'));
   await reportSick();
   await screen.findByText('Sick report saved. It sends when you have signal.');
@@ -89,7 +89,7 @@ it('resends after a server fault', async () => {
   expect(requests).toHaveLength(1);
 });
 
-it('keeps a refused report with its reason and does not resend it', async () => {
+test('keeps a refused report with its reason and does not resend it', async () => {
   const requests = mockApi(
     SEND_ROUTE,
     createErrorResponse(422, 'Already reported.', { code: 'invalid_input' }),
@@ -102,7 +102,7 @@ it('keeps a refused report with its reason and does not resend it', async () => 
   expect(requests).toHaveLength(1);
 });
 
-it("never sends one user's queued report for another user", async () => {
+test("never sends one user's queued report for another user", async () => {
   const requests = mockApi(SEND_ROUTE);
   await reportSickOffline();
   await screen.unmountAsync();
@@ -114,7 +114,7 @@ it("never sends one user's queued report for another user", async () => {
   expect(requests).toEqual([]);
 });
 
-it('keeps a report through a 401 and sends it after the next sign-in', async () => {
+test('keeps a report through a 401 and sends it after the next sign-in', async () => {
   mockApi(SEND_ROUTE, createErrorResponse(401, 'Sign in to continue.'));
   await reportSick();
   await advanceTime(100);
@@ -128,7 +128,7 @@ it('keeps a report through a 401 and sends it after the next sign-in', async () 
   expect(requests).toHaveLength(1);
 });
 
-it('asks before a sign-out that would lose a queued report', async () => {
+test('asks before a sign-out that would lose a queued report', async () => {
   await reportSickOffline();
   await screen.unmountAsync();
   await renderApp('/settings');
@@ -138,7 +138,7 @@ it('asks before a sign-out that would lose a queued report', async () => {
   expect(await screen.findByText(/sick report that hasn't been sent/)).toBeOnTheScreen();
 });
 
-it('"Tell my site" in Day edit reports sick without the private note', async () => {
+test('"Tell my site" in Day edit reports sick without the private note', async () => {
   const requests = mockApi(SEND_ROUTE);
   await renderApp('/planner/calendar');
 
@@ -157,7 +157,7 @@ it('"Tell my site" in Day edit reports sick without the private note', async () 
   });
 });
 
-it('Day edit tells the site nothing by default', async () => {
+test('Day edit tells the site nothing by default', async () => {
   const requests = mockApi(SEND_ROUTE);
   await renderApp('/planner/calendar');
 
@@ -169,7 +169,7 @@ it('Day edit tells the site nothing by default', async () => {
   expect(requests).toEqual([]);
 });
 
-it('Leave planner requests an option with one press', async () => {
+test('Leave planner requests an option with one press', async () => {
   const requests = mockApi(SEND_ROUTE);
   await renderApp('/planner/leave-planner');
 

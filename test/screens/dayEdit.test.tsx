@@ -16,13 +16,13 @@ function getEntry(date: string) {
   return getPlannerRecords('dayEntry').get(date);
 }
 
-it("names the day's position in the pattern", async () => {
+test("names the day's position in the pattern", async () => {
   await openMarch10(createDayEntryWrite('2027-03-10', { type: 'leave' }));
 
   expect(screen.getByText('Your pattern: Days, day 10 of 14')).toBeOnTheScreen();
 });
 
-it('saves the type, shift, hours and note', async () => {
+test('saves the type, shift, hours and note', async () => {
   await openMarch10();
 
   await pressControl('radio', 'Nights');
@@ -39,7 +39,7 @@ it('saves the type, shift, hours and note', async () => {
   });
 });
 
-it('stores no type for a day that only gets a note', async () => {
+test('stores no type for a day that only gets a note', async () => {
   await openMarch10();
 
   await fillField('Note', 'Call home');
@@ -48,7 +48,7 @@ it('stores no type for a day that only gets a note', async () => {
   expect(getEntry('2027-03-10')).toMatchObject({ type: null, note: 'Call home' });
 });
 
-it("deletes an entry that is set to its pattern's type", async () => {
+test("deletes an entry that is set to its pattern's type", async () => {
   await openMarch10(createDayEntryWrite('2027-03-10', { type: 'sick' }));
 
   await pressControl('radio', 'Days');
@@ -57,7 +57,7 @@ it("deletes an entry that is set to its pattern's type", async () => {
   expect(getPlannerRecords('dayEntry').size).toBe(0);
 });
 
-it('sets the type of a range and keeps the notes in it', async () => {
+test('sets the type of a range and keeps the notes in it', async () => {
   await openMarch10(createDayEntryWrite('2027-03-12', { note: 'Payday' }));
 
   await pressControl('radio', 'Leave');
@@ -68,7 +68,7 @@ it('sets the type of a range and keeps the notes in it', async () => {
   expect(getEntry('2027-03-12')?.note).toBe('Payday');
 });
 
-it('skips the off days of a range on request', async () => {
+test('skips the off days of a range on request', async () => {
   await openMarch10();
 
   await pressControl('radio', 'Leave');
@@ -80,7 +80,7 @@ it('skips the off days of a range on request', async () => {
   expect(screen.getByLabelText('Mon 22 March, Leave')).toBeOnTheScreen();
 });
 
-it('returns a day to the pattern', async () => {
+test('returns a day to the pattern', async () => {
   await openMarch10(createDayEntryWrite('2027-03-10', { type: 'sick', note: 'Flu' }));
 
   await pressButton('Back to pattern');
@@ -88,7 +88,7 @@ it('returns a day to the pattern', async () => {
   expect(await screen.findByLabelText('Wed 10 March, Days')).toBeOnTheScreen();
 });
 
-it('restores a reset day with Undo', async () => {
+test('restores a reset day with Undo', async () => {
   await openMarch10(createDayEntryWrite('2027-03-10', { type: 'sick', note: 'Flu' }));
   await pressButton('Back to pattern');
 
@@ -97,7 +97,7 @@ it('restores a reset day with Undo', async () => {
   expect(await screen.findByLabelText('Wed 10 March, Sick, has a note')).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['Hours', 'Enter 0 to 24.', '25'],
   ['Note', 'Use 2,000 characters or fewer.', 'x'.repeat(2001)],
 ])('marks a refused %s field and saves nothing', async (label, expectedMessage, text) => {
@@ -110,7 +110,7 @@ it.each([
   expect(getPlannerRecords('dayEntry').size).toBe(0);
 });
 
-it('asks before it discards a typed note', async () => {
+test('asks before it discards a typed note', async () => {
   await openMarch10();
   await fillField('Note', 'Call home');
 
@@ -120,7 +120,7 @@ it('asks before it discards a typed note', async () => {
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Call home');
 });
 
-it("keeps each day's type when only a note is added to a range", async () => {
+test("keeps each day's type when only a note is added to a range", async () => {
   await openMarch10();
 
   await pickDate('Until', '2027-03-15');

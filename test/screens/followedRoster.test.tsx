@@ -21,13 +21,13 @@ async function openFollowedCalendar(fields: Partial<Membership> = {}) {
   await screen.findByLabelText('Mon 8 March, Nights');
 }
 
-it('uses the pattern on days that the site has not rostered', async () => {
+test('uses the pattern on days that the site has not rostered', async () => {
   await openFollowedCalendar();
 
   expect(screen.getByLabelText('Sun 7 March, Days')).toBeOnTheScreen();
 });
 
-it('lets a worker with no pattern follow the roster from onboarding', async () => {
+test('lets a worker with no pattern follow the roster from onboarding', async () => {
   mockMembership();
   await renderApp('/planner/calendar');
 
@@ -36,7 +36,7 @@ it('lets a worker with no pattern follow the roster from onboarding', async () =
   expect(await screen.findByLabelText('Wed 10 March, Nights')).toBeOnTheScreen();
 });
 
-it('keeps the roster for an offline start four weeks later, without the query cache', async () => {
+test('keeps the roster for an offline start four weeks later, without the query cache', async () => {
   await openFollowedCalendar({ roster: { startDate: '2027-03-08', dayCodes: 'N'.repeat(40) } });
   await setOnline(false);
   await screen.unmountAsync();
@@ -47,7 +47,7 @@ it('keeps the roster for an offline start four weeks later, without the query ca
   expect(await screen.findByLabelText('Thu 8 April, Nights')).toBeOnTheScreen();
 });
 
-it('returns to the pattern when the membership ends', async () => {
+test('returns to the pattern when the membership ends', async () => {
   await openFollowedCalendar();
   mockApi('GET /memberships', { memberships: [] });
 
@@ -56,7 +56,7 @@ it('returns to the pattern when the membership ends', async () => {
   expect(await screen.findByLabelText('Mon 8 March, Days')).toBeOnTheScreen();
 });
 
-it('marks an edit that disagrees with the site', async () => {
+test('marks an edit that disagrees with the site', async () => {
   await seedPlannerRecords([createDayEntryWrite('2027-03-10', { type: 'off' })]);
 
   await openFollowedCalendar();
@@ -64,7 +64,7 @@ it('marks an edit that disagrees with the site', async () => {
   expect(screen.getByLabelText('Wed 10 March, Off, differs from site')).toBeOnTheScreen();
 });
 
-it('marks and lists a day that a publish changed', async () => {
+test('marks and lists a day that a publish changed', async () => {
   await openFollowedCalendar({ rosterChanges: [ROSTER_CHANGE] });
   expect(screen.getByLabelText('Thu 11 March, Nights, changed by site')).toBeOnTheScreen();
 
@@ -73,7 +73,7 @@ it('marks and lists a day that a publish changed', async () => {
   expect(screen.getByText('Off to Nights')).toBeOnTheScreen();
 });
 
-it('clears the mark once the changes are dismissed', async () => {
+test('clears the mark once the changes are dismissed', async () => {
   await openFollowedCalendar({ rosterChanges: [ROSTER_CHANGE] });
 
   await pressButton('See which');
@@ -82,7 +82,7 @@ it('clears the mark once the changes are dismissed', async () => {
   expect(await screen.findByLabelText('Thu 11 March, Nights')).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['attendance', 'Are you coming in?'],
   ['offer', 'Can you cover a shift?'],
 ] as const)('shows a pending %s question', async (kind, expectedTitle) => {

@@ -41,7 +41,7 @@ async function openLeave(
   await renderApp('/roster/leave');
 }
 
-it('shows the effect on headcount and who else is away', async () => {
+test('shows the effect on headcount and who else is away', async () => {
   await openLeave();
 
   await pressButton('Review');
@@ -51,7 +51,7 @@ it('shows the effect on headcount and who else is away', async () => {
   expect(screen.getByText('Hana Lee')).toBeOnTheScreen();
 });
 
-it('declines with a note', async () => {
+test('declines with a note', async () => {
   const requests = mockApi(`POST ${ABSENCE_PATH}/decision`);
   await openLeave();
 
@@ -63,7 +63,7 @@ it('declines with a note', async () => {
   expect(requests[0].body).toEqual({ verdict: 'decline', note: 'Shutdown week' });
 });
 
-it('keeps the note when a decision is refused', async () => {
+test('keeps the note when a decision is refused', async () => {
   mockApi(`POST ${ABSENCE_PATH}/decision`, createErrorResponse(409, 'Already withdrawn.'));
   await openLeave();
 
@@ -75,7 +75,7 @@ it('keeps the note when a decision is refused', async () => {
   expect(screen.getByDisplayValue('Enjoy')).toBeOnTheScreen();
 });
 
-it('lets a supervisor recommend', async () => {
+test('lets a supervisor recommend', async () => {
   mockApi(`PUT ${ABSENCE_PATH}/recommendation`);
   await openLeave({}, 'supervisor');
 
@@ -85,7 +85,7 @@ it('lets a supervisor recommend', async () => {
   expect(await screen.findByText('Leave recommended for Bree Walsh')).toBeOnTheScreen();
 });
 
-it('disables decisions offline', async () => {
+test('disables decisions offline', async () => {
   await openLeave();
   await pressButton('Review');
 
@@ -94,7 +94,7 @@ it('disables decisions offline', async () => {
   expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
 });
 
-it.each([
+test.each([
   ['Cancel sick report', 'Cancel it', false],
   ['Back at work from today', 'End it', true],
 ])('"%s" puts the member back on the roster', async (label, confirmLabel, keepsPastDays) => {
@@ -109,7 +109,7 @@ it.each([
   expect(requests[0].body).toEqual({ keepsPastDays });
 });
 
-it('tells a supervisor who can cancel approved leave', async () => {
+test('tells a supervisor who can cancel approved leave', async () => {
   await openLeave({ status: 'approved' }, 'supervisor');
 
   await pressButton(/Bree Walsh/);
@@ -117,7 +117,7 @@ it('tells a supervisor who can cancel approved leave', async () => {
   expect(screen.getByText('Only a superintendent can cancel this.')).toBeOnTheScreen();
 });
 
-it('filters by counter', async () => {
+test('filters by counter', async () => {
   await openLeave();
 
   await pressControl('checkbox', '0 Away now');
@@ -125,7 +125,7 @@ it('filters by counter', async () => {
   expect(screen.getByText('Nothing here')).toBeOnTheScreen();
 });
 
-it('records sickness for a member without an account', async () => {
+test('records sickness for a member without an account', async () => {
   const requests = mockApi('POST /sites/site-1/absences', createAbsence());
   await openLeave();
 
@@ -145,7 +145,7 @@ it('records sickness for a member without an account', async () => {
   });
 });
 
-it('asks who is away before it records', async () => {
+test('asks who is away before it records', async () => {
   await openLeave();
 
   await pressButton('Record leave or sickness');
@@ -154,7 +154,7 @@ it('asks who is away before it records', async () => {
   expect(await screen.findByText('Pick who is away.')).toBeOnTheScreen();
 });
 
-it('extends a no-show on Attendance to the rest of the swing', async () => {
+test('extends a no-show on Attendance to the rest of the swing', async () => {
   const requests = mockApi('POST /sites/site-1/absences/rest-of-swing', createAbsence());
   const entry = createAttendanceEntry('Bree Walsh', { status: 'noshow' });
   mockApi('GET /sites', { sites: [createSite()] });

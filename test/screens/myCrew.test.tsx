@@ -22,7 +22,7 @@ async function openMyCrew(fields: Partial<Membership> = {}) {
   await screen.findByText('Fitter · A crew');
 }
 
-it('offers to join with an invitation when the user is on no site', async () => {
+test('offers to join with an invitation when the user is on no site', async () => {
   mockApi('GET /memberships', { memberships: [] });
 
   await renderApp('/planner/my-crew');
@@ -30,7 +30,7 @@ it('offers to join with an invitation when the user is on no site', async () => 
   expect(await screen.findByLabelText('Invitation link')).toBeOnTheScreen();
 });
 
-it('opens the invitation form for another site', async () => {
+test('opens the invitation form for another site', async () => {
   await openMyCrew();
 
   await pressButton(/Join another site/);
@@ -38,7 +38,7 @@ it('opens the invitation form for another site', async () => {
   expect(await screen.findByLabelText('Invitation link')).toBeOnTheScreen();
 });
 
-it('retries a failed first load', async () => {
+test('retries a failed first load', async () => {
   mockApi('GET /memberships', createErrorResponse(500, 'Server fault.'));
   await renderApp('/planner/my-crew');
   await screen.findByText('Server fault.');
@@ -62,18 +62,18 @@ describe('following a second site', () => {
     await fireEventAsync(screen.getByLabelText('Follow site roster'), 'valueChange', true);
   });
 
-  it('replaces the first site', () => {
+  test('replaces the first site', () => {
     expect(getPlannerRecords('preferences').get('default')?.followedSiteId).toBe('site-2');
   });
 
-  it("keeps the first site's past days as entries", () => {
+  test("keeps the first site's past days as entries", () => {
     expect([...getPlannerRecords('dayEntry')]).toEqual([
       ['2027-03-08', { type: 'on', shiftType: 'night', hours: null, note: null }],
     ]);
   });
 });
 
-it.each([
+test.each([
   ['shares', null, true, 'site-1'],
   ['unshares', 'site-1', false, null],
 ])('%s a wallet ticket', async (_action, sharedWithSiteId, isOn, expectedSiteId) => {
@@ -85,7 +85,7 @@ it.each([
   expect(getPlannerRecords('ticket').get('ticket-1')?.sharedWithSiteId).toBe(expectedSiteId);
 });
 
-it('changes an earlier answer', async () => {
+test('changes an earlier answer', async () => {
   const requests = mockApi(ANSWER_ROUTE, { isApplied: true, message: 'Thanks.' });
   await openMyCrew({ questions: [createShiftQuestion({ answer: 'yes' })] });
 
@@ -95,7 +95,7 @@ it('changes an earlier answer', async () => {
   expect(requests[0].body).toEqual({ answer: 'no' });
 });
 
-it('shows why a Yes to an offer had no effect', async () => {
+test('shows why a Yes to an offer had no effect', async () => {
   mockApi(ANSWER_ROUTE, { isApplied: false, message: 'That shift has been filled.' });
   await openMyCrew({ questions: [createShiftQuestion({ kind: 'offer' })] });
 
@@ -104,7 +104,7 @@ it('shows why a Yes to an offer had no effect', async () => {
   expect(await screen.findByText('That shift has been filled.')).toBeOnTheScreen();
 });
 
-it('says that an answer needs signal', async () => {
+test('says that an answer needs signal', async () => {
   await openMyCrew({ questions: [createShiftQuestion()] });
 
   await setOnline(false);
@@ -112,13 +112,13 @@ it('says that an answer needs signal', async () => {
   expect(screen.getByText('You need signal to answer.')).toBeOnTheScreen();
 });
 
-it('hides a stored question that has closed', async () => {
+test('hides a stored question that has closed', async () => {
   await openMyCrew({ questions: [createShiftQuestion({ closesAt: '2027-03-07T00:00:00Z' })] });
 
   expect(screen.queryByText('Are you coming in?')).not.toBeOnTheScreen();
 });
 
-it('shows the decision and its note', async () => {
+test('shows the decision and its note', async () => {
   const absence = createAbsence({
     status: 'declined',
     decidedByName: 'Morgan Reid',
@@ -132,7 +132,7 @@ it('shows the decision and its note', async () => {
   expect(screen.getByText('“Shutdown week”')).toBeOnTheScreen();
 });
 
-it('withdraws a pending request', async () => {
+test('withdraws a pending request', async () => {
   mockApi('POST /memberships/site-1/absences/absence-1/withdrawal');
   await openMyCrew({ absences: [createAbsence()] });
 
@@ -143,7 +143,7 @@ it('withdraws a pending request', async () => {
   expect(await screen.findByText('Leave request withdrawn')).toBeOnTheScreen();
 });
 
-it('leaves the crew once confirmed', async () => {
+test('leaves the crew once confirmed', async () => {
   const requests = mockApi('DELETE /memberships/site-1');
   await openMyCrew();
   mockApi('GET /memberships', { memberships: [] });

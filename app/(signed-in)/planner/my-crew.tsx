@@ -39,7 +39,7 @@ function JoinCrewPrompt(): ReactNode {
   );
 }
 
-export default function MyCrewScreen(): ReactNode {
+export default function MyCrewRoute(): ReactNode {
   useMembershipSyncOnFocus();
   const memberships = useMemberships();
   const primaryMembership = usePrimaryMembership();

@@ -8,7 +8,7 @@ import { useAbsenceReportQuery } from '@/hooks/reports/useAbsenceReport';
 
 const PERIOD_OPTIONS = [3, 6, 12].map((value) => ({ value, label: `${value} months` }));
 
-export default function AbsenceReportScreen(): ReactNode {
+export default function AbsenceReportRoute(): ReactNode {
   const [monthCount, setMonthCount] = useState(PERIOD_OPTIONS[0].value);
   const query = useAbsenceReportQuery(monthCount);
   return (

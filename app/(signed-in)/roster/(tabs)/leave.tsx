@@ -5,7 +5,7 @@ import { RosterScreen } from '@/components/navigation/RosterScreen';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { useAbsencesQuery } from '@/hooks/absences/useAbsences';
 
-export default function LeaveScreen(): ReactNode {
+export default function LeaveRoute(): ReactNode {
   const query = useAbsencesQuery();
   return (
     <RosterScreen title="Leave" hasOwnScroll={query.data !== undefined}>
