@@ -5,12 +5,8 @@ function isHttpsUrl(url) {
   return url?.startsWith('https://') ?? false;
 }
 
-/** Without this check, a release would build and then send its requests to localhost. */
-function validateBuildVariables() {
-  for (const name of ['EXPO_PUBLIC_API_URL', 'WEB_APP_URL']) {
-    const url = process.env[name];
-    if (!isHttpsUrl(url)) throw new Error(`${name} must be an https:// URL, got ${url}`);
-  }
+function requireHttpsUrl(variableName, url) {
+  if (!isHttpsUrl(url)) throw new Error(`${variableName} must be an https:// URL, got ${url}`);
 }
 
 function addVerifiedLinks(config, host) {
@@ -29,7 +25,11 @@ function addVerifiedLinks(config, host) {
 
 /** Adds the settings of one deployment to config, which is the content of app.json. */
 module.exports = function getAppConfig({ config }) {
-  if (process.env.EAS_BUILD) validateBuildVariables();
   const webAppUrl = process.env.WEB_APP_URL;
+  // Without this check, a release would build and then send its requests to localhost.
+  if (process.env.EAS_BUILD) {
+    requireHttpsUrl('EXPO_PUBLIC_API_URL', process.env.EXPO_PUBLIC_API_URL);
+    requireHttpsUrl('WEB_APP_URL', webAppUrl);
+  }
   return isHttpsUrl(webAppUrl) ? addVerifiedLinks(config, new URL(webAppUrl).hostname) : config;
 };

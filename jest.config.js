@@ -31,6 +31,8 @@ module.exports = {
       roots,
       moduleNameMapper,
       testMatch: ['<rootDir>/test/{config,domain,utils}/**/*.test.ts'],
+      // Babel would rewrite the EXPO_PUBLIC_ variable that app.config.js reads from Node.
+      transformIgnorePatterns: ['/node_modules/', '<rootDir>/app.config.js'],
     },
     createNativeProject('ios'),
     createNativeProject('android'),
