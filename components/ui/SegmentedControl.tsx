@@ -47,8 +47,8 @@ export function SegmentedControl<Value extends string | number>({
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}
             className={clsx(
-              'min-h-11 min-w-11 shrink items-center justify-center px-3',
-              !isCompact && 'grow',
+              'min-h-11 min-w-11 shrink items-center justify-center',
+              isCompact ? 'px-3' : 'grow px-1',
               isSelected && 'bg-primary',
             )}
             onPress={() => onChange(option.value)}
