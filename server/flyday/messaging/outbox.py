@@ -72,6 +72,14 @@ def cancel_unsent_messages(question_ids: Collection[UUID]) -> None:
     )
 
 
+def redirect_queued_messages(site_id: UUID, old_phone: str, new_phone: str) -> None:
+    db.session.execute(
+        update(OutboxMessage)
+        .filter_by(site_id=site_id, phone=old_phone, status="queued")
+        .values(phone=new_phone)
+    )
+
+
 def delete_old_messages() -> None:
     cutoff_time = get_current_time() - MESSAGE_RETENTION
     db.session.execute(delete(OutboxMessage).where(OutboxMessage.expires_at < cutoff_time))

@@ -38,13 +38,26 @@ def get_context_range(site_id: UUID, week: list[date]) -> tuple[date, date]:
     return start_date, end_date
 
 
+def get_attended_day_codes(access: SiteAccess, start_date: date, end_date: date) -> dict[UUID, str]:
+    """Return the effective roster with S on each absent date, which moves flights the same way."""
+    roster = get_effective_day_codes(
+        access.site.id, start_date, end_date, access.visible_member_ids
+    )
+    absent_dates = get_absent_dates(access.site, start_date, end_date)
+    for member_id in roster.keys() & absent_dates.keys():
+        day_codes = list(roster[member_id])
+        for absent_date in absent_dates[member_id]:
+            day_codes[(absent_date - start_date).days] = "S"
+        roster[member_id] = "".join(day_codes)
+    return roster
+
+
 def build_fly_list(access: SiteAccess, day: date) -> FlyListResponse:
     site, member_ids = access.site, access.visible_member_ids
     week = [day + timedelta(days=weekday - day.weekday()) for weekday in range(7)]
     start_date, end_date = get_context_range(site.id, week)
     day_index = (day - start_date).days
-    roster = get_effective_day_codes(site.id, start_date, end_date, member_ids)
-    absent_dates = get_absent_dates(site, week[0], week[-1])
+    roster = get_attended_day_codes(access, start_date, end_date)
     members = db.session.execute(
         select(
             CrewMember.id.label("member_id"),
@@ -62,9 +75,8 @@ def build_fly_list(access: SiteAccess, day: date) -> FlyListResponse:
         member_ids_by_date = defaultdict(set)
         for member_id, day_codes in roster.items():
             for index in find_indexes(day_codes):
-                found_date = start_date + timedelta(days=index)
-                if day_codes[index] != "S" and found_date not in absent_dates.get(member_id, []):
-                    member_ids_by_date[found_date].add(member_id)
+                if day_codes[index] != "S":
+                    member_ids_by_date[start_date + timedelta(days=index)].add(member_id)
         return member_ids_by_date
 
     def list_members(listed_ids: set[UUID]) -> list[FlyListMemberResponse]:
@@ -79,9 +91,7 @@ def build_fly_list(access: SiteAccess, day: date) -> FlyListResponse:
     on_site_ids = {
         member_id
         for member_id, day_codes in roster.items()
-        if is_published
-        and day_codes[day_index] in ON_DAY_CODES
-        and day not in absent_dates.get(member_id, [])
+        if is_published and day_codes[day_index] in ON_DAY_CODES
     }
     return FlyListResponse(
         date=day,

@@ -7,6 +7,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from flyday.database import db
 from flyday.errors import FieldError
+from flyday.messaging.outbox import redirect_queued_messages
 from flyday.sites.access import SiteAccess, select_subtree_ids
 from flyday.sites.changes import record_site_change
 from flyday.sites.member_removal import revoke_manager_access
@@ -148,6 +149,8 @@ def apply_access_change(site: Site, member: CrewMember, old_access_level: Access
 def update_member(access: SiteAccess, member: CrewMember, request: MemberRequest) -> MemberResponse:
     [old] = list_members(access, [member.id])
     save_member(access, member, request)
+    if member.phone != old.phone:
+        redirect_queued_messages(member.site_id, old.phone, member.phone)
     if member.access_level != old.access_level:
         apply_access_change(access.site, member, old.access_level)
     [new] = list_members(access, [member.id])

@@ -133,3 +133,10 @@ def test_csv_has_one_row_per_list_entry(client, site, member):
         "2027-02-09,Flies in,Bree,Fitter,A crew,'+61412345678,Days",
         "2027-02-09,On site,Bree,Fitter,A crew,'+61412345678,Days",
     ]
+
+
+def test_member_who_misses_first_shift_flies_in_for_the_next(client, site, member):
+    publish_roster(site, MONDAY, {member: "ODDD"})
+    create_absence(member, "noshow")
+
+    assert read_names(client, site, date(2027, 2, 10)) == [["Bree"], [], ["Bree"]]

@@ -1,9 +1,12 @@
 import pytest
 
+from flyday.clock import get_current_time
+from flyday.database import db
+from flyday.messaging.models import OutboxMessage
 from flyday.notifications.creation import notify_users
 from flyday.planner.reading import find_record
 from flyday.planner.record_schemas import TicketData
-from tests.factories import create_crew_member, create_site, list_audit_texts
+from tests.factories import create_crew_member, create_site, list_audit_texts, save_row
 from tests.planner.factories import create_planner_record
 from tests.sites.factories import (
     build_member_body,
@@ -218,3 +221,15 @@ def test_rename_crew_rejects_name_of_another_crew(client, site):
     response = client.post(f"/sites/{site.id}/crews/rename", json=body)
 
     assert response.json["fieldErrors"] == {"newName": "Another crew already has that name."}
+
+
+def test_unsent_message_goes_to_corrected_phone(client, site):
+    member = create_crew_member(site)
+    message = save_row(
+        OutboxMessage(site_id=site.id, phone=member.phone, text="", expires_at=get_current_time())
+    )
+
+    update_member(client, member, phone="0498 765 432")
+
+    db.session.refresh(message)
+    assert message.phone == "+61498765432"
