@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { memo, type ReactNode, useCallback, useState } from 'react';
 
 import { CalendarCard } from '@/components/calendar/CalendarCard';
 import {
@@ -25,13 +25,21 @@ import { useToday } from '@/hooks/useToday';
 import type { CalendarDate } from '@/types/calendar';
 import { formatDate } from '@/utils/formatDate';
 
-export function CalendarScreen({ initialDate }: { initialDate?: CalendarDate }): ReactNode {
+interface CalendarContentProps {
+  initialDate?: CalendarDate;
+  onPressDay: (date: CalendarDate) => void;
+}
+
+/** Memoized, so that opening or closing the day sheet does not render the calendar again. */
+const CalendarContent = memo(function CalendarContent({
+  initialDate,
+  onPressDay,
+}: CalendarContentProps): ReactNode {
   const today = useToday();
   const schedule = useSchedule();
   const getDayEvents = useDayEvents();
   const rosterChanges = useUnseenChanges(useFollowedMembership());
   const view = useCalendarView({ initialDate });
-  const [editedDate, setEditedDate] = useState<CalendarDate | null>(null);
   const getDayCode = useCallback(
     (date: CalendarDate) => resolveDayCode(schedule, date),
     [schedule],
@@ -61,16 +69,25 @@ export function CalendarScreen({ initialDate }: { initialDate?: CalendarDate }):
       ) : (
         <YearCounters year={getYear(view.monthStartDate)} />
       )}
-      <CalendarCard view={view} getDay={getDay} onPressDay={setEditedDate} />
+      <CalendarCard view={view} getDay={getDay} onPressDay={onPressDay} />
       <HomeCheck question="Am I home on…?" getDayCode={getDayCode} onShowDate={view.showMonth} />
       {view.mode === 'month' && (
         <MonthAgenda
           monthStartDate={view.monthStartDate}
           getDayCode={getDayCode}
-          onPressDay={setEditedDate}
+          onPressDay={onPressDay}
         />
       )}
-      {editedDate && <DayEditSheet date={editedDate} onClose={() => setEditedDate(null)} />}
     </PlannerScreen>
+  );
+});
+
+export function CalendarScreen({ initialDate }: { initialDate?: CalendarDate }): ReactNode {
+  const [editedDate, setEditedDate] = useState<CalendarDate | null>(null);
+  return (
+    <>
+      <CalendarContent initialDate={initialDate} onPressDay={setEditedDate} />
+      {editedDate && <DayEditSheet date={editedDate} onClose={() => setEditedDate(null)} />}
+    </>
   );
 }

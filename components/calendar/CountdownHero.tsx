@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { DayCounter } from '@/components/calendar/DayCounter';
@@ -39,10 +39,7 @@ interface CountdownHeroProps {
   isShared?: boolean;
 }
 
-export const CountdownHero = memo(function CountdownHero({
-  getDayCode,
-  isShared,
-}: CountdownHeroProps): ReactNode {
+export function CountdownHero({ getDayCode, isShared }: CountdownHeroProps): ReactNode {
   const today = useToday();
   const status = useMemo(() => getSwingStatus(getDayCode, today), [getDayCode, today]);
   const { overline, event, caption } = describeCountdown(status);
@@ -72,4 +69,4 @@ export const CountdownHero = memo(function CountdownHero({
       {status.progress && <ProgressBar {...status.progress} />}
     </HeroPanel>
   );
-});
+}

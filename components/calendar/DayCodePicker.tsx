@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -13,7 +13,10 @@ interface DayCodePickerProps {
   onChange: (dayCode: DayCode) => void;
 }
 
-export function DayCodePicker({ value, onChange }: DayCodePickerProps): ReactNode {
+export const DayCodePicker = memo(function DayCodePicker({
+  value,
+  onChange,
+}: DayCodePickerProps): ReactNode {
   return (
     <View role="radiogroup" aria-label="Day type" className="flex-row flex-wrap gap-2">
       {SELECTABLE_DAY_CODES.map((dayCode) => {
@@ -39,4 +42,4 @@ export function DayCodePicker({ value, onChange }: DayCodePickerProps): ReactNod
       })}
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { DayCodeTile } from '@/components/ui/DayCodeTile';
 import { ListCard } from '@/components/ui/ListCard';
@@ -44,7 +44,7 @@ interface MonthAgendaProps {
 }
 
 /** Names the holidays, ticket expiries and notes that the month view marks. */
-export const MonthAgenda = memo(function MonthAgenda({
+export function MonthAgenda({
   monthStartDate,
   getDayCode,
   onPressDay,
@@ -70,4 +70,4 @@ export const MonthAgenda = memo(function MonthAgenda({
       </ListCard>
     </>
   );
-});
+}
