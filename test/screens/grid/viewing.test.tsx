@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createErrorResponse, mockApi } from '@/test/support/apiMock';
 import { createSite } from '@/test/support/factories';
@@ -11,7 +11,6 @@ import {
   queryRow,
   renderGrid,
   ROSTER_URL,
-  SAVE_DELAY_MS,
   scrollGrid,
   tapCell,
 } from '@/test/support/grid';
