@@ -46,7 +46,7 @@ def get_recorded_expiry_dates(
     )
     return {
         member_id: dict(zip(names, expiry_dates, strict=True))
-        for member_id, names, expiry_dates in db.session.execute(statement)
+        for member_id, names, expiry_dates in db.session.execute(statement).all()
     }
 
 
