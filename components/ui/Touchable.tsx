@@ -1,5 +1,11 @@
-import { type ReactNode, useState } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { type KeyboardEvent, type ReactNode, useState } from 'react';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { playPressHaptic } from '@/services/haptics';
 
@@ -14,13 +20,28 @@ export interface TouchableProps extends Omit<
   onPress: () => void;
 }
 
+/** react-native-web presses only a button with Space, and not a radio, checkbox or tab. */
+function getSpaceKeyProps({ role = 'button', disabled, onPress }: TouchableProps): object {
+  if (Platform.OS !== 'web' || role === 'button' || disabled) return {};
+  return {
+    onKeyDown: (event: KeyboardEvent) => {
+      if (event.key !== ' ') return;
+      // The browser would scroll the page.
+      event.preventDefault();
+      if (!event.repeat) onPress();
+    },
+  };
+}
+
 /** The base of every control: a button that scales and plays a light haptic when pressed. */
-export function Touchable({ style, onPress, ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable(props: TouchableProps): ReactNode {
+  const { style, onPress, ...pressableProps } = props;
   const [isPressed, setIsPressed] = useState(false);
   return (
     <Pressable
       role="button"
       {...pressableProps}
+      {...getSpaceKeyProps(props)}
       style={[style, isPressed && PRESSED_STYLE, pressableProps.disabled && DISABLED_STYLE]}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
