@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useForm } from 'react-hook-form';
+import { Controller, useForm } from 'react-hook-form';
 
+import { SignUpScreen } from '@/components/auth/SignUpScreen';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { HeroPanel } from '@/components/ui/HeroPanel';
-import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TextField } from '@/components/ui/TextField';
 import { useCodeSignInMutation, useRequestCodeMutation } from '@/hooks/auth/useSignInMutations';
 import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 import { showErrorToast, showToast } from '@/store/useOverlayStore';
+
+const CODE_LENGTH = 6;
 
 export default function CodeRoute(): ReactNode {
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
@@ -29,7 +31,7 @@ export default function CodeRoute(): ReactNode {
 
   if (!email) return <Redirect href="/sign-in" />;
   return (
-    <Screen
+    <SignUpScreen
       header={<ScreenHeader overline="Sign in" title="Check your email" backPath="/sign-in" />}
     >
       <HeroPanel
@@ -38,15 +40,26 @@ export default function CodeRoute(): ReactNode {
         titleVariant="heading"
         caption="It works once, for 10 minutes."
       />
-      <FormTextField
+      <Controller
         control={form.control}
         name="code"
-        label="6-digit code"
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        maxLength={6}
-        autoFocus
-        onSubmitEditing={submitForm}
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            label="6-digit code"
+            inputMode="numeric"
+            autoComplete="one-time-code"
+            maxLength={CODE_LENGTH}
+            autoFocus
+            value={field.value}
+            errorMessage={fieldState.error?.message}
+            onChangeText={(code) => {
+              field.onChange(code);
+              if (code.length === CODE_LENGTH) submitForm();
+            }}
+            onSubmitEditing={submitForm}
+          />
+        )}
       />
       <Button label="Continue" isLoading={isSubmitting} onPress={submitForm} />
       <Button
@@ -55,6 +68,6 @@ export default function CodeRoute(): ReactNode {
         isLoading={requestCodeMutation.isPending}
         onPress={resendCode}
       />
-    </Screen>
+    </SignUpScreen>
   );
 }

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { EMAIL_INPUT_PROPS } from '@/components/auth/accountInputProps';
+import { SignUpScreen } from '@/components/auth/SignUpScreen';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { HeroPanel } from '@/components/ui/HeroPanel';
-import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useCodeRequest } from '@/hooks/auth/useCodeRequest';
 import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
@@ -16,7 +16,7 @@ export default function CreateAccountRoute(): ReactNode {
   const { submitForm, isSubmitting } = useFormSubmit(form, codeRequest.requestCode);
 
   return (
-    <Screen
+    <SignUpScreen
       header={<ScreenHeader overline="New here" title="Create an account" backPath="/sign-in" />}
     >
       <HeroPanel
@@ -35,6 +35,6 @@ export default function CreateAccountRoute(): ReactNode {
         onSubmitEditing={submitForm}
       />
       <Button label="Send my code" isLoading={isSubmitting} onPress={submitForm} />
-    </Screen>
+    </SignUpScreen>
   );
 }

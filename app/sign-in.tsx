@@ -7,10 +7,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SignInForm } from '@/components/auth/SignInForm';
 import { SignInHero } from '@/components/auth/SignInHero';
 import { FormScrollView } from '@/components/ui/FormScrollView';
+import { useDocumentTitle } from '@/hooks/ui/useDocumentTitle';
 
 export default function SignInRoute(): ReactNode {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  useDocumentTitle('Sign in');
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
       {isFocused && <StatusBar style="light" />}

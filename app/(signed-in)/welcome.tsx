@@ -1,16 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { NAME_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from '@/components/auth/accountInputProps';
+import { SignUpScreen } from '@/components/auth/SignUpScreen';
 import { StartingSidePicker } from '@/components/auth/StartingSidePicker';
 import { BrandMark } from '@/components/ui/BrandMark';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { HeroPanel } from '@/components/ui/HeroPanel';
-import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { nameSchema } from '@/domain/textInput';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
@@ -18,6 +18,7 @@ import { useSetPasswordMutation } from '@/hooks/auth/usePassword';
 import { useUpdateProfileMutation } from '@/hooks/auth/useProfile';
 import { useSignOutMutation } from '@/hooks/auth/useSignOutMutation';
 import { usePreferences } from '@/hooks/planner/usePreferences';
+import { useInvitationQuery } from '@/hooks/sites/useInvitations';
 import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 import { updatePreferences } from '@/store/plannerWrites';
 import { useDeviceStore } from '@/store/useDeviceStore';
@@ -31,13 +32,21 @@ const welcomeSchema = z.object({
 export default function WelcomeRoute(): ReactNode {
   const user = useCurrentUser();
   const { defaultSide } = usePreferences();
-  const isInvited = useDeviceStore((state) => state.pendingInvitationToken !== null);
+  const [initialSide] = useState(defaultSide);
+  const invitationToken = useDeviceStore((state) => state.pendingInvitationToken);
+  const invitation = useInvitationQuery(invitationToken).data;
   const passwordMutation = useSetPasswordMutation();
   const profileMutation = useUpdateProfileMutation();
   const signOutMutation = useSignOutMutation();
   const form = useForm({
     resolver: zodResolver(welcomeSchema),
-    defaultValues: { displayName: '', defaultSide, password: '' },
+    values: {
+      displayName: invitation?.memberName ?? '',
+      defaultSide: invitation && invitation.accessLevel !== 'worker' ? 'roster' : initialSide,
+      password: '',
+    },
+    // The invitation can load after the user has started typing.
+    resetOptions: { keepDirtyValues: true },
   });
   const { submitForm, isSubmitting } = useFormSubmit(form, async (values) => {
     if (values.password) await passwordMutation.mutateAsync({ password: values.password });
@@ -47,11 +56,11 @@ export default function WelcomeRoute(): ReactNode {
   });
 
   if (user.displayName) {
-    const needsSite = defaultSide === 'roster' && !isInvited && !profileMutation.isIdle;
+    const needsSite = defaultSide === 'roster' && !invitationToken && !profileMutation.isIdle;
     return <Redirect href={needsSite ? '/create-site' : '/'} />;
   }
   return (
-    <Screen
+    <SignUpScreen
       header={<ScreenHeader overline="Last step" title="Welcome to Flyday" />}
       footer={
         <Button
@@ -89,6 +98,6 @@ export default function WelcomeRoute(): ReactNode {
         isLoading={signOutMutation.isPending}
         onPress={signOutMutation.mutate}
       />
-    </Screen>
+    </SignUpScreen>
   );
 }

@@ -5,6 +5,7 @@ import { CoverCharts } from '@/components/absenceReport/CoverCharts';
 import { RateCharts } from '@/components/absenceReport/RateCharts';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Column, Columns } from '@/components/ui/Columns';
 import { CounterRow } from '@/components/ui/CounterRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeroPanel } from '@/components/ui/HeroPanel';
@@ -55,15 +56,21 @@ export function AbsenceReportContent({ report }: { report: AbsenceReport }): Rea
       <AppText variant="caption" color="secondary">
         The charts show missed shifts. Tap a rate to chart it alone.
       </AppText>
-      <RateCharts
-        report={report}
-        series={selectedSeries ? [selectedSeries] : MISSED_SHIFT_SERIES}
-      />
-      <CoverCharts report={report} />
-      <AppText variant="caption" color="secondary">
-        Rates are shares of rostered shifts. A missed shift is a No, a no-show or a sick day.
-        Approved leave is not counted.
-      </AppText>
+      <Columns>
+        <Column>
+          <RateCharts
+            report={report}
+            series={selectedSeries ? [selectedSeries] : MISSED_SHIFT_SERIES}
+          />
+        </Column>
+        <Column>
+          <CoverCharts report={report} />
+          <AppText variant="caption" color="secondary">
+            Rates are shares of rostered shifts. A missed shift is a No, a no-show or a sick day.
+            Approved leave is not counted.
+          </AppText>
+        </Column>
+      </Columns>
     </>
   );
 }

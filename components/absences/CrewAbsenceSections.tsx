@@ -63,7 +63,19 @@ export function CrewAbsenceSections({ list }: { list: CrewAbsenceList }): ReactN
     }),
   );
 
-  const header = (
+  const hasAbsences = list.absences.length > 0;
+  const recordButton = (
+    <Button
+      label="Record leave or sickness"
+      icon="plus"
+      variant={hasAbsences ? 'secondary' : 'accent'}
+      isCompact={hasAbsences}
+      disabled={!isOnline}
+      onPress={() => setIsRecording(true)}
+    />
+  );
+
+  const header = hasAbsences && (
     <>
       <CounterRow
         counters={PHASES.map(({ phase, label }) => ({
@@ -89,14 +101,7 @@ export function CrewAbsenceSections({ list }: { list: CrewAbsenceList }): ReactN
           }
         />
       )}
-      <Button
-        label="Record leave or sickness"
-        icon="plus"
-        variant="secondary"
-        isCompact
-        disabled={!isOnline}
-        onPress={() => setIsRecording(true)}
-      />
+      {recordButton}
     </>
   );
 
@@ -110,14 +115,17 @@ export function CrewAbsenceSections({ list }: { list: CrewAbsenceList }): ReactN
     <EmptyState
       icon="beach"
       title="No leave yet"
-      message="Requests and sick reports from the crew show here. You can also record them yourself."
-    />
+      message="Requests and sick reports from the crew show here."
+    >
+      {recordButton}
+    </EmptyState>
   );
 
   return (
     <>
       <CardSectionList
         header={header}
+        hasSidePanel={hasAbsences}
         sections={sections}
         footer={sections.every(({ rows }) => rows.length === 0) && emptyState}
         onRefresh={invalidateSiteQueries}

@@ -103,6 +103,7 @@ export function AttendanceList({ attendance }: { attendance: Attendance }): Reac
   return (
     <>
       <CardSectionList
+        hasSidePanel={entries.length > 0}
         header={
           <>
             {entries.length > 0 && (

@@ -48,7 +48,11 @@ function EmptyFeed({ filter, onClearFilter }: AuditFeedListProps): ReactNode {
       title="No activity yet"
       message="Every roster edit, publish, message and cover offer is written down here."
     >
-      <Button label="Go to the grid" onPress={() => router.dismissTo('/roster/grid')} />
+      <Button
+        label="Open the roster grid"
+        variant="accent"
+        onPress={() => router.dismissTo('/roster/grid')}
+      />
     </EmptyState>
   );
 }

@@ -14,6 +14,7 @@ import { MonthAgenda } from '@/components/calendar/MonthAgenda';
 import { YearCounters } from '@/components/calendar/YearCounters';
 import { SiteNotices } from '@/components/memberships/SiteNotices';
 import { PlannerScreen } from '@/components/navigation/PlannerScreen';
+import { Column, Columns } from '@/components/ui/Columns';
 import { getYear } from '@/domain/calendarMonth';
 import { resolveDayCode } from '@/domain/schedule';
 import { differsFromRoster } from '@/domain/siteRoster';
@@ -21,6 +22,7 @@ import { useCalendarView } from '@/hooks/calendar/useCalendarView';
 import { useDayEvents } from '@/hooks/calendar/useDayEvents';
 import { useSchedule } from '@/hooks/calendar/useSchedule';
 import { useFollowedMembership, useUnseenChanges } from '@/hooks/memberships/useMemberships';
+import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 import { useToday } from '@/hooks/useToday';
 import type { CalendarDate } from '@/types/calendar';
 import { formatDate } from '@/utils/formatDate';
@@ -36,6 +38,7 @@ const CalendarContent = memo(function CalendarContent({
   onPressDay,
 }: CalendarContentProps): ReactNode {
   const today = useToday();
+  const isWide = useIsWideLayout();
   const schedule = useSchedule();
   const getDayEvents = useDayEvents();
   const rosterChanges = useUnseenChanges(useFollowedMembership());
@@ -62,22 +65,33 @@ const CalendarContent = memo(function CalendarContent({
   }
 
   return (
-    <PlannerScreen overline={formatDate(today, 'weekdayDayFullMonth')} title="Calendar">
-      <SiteNotices />
-      {view.mode === 'month' ? (
-        <CountdownHero getDayCode={getDayCode} />
-      ) : (
-        <YearCounters year={getYear(view.monthStartDate)} />
-      )}
-      <CalendarCard view={view} getDay={getDay} onPressDay={onPressDay} />
-      <HomeCheck question="Am I home on…?" getDayCode={getDayCode} onShowDate={view.showMonth} />
-      {view.mode === 'month' && (
-        <MonthAgenda
-          monthStartDate={view.monthStartDate}
-          getDayCode={getDayCode}
-          onPressDay={onPressDay}
-        />
-      )}
+    <PlannerScreen overline={formatDate(today, 'weekdayDayFullMonth')} title="Calendar" hasColumns>
+      <Columns>
+        <Column flex={1.6}>
+          {!isWide && <SiteNotices />}
+          {view.mode === 'month' ? (
+            <CountdownHero getDayCode={getDayCode} />
+          ) : (
+            <YearCounters year={getYear(view.monthStartDate)} />
+          )}
+          <CalendarCard view={view} getDay={getDay} onPressDay={onPressDay} />
+        </Column>
+        <Column>
+          {isWide && <SiteNotices />}
+          <HomeCheck
+            question="Am I home on…?"
+            getDayCode={getDayCode}
+            onShowDate={view.showMonth}
+          />
+          {(view.mode === 'month' || isWide) && (
+            <MonthAgenda
+              monthStartDate={view.monthStartDate}
+              getDayCode={getDayCode}
+              onPressDay={onPressDay}
+            />
+          )}
+        </Column>
+      </Columns>
     </PlannerScreen>
   );
 });

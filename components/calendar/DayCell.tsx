@@ -43,7 +43,7 @@ export function DayCell({
   ]
     .filter(Boolean)
     .join(', ');
-  const className = `min-h-12 items-center justify-center self-stretch py-1 lg:min-h-16 bg-${background}`;
+  const className = `min-h-12 items-center justify-center self-stretch py-1 lg:min-h-20 bg-${background}`;
   const content = (
     <>
       <AppText weight="semibold" color={foreground} maxFontSizeMultiplier={1.4}>

@@ -54,7 +54,7 @@ export function YearGrid({ year, getDay, onPressMonth }: YearGridProps): ReactNo
       <Touchable
         key={monthStartDate}
         aria-label={label}
-        className="w-[33.3%] gap-1 px-1.5"
+        className="w-[33.3%] gap-1 px-1.5 lg:w-1/4"
         onPress={() => onPressMonth(monthStartDate)}
       >
         {content}

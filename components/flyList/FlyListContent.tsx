@@ -50,7 +50,11 @@ function EmptyFlyList({
       title="No published roster"
       message={`The fly list fills in once the ${formatQuarterMonths(flyList.date)} roster is published.`}
     >
-      <Button label="Go to the grid" onPress={() => router.dismissTo(getGridPath(flyList.date))} />
+      <Button
+        label="Open the roster grid"
+        variant="accent"
+        onPress={() => router.dismissTo(getGridPath(flyList.date))}
+      />
     </EmptyState>
   );
 }

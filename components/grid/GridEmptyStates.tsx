@@ -17,11 +17,12 @@ export function NoCrewState(): ReactNode {
         <Button
           label="Add a member"
           icon="plus"
+          variant="accent"
           onPress={() => router.navigate('/roster/crew?sheet=add')}
         />
         <Button
           label="Import from Excel or CSV"
-          icon="tray-arrow-up"
+          icon="file-table-outline"
           variant="secondary"
           onPress={() => router.navigate('/roster/import-export')}
         />

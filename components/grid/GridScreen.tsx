@@ -1,19 +1,43 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { FirstPresetPrompt, NoCrewState } from '@/components/grid/GridEmptyStates';
 import { GridFallback } from '@/components/grid/GridFallback';
 import { GridPane } from '@/components/grid/GridPane';
 import { PhoneGridToolbar } from '@/components/grid/PhoneGridToolbar';
 import { GridSheets } from '@/components/grid/sheets/GridSheets';
-import { WideGridActions, WideGridToolbar } from '@/components/grid/WideGridToolbar';
+import { UnrosteredBanner } from '@/components/grid/UnrosteredBanner';
+import {
+  WideGridActions,
+  WideGridOverline,
+  WideGridToolbar,
+  WideQuarterButtons,
+} from '@/components/grid/WideGridToolbar';
 import { RosterScreen } from '@/components/navigation/RosterScreen';
 import { Banner } from '@/components/ui/Banner';
-import { isRowEmpty } from '@/domain/grid/rows';
+import { hasUnrosteredCrew, isRowEmpty } from '@/domain/grid/rows';
 import { describeMinimums } from '@/domain/grid/summaries';
 import { formatQuarter, formatQuarterMonths } from '@/domain/quarter';
 import { type RosterWorkspace, useRosterWorkspace } from '@/hooks/grid/useRosterWorkspace';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 import type { CalendarDate } from '@/types/calendar';
+
+// In a narrower window the toolbar does not fit beside the title.
+const SINGLE_ROW_HEADER_MIN_WIDTH = 1420;
+
+/** Leads to a preset for an empty quarter, then for each remaining crew until it is published. */
+function PresetPrompt({ workspace }: { workspace: RosterWorkspace }): ReactNode {
+  const { rows } = workspace.editor;
+  const openPreset = (): void => workspace.openSheet('preset');
+  if (rows.every(isRowEmpty)) return <FirstPresetPrompt onPress={openPreset} />;
+  if (workspace.rosterQuery.data?.publishedVersion || !hasUnrosteredCrew(rows)) return null;
+  return (
+    <View className="px-4 pb-3">
+      <UnrosteredBanner memberCount={rows.filter(isRowEmpty).length} onOpenPreset={openPreset} />
+    </View>
+  );
+}
 
 function GridContent({ workspace }: { workspace: RosterWorkspace }): ReactNode {
   const { rosterQuery, editor, view, commands, isSuperintendent, openSheet } = workspace;
@@ -27,9 +51,7 @@ function GridContent({ workspace }: { workspace: RosterWorkspace }): ReactNode {
   };
   return (
     <>
-      {editor.canEdit && editor.rows.every(isRowEmpty) && (
-        <FirstPresetPrompt onPress={() => openSheet('preset')} />
-      )}
+      {editor.canEdit && <PresetPrompt workspace={workspace} />}
       <GridPane
         view={view}
         commands={commands}
@@ -45,13 +67,21 @@ export function GridScreen({ quarterStart }: { quarterStart: CalendarDate }): Re
   const workspace = useRosterWorkspace(quarterStart);
   const { saveStatus, saveEdits } = workspace.editor;
   const isWide = useIsWideLayout();
+  const isSingleRow = useWindowDimensions().width >= SINGLE_ROW_HEADER_MIN_WIDTH;
   const Toolbar = isWide ? WideGridToolbar : PhoneGridToolbar;
   return (
     <RosterScreen
+      overline={isWide ? <WideGridOverline workspace={workspace} /> : undefined}
       title={isWide ? formatQuarter(quarterStart) : formatQuarterMonths(quarterStart)}
+      titleControls={isWide && <WideQuarterButtons workspace={workspace} />}
       isFullWidth
       hasOwnScroll
-      trailing={isWide && <WideGridActions workspace={workspace} />}
+      trailing={
+        <>
+          {isSingleRow && <Toolbar workspace={workspace} />}
+          {isWide && <WideGridActions workspace={workspace} />}
+        </>
+      }
       toolbar={
         <>
           {saveStatus === 'failed' && (
@@ -62,7 +92,7 @@ export function GridScreen({ quarterStart }: { quarterStart: CalendarDate }): Re
               action={{ label: 'Retry', onPress: saveEdits }}
             />
           )}
-          <Toolbar workspace={workspace} />
+          {!isSingleRow && <Toolbar workspace={workspace} />}
         </>
       }
     >

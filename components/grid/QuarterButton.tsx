@@ -9,15 +9,20 @@ import type { CalendarDate } from '@/types/calendar';
 interface QuarterButtonProps {
   quarterStart: CalendarDate;
   offset: -1 | 1;
+  isOutlined?: boolean;
 }
 
-export function QuarterButton({ quarterStart, offset }: QuarterButtonProps): ReactNode {
+export function QuarterButton({
+  quarterStart,
+  offset,
+  isOutlined = true,
+}: QuarterButtonProps): ReactNode {
   const quarter = addQuarters(quarterStart, offset);
   return (
     <IconButton
       icon={offset < 0 ? 'chevron-left' : 'chevron-right'}
       label={offset < 0 ? 'Previous quarter' : 'Next quarter'}
-      isOutlined
+      isOutlined={isOutlined}
       disabled={quarter < MIN_DATE || quarter > MAX_DATE}
       onPress={() => router.setParams({ quarter })}
     />

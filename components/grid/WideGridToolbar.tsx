@@ -6,23 +6,53 @@ import { PublishButton } from '@/components/grid/PublishButton';
 import { QuarterButton } from '@/components/grid/QuarterButton';
 import { WarningsButton } from '@/components/grid/WarningsButton';
 import { ZoomControl } from '@/components/grid/ZoomControl';
+import { SiteSwitcher } from '@/components/sites/SiteSwitcher';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { getRosterStatus } from '@/domain/grid/summaries';
 import type { RosterWorkspace } from '@/hooks/grid/useRosterWorkspace';
 
-/** The status, the warnings and Publish, beside the title. */
-export function WideGridActions({ workspace }: { workspace: RosterWorkspace }): ReactNode {
+interface WorkspaceProps {
+  workspace: RosterWorkspace;
+}
+
+function StatusBadge({ workspace }: WorkspaceProps): ReactNode {
   const roster = workspace.rosterQuery.data;
   if (!roster) return null;
   const { title, caption, isDraft } = getRosterStatus(roster, workspace.editor.saveStatus);
   const settledTone = roster.publishedVersion ? 'success' : 'neutral';
+  return <Badge label={`${title} · ${caption}`} tone={isDraft ? 'warning' : settledTone} />;
+}
+
+/** The site and the roster's status, above the title. */
+export function WideGridOverline({ workspace }: WorkspaceProps): ReactNode {
+  return (
+    <View className="z-10 min-h-[22px] flex-row items-center gap-1">
+      <View className="shrink">
+        <SiteSwitcher />
+      </View>
+      <StatusBadge workspace={workspace} />
+    </View>
+  );
+}
+
+export function WideQuarterButtons({ workspace }: WorkspaceProps): ReactNode {
+  const { quarterStart } = workspace.rosterKey;
+  return (
+    <View className="-my-2 flex-row">
+      <QuarterButton quarterStart={quarterStart} offset={-1} isOutlined={false} />
+      <QuarterButton quarterStart={quarterStart} offset={1} isOutlined={false} />
+    </View>
+  );
+}
+
+/** The warnings and Publish, at the end of the title row. */
+export function WideGridActions({ workspace }: WorkspaceProps): ReactNode {
   return (
     <>
-      <Badge label={`${title} · ${caption}`} tone={isDraft ? 'warning' : settledTone} />
       <WarningsButton
-        count={roster.warnings.length}
+        count={workspace.rosterQuery.data?.warnings.length ?? 0}
         onPress={() => workspace.openSheet('warnings')}
       />
       <PublishButton workspace={workspace} />
@@ -30,13 +60,13 @@ export function WideGridActions({ workspace }: { workspace: RosterWorkspace }): 
   );
 }
 
-export function WideGridToolbar({ workspace }: { workspace: RosterWorkspace }): ReactNode {
-  const { rosterKey, editor, view, openSheet } = workspace;
+export function WideGridToolbar({ workspace }: WorkspaceProps): ReactNode {
+  const { editor, view, openSheet } = workspace;
   return (
     <View className="flex-row items-center gap-2">
-      <QuarterButton quarterStart={rosterKey.quarterStart} offset={-1} />
-      <QuarterButton quarterStart={rosterKey.quarterStart} offset={1} />
-      <GridSearch view={view} />
+      <View className="w-[276px] flex-row items-center gap-2">
+        <GridSearch view={view} />
+      </View>
       <ZoomControl view={view} isCompact className="ml-auto" />
       <Button
         label="Apply preset"

@@ -41,7 +41,7 @@ export function UploadPanel({ editor }: { editor: ImportDraftEditor }): ReactNod
             onPress={editor.pickFile}
           />
           <AppText variant="caption" color="hero-secondary" className="text-center">
-            Or drop it here. Excel or CSV, up to 2,000 rows.
+            {'Or drop it here.\nExcel or CSV, up to 2,000 rows.'}
           </AppText>
         </View>
         {editor.error && (

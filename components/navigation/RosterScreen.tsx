@@ -9,7 +9,7 @@ import { invalidateSiteQueries } from '@/services/api/queryClient';
 
 interface RosterScreenProps extends Omit<SideScreenProps, 'overline'> {
   /** Defaults to the site's name, which switches sites on a tab screen. */
-  overline?: string;
+  overline?: ReactNode;
 }
 
 export function RosterScreen({ overline, ...screenProps }: RosterScreenProps): ReactNode {

@@ -4,6 +4,10 @@ import { HeaderSideSwitch } from '@/components/navigation/SideSwitch';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
 import { ScreenHeader, type ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import type { Side } from '@/constants/navigation';
+import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
+
+// A screen with one of these back paths is a sidebar destination, so it has no parent when wide.
+const TOP_LEVEL_BACK_PATHS = ['/', '/planner/more', '/roster/more'];
 
 export interface SideScreenProps
   extends Omit<ScreenProps, 'header'>, Omit<ScreenHeaderProps, 'children'> {
@@ -18,16 +22,19 @@ export function SideScreen({
   overline,
   title,
   backPath,
+  titleControls,
   trailing,
   isFullWidth,
   toolbar,
   ...screenProps
 }: SideScreenProps & { side: Side; banner: ReactNode }): ReactNode {
+  const isInSidebar = useIsWideLayout() && TOP_LEVEL_BACK_PATHS.some((path) => path === backPath);
   const header = (
     <ScreenHeader
       overline={overline}
       title={title}
-      backPath={backPath}
+      titleControls={titleControls}
+      backPath={isInSidebar ? undefined : backPath}
       isFullWidth={isFullWidth}
       trailing={
         <>

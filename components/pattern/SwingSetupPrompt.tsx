@@ -9,7 +9,7 @@ export function SwingSetupPrompt({ message }: { message: string }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <EmptyState icon="calendar-sync-outline" title="No swing yet" message={message}>
-      <Button label="Set up my swing" onPress={() => setIsSheetOpen(true)} />
+      <Button label="Set up my swing" variant="accent" onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && <PatternSheet onClose={() => setIsSheetOpen(false)} />}
     </EmptyState>
   );

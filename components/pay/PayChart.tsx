@@ -6,6 +6,7 @@ import { BarChart } from '@/components/ui/BarChart';
 import { Card } from '@/components/ui/Card';
 import { LegendItem } from '@/components/ui/LegendItem';
 import type { PayMonth } from '@/domain/payForecast';
+import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 import { formatDate } from '@/utils/formatDate';
 import { formatCompactDollars } from '@/utils/formatMoney';
 
@@ -22,6 +23,7 @@ interface PayChartProps {
 }
 
 export function PayChart({ months, monthIndex, onSelectMonth }: PayChartProps): ReactNode {
+  const isWide = useIsWideLayout();
   const bars = months.map((month) => ({
     label: formatDate(month.startDate, 'month')[0],
     values: SERIES.map(({ key }) => month[key] / 100),
@@ -44,7 +46,7 @@ export function PayChart({ months, monthIndex, onSelectMonth }: PayChartProps): 
         maxValue={
           Math.max(...months.map(({ gross, superannuation }) => gross + superannuation)) / 100
         }
-        height={164}
+        height={isWide ? 240 : 164}
         selectedIndex={monthIndex}
         onSelectBar={(barIndex) => onSelectMonth(barIndex === monthIndex ? null : barIndex)}
       />

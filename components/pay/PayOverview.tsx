@@ -9,6 +9,7 @@ import { PayTable } from '@/components/pay/PayTable';
 import { TaxYearBanner } from '@/components/pay/TaxYearBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Column, Columns } from '@/components/ui/Columns';
 import { HeroPanel } from '@/components/ui/HeroPanel';
 import { countYearDays, type PayForecast } from '@/domain/payForecast';
 import { usePayForecast } from '@/hooks/pay/usePayForecast';
@@ -42,34 +43,44 @@ export function PayOverview({ profile }: { profile: PayProfile }): ReactNode {
         titleVariant="display"
         caption={describePaidDays(profile, forecast)}
       />
-      {forecast.year.gross > 0 && (
-        <PayChart months={forecast.months} monthIndex={monthIndex} onSelectMonth={setMonthIndex} />
-      )}
-      <PayBreakdown
-        profile={profile}
-        forecast={forecast}
-        month={monthIndex === null ? null : forecast.months[monthIndex]}
-        onShowYear={() => setMonthIndex(null)}
-      />
-      <View className="flex-row gap-2.5">
-        <Button
-          label="Edit rates"
-          variant="secondary"
-          className="flex-1"
-          onPress={() => setIsFormOpen(true)}
-        />
-        <Button
-          label="Simulate"
-          icon="tune-variant"
-          className="flex-1"
-          onPress={() => router.push('/planner/simulate')}
-        />
-      </View>
-      <PayTable forecast={forecast} />
-      <AppText variant="caption" color="secondary">
-        An estimate, rounded to the dollar, for a single Australian resident with no deductions or
-        other income. It is not tax advice.
-      </AppText>
+      <Columns>
+        <Column>
+          {forecast.year.gross > 0 && (
+            <PayChart
+              months={forecast.months}
+              monthIndex={monthIndex}
+              onSelectMonth={setMonthIndex}
+            />
+          )}
+          <PayBreakdown
+            profile={profile}
+            forecast={forecast}
+            month={monthIndex === null ? null : forecast.months[monthIndex]}
+            onShowYear={() => setMonthIndex(null)}
+          />
+          <View className="flex-row gap-2.5">
+            <Button
+              label="Edit rates"
+              variant="secondary"
+              className="flex-1"
+              onPress={() => setIsFormOpen(true)}
+            />
+            <Button
+              label="Simulate"
+              icon="tune-variant"
+              className="flex-1"
+              onPress={() => router.push('/planner/simulate')}
+            />
+          </View>
+        </Column>
+        <Column>
+          <PayTable forecast={forecast} />
+          <AppText variant="caption" color="secondary">
+            An estimate, rounded to the dollar, for a single Australian resident with no deductions
+            or other income. It is not tax advice.
+          </AppText>
+        </Column>
+      </Columns>
       {isFormOpen && <PayRatesSheet profile={profile} onClose={() => setIsFormOpen(false)} />}
     </>
   );

@@ -34,7 +34,7 @@ export function ExpiryTile({
   return (
     <View
       aria-hidden
-      className={`min-h-12 min-w-12 items-center justify-center px-0.5 bg-${background}`}
+      className={`min-h-12 min-w-[50px] items-center justify-center px-0.5 bg-${background}`}
     >
       {timeSpan ? (
         <>

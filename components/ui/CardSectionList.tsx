@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, use } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { ListCardItem } from '@/components/ui/ListCard';
-import { CONTENT_COLUMN_STYLE } from '@/components/ui/Screen';
+import { CONTENT_COLUMN_STYLE, ContentStyleContext } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 
 export interface CardSection {
@@ -33,7 +34,7 @@ function flattenSection(section: CardSection): ListItem[] {
 function SectionItem({ section, rowIndex }: Omit<ListItem, 'key'>): ReactNode {
   if (rowIndex === null) {
     return (
-      <View className="min-h-11 justify-center" style={CONTENT_COLUMN_STYLE}>
+      <View className="min-h-11 justify-center lg:min-h-12" style={CONTENT_COLUMN_STYLE}>
         <SectionHeader title={section.title} action={section.action} />
       </View>
     );
@@ -49,6 +50,8 @@ function SectionItem({ section, rowIndex }: Omit<ListItem, 'key'>): ReactNode {
 
 interface CardSectionListProps {
   header: ReactNode;
+  /** Moves header beside the list on a wide screen. The Screen needs hasColumns. */
+  hasSidePanel?: boolean;
   sections: CardSection[];
   footer?: ReactNode;
   onRefresh: () => Promise<unknown>;
@@ -57,12 +60,15 @@ interface CardSectionListProps {
 /** A virtualized list of titled cards, for a Screen with hasOwnScroll. It omits empty sections. */
 export function CardSectionList({
   header,
+  hasSidePanel,
   sections,
   footer,
   onRefresh,
 }: CardSectionListProps): ReactNode {
   const refreshControl = usePullToRefresh(onRefresh);
-  return (
+  const contentStyle = use(ContentStyleContext);
+  const isSplit = useIsWideLayout() && hasSidePanel;
+  const list = (
     <FlashList
       data={sections.flatMap(flattenSection)}
       keyExtractor={(item) => item.key}
@@ -73,7 +79,7 @@ export function CardSectionList({
       refreshControl={refreshControl}
       ListHeaderComponent={
         <View className="gap-3" style={CONTENT_COLUMN_STYLE}>
-          {header}
+          {!isSplit && header}
         </View>
       }
       ListFooterComponent={
@@ -83,5 +89,21 @@ export function CardSectionList({
       }
       renderItem={({ item }) => <SectionItem section={item.section} rowIndex={item.rowIndex} />}
     />
+  );
+  if (!isSplit) return list;
+  return (
+    <View className="flex-1 flex-row" style={contentStyle}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        className="w-5/12 flex-none"
+        contentContainerClassName="pb-4"
+      >
+        <View className="min-h-12 justify-center">
+          <SectionHeader title="At a glance" />
+        </View>
+        <View className="gap-3">{header}</View>
+      </ScrollView>
+      <View className="-mr-4 flex-1">{list}</View>
+    </View>
   );
 }

@@ -28,7 +28,12 @@ function CounterCell({
   const content = (
     <>
       {hasDivider && <View className="absolute bottom-2.5 left-0 top-2.5 w-px bg-border" />}
-      <AppText variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="title"
+        color={value === 0 ? 'secondary' : color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {value}
       </AppText>
       <AppText variant="micro" color="secondary" className="text-center">

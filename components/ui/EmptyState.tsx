@@ -15,7 +15,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
   return (
-    <View className="w-full max-w-[360px] items-center gap-2 self-center px-4 py-10">
+    <View className="w-full max-w-[328px] items-center gap-2 self-center py-10 lg:py-20">
       <View className="mb-2 h-[72px] w-[72px] items-center justify-center border-b-4 border-accent bg-hero">
         <Icon name={icon} size={34} color="accent" />
       </View>

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FormScrollView } from '@/components/ui/FormScrollView';
+import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 
 /** The centred column that a header, scrolling content and a footer share. */
@@ -12,6 +13,11 @@ export const CONTENT_COLUMN_STYLE: ViewStyle = {
   alignSelf: 'center',
   paddingHorizontal: 16,
 };
+
+const TWO_COLUMN_STYLE: ViewStyle = { ...CONTENT_COLUMN_STYLE, maxWidth: 1152 };
+
+/** The content width of the enclosing Screen. */
+export const ContentStyleContext = createContext(CONTENT_COLUMN_STYLE);
 
 /** True above a visible tab bar, which clears the home indicator itself. */
 export const HasTabBarContext = createContext(false);
@@ -23,6 +29,8 @@ export interface ScreenProps {
   onRefresh?: () => Promise<unknown>;
   /** Leaves scrolling, padding and width to the child, such as a FlashList or the grid. */
   hasOwnScroll?: boolean;
+  /** Widens the content on a wide screen, for Columns or a list with a side panel. */
+  hasColumns?: boolean;
   children: ReactNode;
 }
 
@@ -32,11 +40,13 @@ export function Screen({
   footer,
   onRefresh,
   hasOwnScroll,
+  hasColumns,
   children,
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const bottomInset = use(HasTabBarContext) ? 0 : insets.bottom;
   const refreshControl = usePullToRefresh(onRefresh);
+  const contentStyle = useIsWideLayout() && hasColumns ? TWO_COLUMN_STYLE : CONTENT_COLUMN_STYLE;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -54,22 +64,24 @@ export function Screen({
           paddingBottom: footer ? 0 : bottomInset,
         }}
       >
-        {header}
-        {hasOwnScroll ? (
-          <View className="flex-1">{children}</View>
-        ) : (
-          <FormScrollView tabIndex={0} className="flex-1" refreshControl={refreshControl}>
-            <View className="gap-3 pb-4" style={CONTENT_COLUMN_STYLE}>
-              {children}
-            </View>
-          </FormScrollView>
-        )}
+        <ContentStyleContext value={contentStyle}>
+          {header}
+          {hasOwnScroll ? (
+            <View className="flex-1">{children}</View>
+          ) : (
+            <FormScrollView tabIndex={0} className="flex-1" refreshControl={refreshControl}>
+              <View className="gap-3 pb-4" style={contentStyle}>
+                {children}
+              </View>
+            </FormScrollView>
+          )}
+        </ContentStyleContext>
         {footer ? (
           <View
             className="border-t border-border bg-surface"
             style={{ paddingBottom: bottomInset }}
           >
-            <View className="gap-2 py-3" style={CONTENT_COLUMN_STYLE}>
+            <View className="gap-2 py-3" style={contentStyle}>
               {footer}
             </View>
           </View>

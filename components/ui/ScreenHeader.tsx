@@ -1,17 +1,20 @@
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, use, useCallback } from 'react';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { CONTENT_COLUMN_STYLE } from '@/components/ui/Screen';
+import { ContentStyleContext } from '@/components/ui/Screen';
 import { useAndroidBackButton } from '@/hooks/ui/useAndroidBackButton';
+import { useDocumentTitle } from '@/hooks/ui/useDocumentTitle';
 
 export interface ScreenHeaderProps {
   overline: ReactNode;
   title: string;
   /** Adds a back button, which opens this path if the screen was opened by a deep link. */
   backPath?: string;
+  /** Controls that directly follow the title text. */
+  titleControls?: ReactNode;
   trailing?: ReactNode;
   isFullWidth?: boolean;
   /** Banners and controls that stay under the title while the content scrolls. */
@@ -34,12 +37,15 @@ export function ScreenHeader({
   overline,
   title,
   backPath,
+  titleControls,
   trailing,
   isFullWidth,
   children,
 }: ScreenHeaderProps): ReactNode {
+  const contentStyle = use(ContentStyleContext);
+  useDocumentTitle(title);
   return (
-    <View className="gap-3 px-4 py-3" style={isFullWidth ? undefined : CONTENT_COLUMN_STYLE}>
+    <View className="gap-3 px-4 py-3 lg:py-4" style={isFullWidth ? undefined : contentStyle}>
       <View className="min-h-[46px] flex-row items-center gap-2">
         {backPath ? <BackButton backPath={backPath} /> : null}
         <View className="flex-1">
@@ -50,15 +56,18 @@ export function ScreenHeader({
           ) : (
             overline
           )}
-          {/* With large text, a single word shrinks instead of breaking. */}
-          <AppText
-            role="heading"
-            variant="title"
-            numberOfLines={title.includes(' ') ? 2 : 1}
-            adjustsFontSizeToFit
-          >
-            {title}
-          </AppText>
+          <View className={titleControls ? 'flex-row items-center' : undefined}>
+            {/* With large text, a single word shrinks instead of breaking. */}
+            <AppText
+              role="heading"
+              variant="title"
+              numberOfLines={title.includes(' ') ? 2 : 1}
+              adjustsFontSizeToFit
+            >
+              {title}
+            </AppText>
+            {titleControls}
+          </View>
         </View>
         {trailing}
       </View>

@@ -54,7 +54,7 @@ export function VersionList({ quarterStart }: { quarterStart: CalendarDate }): R
               title="Nothing published yet"
               message={`Each time the ${formatQuarterMonths(quarterStart)} roster is published, a locked copy is kept here.`}
             >
-              <Button label="Go to the grid" onPress={openGrid} />
+              <Button label="Open the roster grid" variant="accent" onPress={openGrid} />
             </EmptyState>
           )}
         </QueryContent>

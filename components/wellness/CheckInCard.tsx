@@ -91,7 +91,7 @@ export function CheckInCard({ date, title }: { date: CalendarDate; title: string
       ))}
       {!log && (
         <AppText variant="caption" color="secondary">
-          Pick your mood and fatigue to save this check-in.
+          Pick your mood and fatigue to save.
         </AppText>
       )}
     </Card>

@@ -109,10 +109,19 @@ test('suggests the holiday region of the time zone', async () => {
   expect(screen.getByText('Eight Hours Day')).toBeOnTheScreen();
 });
 
+test('hides the tab bar until the swing is saved', async () => {
+  await renderApp('/planner/calendar');
+  expect(screen.queryByRole('tab', { name: 'Pay' })).not.toBeOnTheScreen();
+
+  await saveSwing();
+
+  expect(screen.getByRole('tab', { name: 'Pay' })).toBeOnTheScreen();
+});
+
 test('leaves the other planner screens reachable without a pattern', async () => {
   await renderApp('/planner/calendar');
 
-  await pressControl('tab', 'More');
+  await pressControl('button', 'Open the menu');
 
   expect(await screen.findByRole('button', { name: /Settings/ })).toBeOnTheScreen();
 });

@@ -83,7 +83,7 @@ test('Open leads to the read-only version', async () => {
 test('a quarter with no versions leads to the grid', async () => {
   const { app } = await openVersions({ versionNumbers: [] });
 
-  await pressButton('Go to the grid');
+  await pressButton('Open the roster grid');
 
   expect(app.getPathnameWithParams()).toBe('/roster/grid?quarter=2027-01-01');
 });

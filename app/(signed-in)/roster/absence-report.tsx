@@ -15,6 +15,7 @@ export default function AbsenceReportRoute(): ReactNode {
     <RosterScreen
       title="Absence report"
       backPath="/roster/more"
+      hasColumns
       toolbar={
         <SegmentedControl
           label="Period"

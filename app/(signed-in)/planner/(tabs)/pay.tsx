@@ -14,7 +14,7 @@ export default function PayRoute(): ReactNode {
   const today = useToday();
   const taxYear = profile?.taxYear ?? getTaxYear(today);
   return (
-    <PlannerScreen overline={`${formatTaxYear(taxYear)} · Estimate`} title="Pay">
+    <PlannerScreen overline={`${formatTaxYear(taxYear)} · Estimate`} title="Pay" hasColumns>
       {profile ? <PayOverview profile={profile} /> : <NoPayProfile />}
     </PlannerScreen>
   );

@@ -17,6 +17,7 @@ export default function AttendanceRoute(): ReactNode {
   return (
     <RosterScreen
       title="Attendance"
+      hasColumns
       hasOwnScroll={query.data !== undefined}
       toolbar={
         <AttendanceToolbar

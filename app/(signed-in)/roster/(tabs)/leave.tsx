@@ -8,7 +8,7 @@ import { useAbsencesQuery } from '@/hooks/absences/useAbsences';
 export default function LeaveRoute(): ReactNode {
   const query = useAbsencesQuery();
   return (
-    <RosterScreen title="Leave" hasOwnScroll={query.data !== undefined}>
+    <RosterScreen title="Leave" hasColumns hasOwnScroll={query.data !== undefined}>
       <QueryContent query={query}>{(list) => <CrewAbsenceSections list={list} />}</QueryContent>
     </RosterScreen>
   );

@@ -35,7 +35,8 @@ export default function CompareVersionsRoute(): ReactNode {
               message="You can compare once this quarter has two published versions."
             >
               <Button
-                label="Go to the grid"
+                label="Open the roster grid"
+                variant="accent"
                 onPress={() => router.dismissTo(getGridPath(quarterStart))}
               />
             </EmptyState>
