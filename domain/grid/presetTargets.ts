@@ -11,7 +11,7 @@ function createTarget(value: string, name: string, rows: RosterRow[]): PresetTar
   return { value, label: `${name} (${rows.length})`, rows };
 }
 
-/** Lists who a preset can apply to. The first is the default: the selection, or else a crew. */
+/** Lists who a preset can apply to. The first is the default, so empty rows precede filled ones. */
 export function listPresetTargets(allRows: RosterRow[], selectedRows: RosterRow[]): PresetTarget[] {
   const selectionTarget = createTarget('selection', 'Selected people', selectedRows);
   if (selectedRows.length === 1) selectionTarget.label = selectedRows[0].name;
@@ -22,8 +22,8 @@ export function listPresetTargets(allRows: RosterRow[], selectedRows: RosterRow[
   return [
     selectionTarget,
     ...crewTargets.filter(isUnrostered),
-    ...crewTargets.filter((target) => !isUnrostered(target)),
     createTarget('unrostered', 'People with no roster', allRows.filter(isRowEmpty)),
+    ...crewTargets.filter((target) => !isUnrostered(target)),
     createTarget('everyone', 'Everyone', allRows),
   ].filter(({ rows }) => rows.length > 0);
 }

@@ -66,6 +66,10 @@ export function isRowEmpty({ dayCodes }: RosterRow): boolean {
   return !/[^-]/.test(dayCodes);
 }
 
+export function hasUnrosteredCrew(rows: RosterRow[]): boolean {
+  return groupRowsByCrew(rows, []).some((group) => group.rows.every(isRowEmpty));
+}
+
 export function countGroupRows(groups: CrewGroup[]): number {
   return groups.reduce((rowCount, group) => rowCount + group.rows.length, 0);
 }

@@ -10,6 +10,7 @@ import { FormSelectField } from '@/components/ui/FormSelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { diffRows } from '@/domain/grid/edits';
 import { listPresetTargets } from '@/domain/grid/presetTargets';
+import { isRowEmpty } from '@/domain/grid/rows';
 import { getRangeRows } from '@/domain/grid/selection';
 import {
   compileCycleDayCodes,
@@ -105,7 +106,9 @@ export function PresetSheet({ workspace }: { workspace: RosterWorkspace }): Reac
           control={control}
           name="startDate"
           label="Apply from"
-          placeholder="The first day on shift"
+          placeholder={
+            targetRows.every(isRowEmpty) ? 'The start of the quarter' : 'The first day on shift'
+          }
           hint="Without a date, an empty row fills from the start of the quarter."
           isOptional
           minDate={days[0].date}

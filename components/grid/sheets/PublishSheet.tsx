@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { WarningRow } from '@/components/grid/sheets/WarningRow';
+import { UnrosteredBanner } from '@/components/grid/UnrosteredBanner';
 import { AutomationSettings, type AutomationValues } from '@/components/sites/AutomationSettings';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +11,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { DraftChanges } from '@/components/versions/DraftChanges';
+import { isRowEmpty } from '@/domain/grid/rows';
 import { formatQuarter } from '@/domain/quarter';
 import { usePublishRosterMutation } from '@/hooks/grid/useRosterQuery';
 import type { RosterWorkspace } from '@/hooks/grid/useRosterWorkspace';
@@ -30,7 +32,6 @@ interface PublishSheetProps {
 }
 
 function OpenWarnings({ workspace, roster: { warnings } }: PublishSheetProps): ReactNode {
-  if (warnings.length === 0) return <Banner tone="success" icon="check" message="No warnings." />;
   return (
     <>
       <SectionHeader title={formatCount(warnings.length, 'open warning')} />
@@ -60,9 +61,21 @@ function DraftReview({ workspace, roster }: PublishSheetProps): ReactNode {
     );
   }
   if (!roster.draft) return <Banner message="There are no unpublished changes." />;
+
+  const unrosteredCount = roster.rows.filter(isRowEmpty).length;
+  const hasWarnings = roster.warnings.length > 0;
   return (
     <>
-      <OpenWarnings workspace={workspace} roster={roster} />
+      {unrosteredCount > 0 && (
+        <UnrosteredBanner
+          memberCount={unrosteredCount}
+          onOpenPreset={() => workspace.openSheet('preset')}
+        />
+      )}
+      {hasWarnings && <OpenWarnings workspace={workspace} roster={roster} />}
+      {!hasWarnings && unrosteredCount === 0 && (
+        <Banner tone="success" icon="check" message="No warnings." />
+      )}
       <SectionHeader title="What changed" />
       <DraftChanges quarterStart={roster.quarterStart} />
     </>

@@ -26,8 +26,8 @@ test('preset targets start with the selection, then the crews without a roster',
   expect(listPresetTargets(rows, [rows[0]]).map(({ label }) => label)).toEqual([
     'Alex',
     'B crew (1)',
-    'A crew (2)',
     'People with no roster (1)',
+    'A crew (2)',
     'Everyone (3)',
   ]);
 });

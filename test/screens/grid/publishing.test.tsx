@@ -25,6 +25,7 @@ import {
 } from '@/test/support/interactions';
 import type { RosterDiff } from '@/types/rosters';
 
+const EMPTY_DAY_CODES = '-'.repeat(90);
 const MOVED_DRAFT = { number: 2, revision: 8, changedCellCount: 4, canDiscard: true };
 const DRAFT_DIFF: RosterDiff = {
   changedCellCount: 1,
@@ -94,12 +95,45 @@ describe('presets', () => {
 
   test('an empty roster leads to its first preset', async () => {
     mockApi(`POST ${ROSTER_URL}/presets`, presetRoster);
-    await renderGrid({ rows: [createRow('Bree', '-'.repeat(90))] });
+    await renderGrid({ rows: [createRow('Bree', EMPTY_DAY_CODES)] });
 
     await pressButton('Pick a swing');
     await pressButton('Apply to 1 person');
 
     expect(await screen.findByLabelText('Bree: Days 1 Jan to 31 Mar')).toBeOnTheScreen();
+  });
+
+  test('a preset for empty rows says that it applies from the start of the quarter', async () => {
+    await renderGrid({ rows: [createRow('Bree', EMPTY_DAY_CODES)] });
+
+    await pressButton('Pick a swing');
+
+    expect(screen.getByText('The start of the quarter')).toBeOnTheScreen();
+  });
+
+  test('an unpublished quarter leads to a preset for the next crew without a roster', async () => {
+    const requests = mockApi(`POST ${ROSTER_URL}/presets`, presetRoster);
+    await renderGrid({
+      publishedVersion: null,
+      rows: [createRow('Bree'), createRow('Gus', EMPTY_DAY_CODES, { crewName: 'B crew' })],
+    });
+
+    await pressButton('Pick a swing');
+    await pressButton('Apply to 1 person');
+
+    await screen.findByText('Preset applied to 1 person.');
+    expect(requests[0].body).toMatchObject({ memberIds: ['gus'] });
+  });
+
+  test('a preset defaults to a new member instead of their rostered crew', async () => {
+    const requests = mockApi(`POST ${ROSTER_URL}/presets`, presetRoster);
+    await renderGrid({ rows: [createRow('Bree'), createRow('Gus', EMPTY_DAY_CODES)] });
+
+    await openOption('Apply a preset');
+    await pressButton('Apply to 1 person');
+
+    await screen.findByText('Preset applied to 1 person.');
+    expect(requests[0].body).toMatchObject({ memberIds: ['gus'] });
   });
 
   test('Undo restores the cells under a preset', async () => {
@@ -157,6 +191,15 @@ describe('publishing', () => {
     expect(await screen.findByText('Sun 3 Jan')).toBeOnTheScreen();
     expect(screen.getByText('Gus is on for 22 days straight.')).toBeOnTheScreen();
     expect(requests).toEqual([]);
+  });
+
+  test('the review counts the members without a roster', async () => {
+    await renderGrid({ rows: [createRow('Bree'), createRow('Gus', EMPTY_DAY_CODES)] });
+
+    await pressButton('Publish');
+
+    expect(await screen.findByText('1 person has no roster yet.')).toBeOnTheScreen();
+    expect(screen.queryByText('No warnings.')).not.toBeOnTheScreen();
   });
 
   test('closing the full warnings list returns to the review', async () => {
