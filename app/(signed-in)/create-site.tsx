@@ -4,10 +4,12 @@ import type { ReactNode } from 'react';
 import { SideScreen } from '@/components/navigation/SideScreen';
 import { CreateSiteForm } from '@/components/sites/CreateSiteForm';
 import { JoinSiteForm } from '@/components/sites/JoinSiteForm';
+import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SIDE_HOME_PATHS } from '@/constants/navigation';
+import { useMemberships } from '@/hooks/memberships/useMemberships';
 import { useSitesQuery } from '@/hooks/sites/useSitesQuery';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
@@ -15,6 +17,18 @@ const MODE_OPTIONS = [
   { value: 'create', label: 'Create a site' },
   { value: 'join', label: 'Join a site' },
 ];
+
+/** A worker on a crew has no site on the Roster side, but may look here for their own shifts. */
+function OwnRosterBanner(): ReactNode {
+  const membership = useMemberships()?.at(0);
+  if (!membership) return null;
+  return (
+    <Banner
+      message={`This side is for running a crew. Your own roster at ${membership.siteName} is in the Planner.`}
+      action={{ label: 'Open My crew', onPress: () => router.push('/planner/my-crew') }}
+    />
+  );
+}
 
 export default function CreateSiteRoute(): ReactNode {
   const mode = useLocalSearchParams().mode === 'join' ? 'join' : 'create';
@@ -37,6 +51,7 @@ export default function CreateSiteRoute(): ReactNode {
       }
       banner={!isOnline && <OfflineBanner message="Offline – this needs signal" />}
     >
+      {!hasSite && <OwnRosterBanner />}
       <SegmentedControl
         label="Create or join"
         optionRole="tab"

@@ -41,13 +41,14 @@ export function useDownloadInvitationsMutation(): ApiMutation<void> {
   });
 }
 
-export function useInvitationQuery(token: string): ApiQuery<InvitationDetails> {
+/** The query is disabled while token is null. */
+export function useInvitationQuery(token: string | null): ApiQuery<InvitationDetails> {
   // A cached response could offer an invitation that has since been used.
   return apiQueries.useQuery(
     'get',
     '/invitations/{token}',
-    { params: { path: { token } } },
-    { gcTime: 0 },
+    { params: { path: { token: token ?? '' } } },
+    { gcTime: 0, enabled: token !== null },
   );
 }
 

@@ -6,6 +6,7 @@ import { createErrorResponse, mockApi } from '@/test/support/apiMock';
 import { mockCrew } from '@/test/support/crewApi';
 import { createSite } from '@/test/support/factories';
 import { fillField, pickOption, pressButton, pressControl } from '@/test/support/interactions';
+import { mockMembership } from '@/test/support/membershipFactories';
 import { renderApp } from '@/test/support/renderApp';
 
 async function submitSiteForm() {
@@ -16,6 +17,15 @@ async function submitSiteForm() {
 
 describe('a user with no site', () => {
   beforeEach(() => void mockApi('GET /sites', { sites: [] }));
+
+  test('who is a worker on a crew is led to their own roster', async () => {
+    mockMembership();
+    const app = await renderApp('/roster/grid');
+
+    await pressButton('Open My crew');
+
+    expect(app.getPathname()).toBe('/planner/my-crew');
+  });
 
   test('creates one and lands on its crew', async () => {
     const requests = mockApi('POST /sites', () => {

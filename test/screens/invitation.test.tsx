@@ -54,6 +54,18 @@ test('a user with no name finishes sign-up first', async () => {
   expect(useDeviceStore.getState().pendingInvitationToken).toBe('abc');
 });
 
+test.each([
+  ['worker', /Planner/],
+  ['supervisor', /Roster/],
+] as const)("sign-up suggests an invited %s's name and side", async (accessLevel, expectedSide) => {
+  mockInvitation(accessLevel);
+
+  await renderApp('/join/abc', { session: createSession({ displayName: '' }) });
+
+  expect(await screen.findByDisplayValue('Sam Carter')).toBeVisible();
+  expect(screen.getByRole('radio', { name: expectedSide })).toBeChecked();
+});
+
 test('a pending invitation opens once', async () => {
   mockInvitation();
   useDeviceStore.setState({ pendingInvitationToken: 'abc' });

@@ -54,7 +54,7 @@ test('signing in without signal says so', async () => {
   expect(await screen.findByText(/Check your signal/)).toBeOnTheScreen();
 });
 
-test('creating an account verifies the code for the typed address', async () => {
+test('the sixth digit verifies the code for the typed address', async () => {
   mockApi('POST /auth/code/request');
   const requests = mockApi('POST /auth/code/verify', createSession());
   await renderApp('/create-account', { session: null });
@@ -62,7 +62,6 @@ test('creating an account verifies the code for the typed address', async () => 
   await fillField('Email', 'sam@example.com');
   await pressButton('Send my code');
   await fillField('6-digit code', '123456');
-  await pressButton('Continue');
   await advanceTime(0);
 
   expect(requests[0].body).toEqual({ email: 'sam@example.com', code: '123456' });
