@@ -1,14 +1,13 @@
-import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { UserScope } from '@/components/auth/UserScope';
 import { MembershipGate } from '@/components/memberships/MembershipGate';
+import { ScreenStack } from '@/components/navigation/ScreenStack';
 import { Sidebar } from '@/components/navigation/Sidebar';
 import { PlannerGate } from '@/components/sync/PlannerGate';
 import { TicketServices } from '@/components/tickets/TicketServices';
-import { STACK_SCREEN_OPTIONS } from '@/constants/navigation';
 import { useProfileRefresh } from '@/hooks/auth/useProfile';
 import { usePushRegistration } from '@/hooks/notifications/usePushRegistration';
 import { useSiteCacheEviction } from '@/hooks/sites/useSiteCacheEviction';
@@ -35,7 +34,7 @@ export default function SignedInLayout(): ReactNode {
             <View className="flex-1 flex-row">
               {isWide && user.displayName !== '' && <Sidebar />}
               <View className="flex-1">
-                <Stack screenOptions={STACK_SCREEN_OPTIONS} />
+                <ScreenStack />
               </View>
             </View>
           </GestureHandlerRootView>

@@ -10,6 +10,7 @@ import { ModalFrame } from '@/components/ui/ModalFrame';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useEntranceProgress } from '@/hooks/ui/useEntranceProgress';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
+import { useScreenBlur } from '@/hooks/ui/useScreenBlur';
 import { confirmDiscard, useOverlayStore } from '@/store/useOverlayStore';
 
 const PANEL_STYLE = { width: '100%', maxWidth: 560, flexShrink: 1 } as const;
@@ -56,6 +57,11 @@ export function Sheet({
   async function requestClose(): Promise<void> {
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
   }
+
+  // A tab stays mounted after it loses focus, so its sheet would cover the next screen.
+  useScreenBlur(() => {
+    if (!isCovered) void requestClose();
+  });
 
   return (
     <ModalFrame label={title} isCentered={isWide} isCovered={isCovered} onDismiss={requestClose}>

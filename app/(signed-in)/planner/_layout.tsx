@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { Stack } from 'expo-router';
 
-import { STACK_SCREEN_OPTIONS } from '@/constants/navigation';
+import { ScreenStack } from '@/components/navigation/ScreenStack';
 
 export default function PlannerLayout(): ReactNode {
-  return <Stack screenOptions={STACK_SCREEN_OPTIONS} />;
+  return <ScreenStack />;
 }

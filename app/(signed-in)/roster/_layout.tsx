@@ -1,10 +1,10 @@
-import { Redirect, Stack } from 'expo-router';
+import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ScreenStack } from '@/components/navigation/ScreenStack';
 import { SideScreen } from '@/components/navigation/SideScreen';
 import { SiteScope } from '@/components/sites/SiteScope';
 import { QueryFallback } from '@/components/ui/QueryContent';
-import { STACK_SCREEN_OPTIONS } from '@/constants/navigation';
 import { useSitesQuery } from '@/hooks/sites/useSitesQuery';
 import { useDeviceStore } from '@/store/useDeviceStore';
 
@@ -17,7 +17,7 @@ export default function RosterLayout(): ReactNode {
   if (site) {
     return (
       <SiteScope key={site.id} site={site} fetchTimeMs={sitesQuery.dataUpdatedAt}>
-        <Stack screenOptions={STACK_SCREEN_OPTIONS} />
+        <ScreenStack />
       </SiteScope>
     );
   }
