@@ -22,7 +22,7 @@ from flyday.messaging.models import OutboxMessage
 from flyday.request_guards import MEGABYTE, RAW_BODY_BYTE_LIMITS
 from flyday.sites.models import CrewMember
 
-MAX_MESSAGE_COUNT = 150
+MAX_MESSAGE_COUNT = 500
 
 blueprint = APIBlueprint(
     "console", __name__, url_prefix="/dev", template_folder="templates", enable_openapi=False

@@ -44,7 +44,11 @@ export async function openGap(session: Session, site: Site, member: Member, date
 }
 
 /** Waits for the fake channel to message member, then presses a button in the dev console. */
-export async function replyInConsole(consolePage: Page, member: Member, answer: 'Yes' | 'No') {
+export async function replyInConsole(
+  consolePage: Page,
+  member: Pick<Member, 'phone'>,
+  answer: 'Yes' | 'No',
+) {
   const button = consolePage
     .getByRole('article')
     .filter({ hasText: member.phone })
