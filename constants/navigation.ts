@@ -9,6 +9,8 @@ export interface Destination {
   /** Set for a destination in the phone's tab bar. The others are listed under More. */
   tabLabel?: string;
   description?: string;
+  /** A screen that opens from this destination but is not under its path. */
+  childPath?: string;
 }
 
 export const SIDE_HOME_PATHS: Record<Side, string> = {
@@ -52,14 +54,26 @@ export const DESTINATIONS: Record<Side, Destination[]> = {
       tabLabel: 'Calendar',
       icon: 'calendar-month-outline',
     },
-    { path: '/planner/pay', label: 'Pay', tabLabel: 'Pay', icon: 'chart-bar' },
+    {
+      path: '/planner/pay',
+      label: 'Pay',
+      tabLabel: 'Pay',
+      icon: 'chart-bar',
+      childPath: '/planner/simulate',
+    },
     {
       path: '/planner/tickets',
       label: 'Tickets',
       tabLabel: 'Tickets',
       icon: 'card-account-details-outline',
     },
-    { path: '/planner/wellness', label: 'Wellness', tabLabel: 'Wellness', icon: 'heart-pulse' },
+    {
+      path: '/planner/wellness',
+      label: 'Wellness',
+      tabLabel: 'Wellness',
+      icon: 'heart-pulse',
+      childPath: '/planner/check-ins',
+    },
     {
       path: '/planner/swing',
       label: 'My swing',
@@ -77,6 +91,7 @@ export const DESTINATIONS: Record<Side, Destination[]> = {
       label: 'My crew',
       icon: 'account-group-outline',
       description: 'Your site roster, shifts and leave',
+      childPath: '/planner/join-site',
     },
     {
       path: '/planner/leave-planner',
@@ -99,6 +114,7 @@ export const DESTINATIONS: Record<Side, Destination[]> = {
       label: 'Attendance',
       tabLabel: 'Today',
       icon: 'account-check-outline',
+      childPath: '/roster/backfill',
     },
     {
       path: '/roster/crew',

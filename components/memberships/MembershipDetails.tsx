@@ -44,7 +44,7 @@ function FollowRosterRow({ membership }: MembershipProps): ReactNode {
       subtitle={
         followedMembership && !isFollowed
           ? `Replaces ${followedMembership.siteName} in your calendar`
-          : 'Fills your calendar, pay and share link'
+          : 'Fills your calendar and pay'
       }
       value={isFollowed}
       onChange={(isOn) => setFollowed(isOn).catch(showErrorToast)}

@@ -34,8 +34,10 @@ export function Sidebar(): ReactNode {
         <SideSwitch side={side} />
       </ThemeScope>
       <ScrollView>
-        {DESTINATIONS[side].map(({ path, label, icon }) => {
-          const isActive = `${pathname}/`.startsWith(`${path}/`);
+        {DESTINATIONS[side].map(({ path, childPath = path, label, icon }) => {
+          const isActive = [path, childPath].some((prefix) =>
+            `${pathname}/`.startsWith(`${prefix}/`),
+          );
           const color = isActive ? 'on-hero' : 'hero-secondary';
           return (
             <Touchable

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
@@ -12,6 +12,7 @@ const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
 // Clears the tab bar and a screen's footer.
 const BOTTOM_OFFSET = 92;
+const SIDE_MARGIN = 16;
 
 export type ToastPosition = 'top' | 'bottom';
 
@@ -23,6 +24,7 @@ export function Toast({
   position: ToastPosition;
 }): ReactNode {
   const insets = useSafeAreaInsets();
+  const width = useWindowDimensions().width - 2 * SIDE_MARGIN;
   const { message, isError, action } = toast;
 
   useEffect(() => {
@@ -38,13 +40,14 @@ export function Toast({
     <View
       role="alert"
       className={clsx(
-        'absolute min-h-12 w-[92%] max-w-[480px] flex-row items-center gap-2.5 self-center border border-l-4 border-hero-muted bg-hero px-3',
+        'absolute min-h-12 max-w-[480px] flex-row items-center gap-2.5 self-center border border-l-4 border-hero-muted bg-hero px-3',
         isError ? 'border-l-sick' : 'border-l-accent',
         !action && 'pointer-events-none',
       )}
-      style={
-        position === 'top' ? { top: insets.top + 12 } : { bottom: insets.bottom + BOTTOM_OFFSET }
-      }
+      style={[
+        { width },
+        position === 'top' ? { top: insets.top + 12 } : { bottom: insets.bottom + BOTTOM_OFFSET },
+      ]}
     >
       <Icon
         name={isError ? 'alert-circle-outline' : 'check'}

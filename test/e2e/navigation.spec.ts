@@ -19,3 +19,10 @@ test('a sidebar destination has no back button', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'My swing', exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Back', exact: true })).toBeHidden();
 });
+
+test('the sidebar keeps Pay current while Simulate is open', async ({ page }) => {
+  await openApp(page, await signInSeedUser('worker'), '/planner/simulate');
+
+  const payButton = page.getByRole('navigation').getByRole('button', { name: 'Pay' });
+  await expect(payButton).toHaveAttribute('aria-current', 'page');
+});
