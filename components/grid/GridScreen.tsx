@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FirstPresetPrompt, NoCrewState } from '@/components/grid/GridEmptyStates';
 import { GridFallback } from '@/components/grid/GridFallback';
