@@ -18,6 +18,7 @@ export function AppDownloadScreen({ hasFailed }: { hasFailed: boolean }): ReactN
         {hasFailed && isReady ? (
           <EmptyState
             icon="cloud-off-outline"
+            headingLevel={1}
             title="Flyday didn't finish loading"
             message="You're signed in. Check your signal, then try again."
           >

@@ -9,17 +9,25 @@ interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;
+  /** 1 on a screen that has no header. */
+  headingLevel?: 1 | 2;
   /** The buttons for the next action. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  headingLevel = 2,
+  children,
+}: EmptyStateProps): ReactNode {
   return (
     <View className="w-full max-w-[328px] items-center gap-2 self-center py-10 lg:py-20">
       <View className="mb-2 h-[72px] w-[72px] items-center justify-center border-b-4 border-accent bg-hero">
         <Icon name={icon} size={34} color="accent" />
       </View>
-      <AppText role="heading" aria-level={2} variant="heading" className="text-center">
+      <AppText role="heading" aria-level={headingLevel} variant="heading" className="text-center">
         {title}
       </AppText>
       <AppText color="secondary" className="text-center">

@@ -60,6 +60,7 @@ export function ScreenHeader({
             {/* With large text, a single word shrinks instead of breaking. */}
             <AppText
               role="heading"
+              aria-level={1}
               variant="title"
               numberOfLines={title.includes(' ') ? 2 : 1}
               adjustsFontSizeToFit

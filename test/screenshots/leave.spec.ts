@@ -106,6 +106,57 @@ test('leave and absence report of a new site', async ({ page }) => {
   await captureScreen(page, 'absence-report-empty');
 });
 
+const LOADING_SCREENS = [
+  { name: 'my-crew', path: '/planner/my-crew', apiPattern: '**/memberships' },
+  { name: 'crew-leave', path: '/roster/leave', apiPattern: '**/sites/*/absences' },
+  {
+    name: 'absence-report',
+    path: '/roster/absence-report',
+    apiPattern: '**/sites/*/absence-report*',
+  },
+];
+
+for (const { name, path, apiPattern } of LOADING_SCREENS) {
+  test(`${name}: loading`, async ({ page }) => {
+    await page.route(apiPattern, () => {});
+    await openApp(page, await signInSeedUser('superintendent'), path);
+    await expect(page.getByRole('heading', { name: /My crew|Leave|Absence report/ })).toBeVisible();
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await captureScreen(page, `${name}-loading`);
+  });
+}
+
+test('long names', async ({ page, openDevice }) => {
+  const { session, site, members } = await createSiteWithMembers([
+    {
+      name: 'Maximilian Featherstonehaugh-Brown',
+      role: 'Heavy Diesel Mechanic and Leading Hand',
+      crewName: 'Processing plant shutdown crew',
+    },
+  ]);
+  const memberId = members[0].id;
+  await callApi(session, `PATCH /sites/${site.id}`, {
+    name: 'Mount Whaleback Eastern Ridge Iron Ore Operations',
+    attendanceMode: 'manual',
+  });
+  const workerSession = await createLinkedAccount(session, site, members[0]);
+  await publishRoster(session, site.id, [{ memberId, startDate: site.today, dayCodes: 'D' }]);
+  const workerPage = await openDevice();
+  await openApp(workerPage, workerSession, '/planner/my-crew');
+  await workerPage.getByRole('button', { name: 'Request leave' }).click();
+  await workerPage.getByRole('button', { name: 'Send request' }).click();
+  await expect(workerPage.getByText('Waiting', { exact: true })).toBeVisible();
+  await captureScreen(workerPage, 'my-crew-long-names');
+
+  await openApp(page, session, '/roster/leave');
+  await expect(page.getByText('1 request waiting')).toBeVisible();
+  await captureScreen(page, 'crew-leave-long-names');
+
+  await page.goto('/roster/absence-report');
+  await page.getByRole('button', { name: 'Show figures: By crew' }).click();
+  await captureScreen(page, 'absence-report-long-names');
+});
+
 test('absence report', async ({ page }) => {
   await openApp(page, await signInSeedUser('superintendent'), '/roster/absence-report');
   await expect(page.getByText('Shifts missed')).toBeVisible();
