@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -14,8 +14,6 @@ import { useMembersQuery } from '@/hooks/sites/useMembers';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 export default function CrewRoute(): ReactNode {
-  // router.setParams targets the focused screen, which is another one after the browser's Back.
-  const navigation = useNavigation<{ setParams: (params: { sheet?: 'add' }) => void }>();
   const site = useCurrentSite();
   const isOnline = useIsOnline();
   const membersQuery = useMembersQuery();
@@ -23,7 +21,7 @@ export default function CrewRoute(): ReactNode {
   const isAdding = useLocalSearchParams().sheet === 'add';
   const hasMembers = Boolean(membersQuery.data?.members.length);
   const isSuperintendent = site.accessLevel === 'superintendent';
-  const startAdding = (): void => navigation.setParams({ sheet: 'add' });
+  const startAdding = (): void => router.setParams({ sheet: 'add' });
 
   const toolbar = hasMembers && (
     <View className="flex-row gap-2">
@@ -62,7 +60,7 @@ export default function CrewRoute(): ReactNode {
       {isAdding && isSuperintendent && membersQuery.data && (
         <MemberFormSheet
           memberList={membersQuery.data}
-          onClose={() => navigation.setParams({ sheet: undefined })}
+          onClose={() => router.setParams({ sheet: undefined })}
         />
       )}
     </>
