@@ -37,7 +37,7 @@ def build_check_in(log_date: date, anchor_date: date) -> WellbeingLogData:
     cycle_day_index = (log_date - anchor_date).days % len(CYCLE_DAY_CODES)
     variation = 1 if log_date.day % 4 == 0 else 0
     fatigue = max(FATIGUE_BY_CYCLE_DAY[cycle_day_index] - variation, 1)
-    return WellbeingLogData(sleep_hours=8.5 - fatigue / 2, mood=5 - fatigue // 2, fatigue=fatigue)
+    return WellbeingLogData(sleep_hours=8 - fatigue / 2, mood=5 - fatigue // 2, fatigue=fatigue)
 
 
 def seed_wellness(worker: User, today: date) -> None:
