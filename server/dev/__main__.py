@@ -31,11 +31,12 @@ def serve_api(settings: DevSettings, host: str, port: int) -> None:
         upgrade()
         if is_database_empty():
             seed_database()
-    start_scheduler(app)
+    scheduler = start_scheduler(app)
     print(f"App: {settings.web_app_url}", flush=True)
     print(f"Test logins, e-mail codes and messages: http://localhost:{port}/dev", flush=True)
     # The debugger stays off because the API is reachable from the local network.
     socketio.run(app, host=host, port=port, debug=False, allow_unsafe_werkzeug=True)
+    scheduler.shutdown()
 
 
 def main() -> None:

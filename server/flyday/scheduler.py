@@ -40,7 +40,7 @@ def run_job(app: Flask, job: Callable[[], None]) -> None:
         job()
 
 
-def start_scheduler(app: Flask) -> None:
+def start_scheduler(app: Flask) -> BackgroundScheduler:
     # APScheduler skips a run that starts over one second late unless misfire_grace_time is None.
     scheduler = BackgroundScheduler(job_defaults={"coalesce": True, "misfire_grace_time": None})
     for job, interval in JOB_INTERVALS.items():
@@ -53,3 +53,4 @@ def start_scheduler(app: Flask) -> None:
             next_run_time=get_current_time(),
         )
     scheduler.start()
+    return scheduler
