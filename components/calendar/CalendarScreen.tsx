@@ -68,7 +68,7 @@ const CalendarContent = memo(function CalendarContent({
     <PlannerScreen overline={formatDate(today, 'weekdayDayFullMonth')} title="Calendar" hasColumns>
       <Columns>
         <Column flex={1.6}>
-          {!isWide && <SiteNotices />}
+          <SiteNotices />
           {view.mode === 'month' ? (
             <CountdownHero getDayCode={getDayCode} />
           ) : (
@@ -77,7 +77,6 @@ const CalendarContent = memo(function CalendarContent({
           <CalendarCard view={view} getDay={getDay} onPressDay={onPressDay} />
         </Column>
         <Column>
-          {isWide && <SiteNotices />}
           <HomeCheck
             question="Am I home on…?"
             getDayCode={getDayCode}
