@@ -4,7 +4,6 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { setSessionCallbacks } from '@/services/api/client';
 import { queryClient } from '@/services/api/queryClient';
 import { secureStorage, subscribeToExternalWrites } from '@/services/storage/secureStorage';
-import { dismissNestedModals } from '@/store/modalStack';
 import { dismissOverlays } from '@/store/useOverlayStore';
 import type { Session, User } from '@/types/auth';
 
@@ -56,5 +55,5 @@ subscribeToExternalWrites(SESSION_STORAGE_KEY, useAuthStore.persist.rehydrate);
 
 setSessionCallbacks({
   getAccessToken: () => useAuthStore.getState().session?.token,
-  handleUnauthorized: () => void dismissNestedModals().then(endSession),
+  handleUnauthorized: endSession,
 });

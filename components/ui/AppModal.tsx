@@ -1,49 +1,43 @@
-import { type ReactNode, useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { Keyboard, Modal, type ModalProps, Platform } from 'react-native';
+import { createContext, type ReactNode, use, useLayoutEffect } from 'react';
+import { Keyboard, Modal, type ModalProps, Platform, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
-import { registerModal } from '@/store/modalStack';
+const IsInModalContext = createContext(false);
 
-type VisibilityProps = Pick<ModalProps, 'visible' | 'onDismiss'>;
-
-/** Lets modalStack hide an iOS modal and wait for UIKit to finish dismissing it. */
-function useModalRegistration(): VisibilityProps {
-  const [isVisible, setIsVisible] = useState(true);
-  const resolveDismissalRef = useRef<() => void>(null);
-
-  useEffect(() => {
-    if (Platform.OS !== 'ios') return;
-    const dismissal = new Promise<void>((resolve) => {
-      resolveDismissalRef.current = resolve;
-    });
-    const unregisterModal = registerModal(() => {
-      setIsVisible(false);
-      return dismissal;
-    });
-    return () => {
-      unregisterModal();
-      resolveDismissalRef.current?.();
-    };
-  }, []);
-
-  return { visible: isVisible, onDismiss: () => resolveDismissalRef.current?.() };
+/**
+ * Replaces a nested Modal on iOS. When two view controllers unmount together, UIKit dismisses only
+ * the upper one, and the lower one blocks every touch. An overlay is a plain view, so it can unmount
+ * at any time, but it also covers the camera and the share sheet.
+ */
+function NestedModal({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <FullWindowOverlay>
+      {/* Like a Modal, it keeps touches from reaching the components that render it. */}
+      <View collapsable={false} className="flex-1" onStartShouldSetResponder={() => true}>
+        {children}
+      </View>
+    </FullWindowOverlay>
+  );
 }
 
 /** An edge-to-edge native modal. It is open while mounted. */
-export function AppModal(modalProps: Omit<ModalProps, keyof VisibilityProps>): ReactNode {
-  const visibilityProps = useModalRegistration();
+export function AppModal({ children, ...modalProps }: Omit<ModalProps, 'visible'>): ReactNode {
+  const isNested = use(IsInModalContext);
 
   // A KeyboardAvoidingView ignores a keyboard that was open before it mounted.
   useLayoutEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
   }, []);
 
+  if (isNested && Platform.OS === 'ios') return <NestedModal>{children}</NestedModal>;
   return (
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       {...modalProps}
-      {...visibilityProps}
-    />
+    >
+      <IsInModalContext value>{children}</IsInModalContext>
+    </Modal>
   );
 }

@@ -4,7 +4,6 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ModalFrame } from '@/components/ui/ModalFrame';
-import { dismissTopModal } from '@/store/modalStack';
 import type { Confirmation } from '@/store/useOverlayStore';
 
 export function ConfirmationDialog({ confirmation }: { confirmation: Confirmation }): ReactNode {
@@ -17,14 +16,8 @@ export function ConfirmationDialog({ confirmation }: { confirmation: Confirmatio
     onAnswer,
   } = confirmation;
 
-  // The answer often closes the sheet under this dialog.
-  async function submitAnswer(isConfirmed: boolean): Promise<void> {
-    await dismissTopModal();
-    onAnswer(isConfirmed);
-  }
-
   return (
-    <ModalFrame label={title} isCentered onDismiss={() => submitAnswer(false)}>
+    <ModalFrame label={title} isCentered onDismiss={() => onAnswer(false)}>
       <View className="w-full max-w-[400px] shrink border-t-4 border-accent bg-surface">
         <ScrollView className="grow-0" contentContainerClassName="gap-2 p-5">
           <AppText role="heading" variant="heading">
@@ -36,9 +29,9 @@ export function ConfirmationDialog({ confirmation }: { confirmation: Confirmatio
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
-            onPress={() => submitAnswer(true)}
+            onPress={() => onAnswer(true)}
           />
-          <Button label={cancelLabel} variant="secondary" onPress={() => submitAnswer(false)} />
+          <Button label={cancelLabel} variant="secondary" onPress={() => onAnswer(false)} />
         </ScrollView>
       </View>
     </ModalFrame>

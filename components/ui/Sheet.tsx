@@ -31,7 +31,7 @@ interface SheetProps {
 
 /**
  * A bottom sheet, or a dialog on a wide screen. It is open while mounted. iOS presents a second
- * sheet only if it is rendered inside the first. To close both at once, see store/modalStack.
+ * sheet only if it is rendered inside the first.
  */
 export function Sheet({
   title,

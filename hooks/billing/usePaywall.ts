@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { getErrorMessage, hasErrorCode } from '@/services/api/errors';
-import { dismissNestedModals } from '@/store/modalStack';
 
 export interface PaywallPrompt {
   reason: string;
@@ -26,7 +25,6 @@ export function usePaywall(): Paywall {
 
   async function openPaywall(reason: string): Promise<boolean> {
     const isPurchased = await new Promise<boolean>((onClose) => setPrompt({ reason, onClose }));
-    await dismissNestedModals();
     setPrompt(null);
     return isPurchased;
   }

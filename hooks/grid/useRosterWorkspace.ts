@@ -5,7 +5,6 @@ import { type GridView, useGridView } from '@/hooks/grid/useGridView';
 import { type RosterEditor, useRosterEditor } from '@/hooks/grid/useRosterEditor';
 import { useRosterQuery } from '@/hooks/grid/useRosterQuery';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
-import { dismissNestedModals } from '@/store/modalStack';
 import type { CalendarDate } from '@/types/calendar';
 import type { RosterKey } from '@/types/grid';
 import type { Roster } from '@/types/rosters';
@@ -46,6 +45,6 @@ export function useRosterWorkspace(quarterStart: CalendarDate): RosterWorkspace 
     sheetNames,
     openSheet: (sheetName) => setSheetNames([...new Set([...sheetNames, sheetName])]),
     closeTopSheet: () => setSheetNames(sheetNames.slice(0, -1)),
-    closeSheets: () => void dismissNestedModals().then(() => setSheetNames([])),
+    closeSheets: () => setSheetNames([]),
   };
 }

@@ -4,6 +4,7 @@ import { Keyboard, Modal } from 'react-native';
 
 import { Sheet } from '@/components/ui/Sheet';
 import { requestConfirmation } from '@/store/useOverlayStore';
+import { modalViolations } from '@/test/support/fakeModal';
 import { pressButton } from '@/test/support/interactions';
 import { renderComponent } from '@/test/support/renderComponent';
 
@@ -24,6 +25,18 @@ test('Discard closes the confirmation and then the sheet under it', async () => 
   await pressButton('Discard');
 
   expect(screen.queryByText('Edit')).not.toBeOnTheScreen();
+});
+
+test('two stacked sheets can unmount together', async () => {
+  await renderComponent(
+    <Sheet title="Member" onClose={jest.fn()}>
+      <EditSheet />
+    </Sheet>,
+  );
+
+  await screen.rerenderAsync(<></>);
+
+  expect(modalViolations).toEqual([]);
 });
 
 test('a confirmation opens straight after another is answered', async () => {

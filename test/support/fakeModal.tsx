@@ -1,7 +1,7 @@
 /** Replaces Modal, and records the two sequences that leave an iOS app unresponsive. */
 import { setImmediate } from 'node:timers';
 
-import { createContext, type ElementType, use, useEffect, useEffectEvent, useState } from 'react';
+import { createContext, type ElementType, use, useEffect, useState } from 'react';
 import type { ModalProps } from 'react-native';
 
 export const modalViolations: string[] = [];
@@ -27,33 +27,23 @@ class ViewController {
     if (upperLabel) recordViolation(`"${this.presentedLabel}" closed under "${upperLabel}"`);
     this.dismissingLabel = this.presentedLabel;
     this.presentedLabel = null;
-    setImmediate(() => this.finishDismissal());
-  }
-
-  finishDismissal() {
-    this.dismissingLabel = null;
+    setImmediate(() => (this.dismissingLabel = null));
   }
 }
 
 const HostModal = 'Modal' as ElementType;
 const ParentControllerContext = createContext(new ViewController());
 
-export default function FakeModal({ visible = true, onDismiss, ...modalProps }: ModalProps) {
+export default function FakeModal(modalProps: ModalProps) {
   const parentController = use(ParentControllerContext);
   const [controller] = useState(() => new ViewController());
   const [label] = useState(modalProps['aria-label'] ?? 'Modal');
-  const reportDismissal = useEffectEvent(() => {
-    parentController.finishDismissal();
-    onDismiss?.();
-  });
 
   useEffect(() => {
-    if (!visible) return reportDismissal();
     parentController.presentModal(label);
     return () => parentController.startDismissal(controller);
-  }, [visible, label, parentController, controller]);
+  }, [label, parentController, controller]);
 
-  if (!visible) return null;
   return (
     <ParentControllerContext value={controller}>
       <HostModal {...modalProps} />
