@@ -20,7 +20,7 @@ interface AttendanceRowProps {
 export function AttendanceRow({ entry, actions, onPress }: AttendanceRowProps): ReactNode {
   const { timezone } = useCurrentSite();
   const status = entry.request?.status;
-  const hasNoShowButton = status === 'noreply' && actions.canMarkNoShow;
+  const hasNoShowButton = status === 'noreply' && actions.canMarkNoShow && !entry.isArchived;
   const badge = status && <Badge {...ATTENDANCE_STATUS_STYLES[status]} />;
   return (
     <View className="flex-row items-center">

@@ -95,6 +95,7 @@ export function AttendanceSheet({
 }: AttendanceSheetProps): ReactNode {
   const canExtendNoShow =
     actions.canMarkNoShow &&
+    !entry.isArchived &&
     entry.request?.status === 'noshow' &&
     entry.request.answerSource !== 'sick';
   const gapLink = entry.ownGap ?? entry.coveredGap;
@@ -117,12 +118,16 @@ export function AttendanceSheet({
     >
       <RequestHistory entry={entry} />
       <CallButton phone={entry.phone} />
-      {actions.canRecordAnswer ? (
+      {actions.canRecordAnswer && !entry.isArchived ? (
         <StatusButtons entry={entry} actions={actions} />
       ) : (
         <Banner
           icon="lock-outline"
-          message="Only a superintendent can record answers and find cover."
+          message={
+            entry.isArchived
+              ? `${entry.name} has since been removed from this site.`
+              : 'Only a superintendent can record answers and find cover.'
+          }
         />
       )}
       {canExtendNoShow && (

@@ -170,6 +170,15 @@ test('a phoned answer is recorded', async () => {
   expect(requests[0].body).toEqual({ date: TODAY, memberId: 'Bree Walsh', answer: 'no' });
 });
 
+test("a removed member's past day cannot be changed", async () => {
+  await openAttendance(createAttendance([{ ...NO_REPLY_ENTRY, isArchived: true }]));
+
+  await pressButton(/Dev Patel/);
+
+  expect(screen.getByText('Dev Patel has since been removed from this site.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /no-show|Said/i })).not.toBeOnTheScreen();
+});
+
 test('Call opens the dialler', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
   await openAttendance();

@@ -24,6 +24,7 @@ export function createAttendanceEntry(
   };
   return {
     ...createCoverMember(name),
+    isArchived: false,
     shiftType: 'night',
     request: request ? { ...pendingRequest, ...request } : null,
     ownGap: null,

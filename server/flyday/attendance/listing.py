@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from flyday.attendance.models import AttendanceRequest
-from flyday.attendance.requests import get_rostered_shifts
+from flyday.attendance.roster_history import get_historical_day_codes
 from flyday.attendance.schemas import (
     AttendanceEntryResponse,
     AttendanceRequestResponse,
@@ -12,6 +12,7 @@ from flyday.attendance.schemas import (
     GapLinkResponse,
 )
 from flyday.backfill.models import Gap
+from flyday.backfill.shifts import SHIFT_TYPES_BY_DAY_CODE
 from flyday.database import db
 from flyday.messaging.models import OutboxMessage
 from flyday.messaging.outbox import has_message_channel
@@ -73,17 +74,26 @@ def read_gap_links(site_id: UUID, day: date, names: dict[UUID, str]) -> tuple[Ga
 
 def list_attendance(access: SiteAccess, day: date) -> AttendanceResponse:
     site_id = access.site.id
+    roster = get_historical_day_codes(access, day, day)
     members = db.session.execute(
         select(
-            CrewMember.id, CrewMember.name, CrewMember.phone, CrewMember.role, CrewMember.crew_name
+            CrewMember.id,
+            CrewMember.name,
+            CrewMember.phone,
+            CrewMember.role,
+            CrewMember.crew_name,
+            CrewMember.archived_at,
         )
-        .filter_by(site_id=site_id, archived_at=None)
-        .where(match_members(CrewMember.id, access.visible_member_ids))
+        .where(match_members(CrewMember.id, roster.keys()))
         .order_by(func.lower(CrewMember.name), CrewMember.id)
     ).all()
     requests, request_shift_types = read_requests(site_id, day)
     # A sick member is S in the effective roster, so only their request still has the shift.
-    shift_types = request_shift_types | get_rostered_shifts(site_id, day, access.visible_member_ids)
+    shift_types = request_shift_types | {
+        member_id: SHIFT_TYPES_BY_DAY_CODE[day_code]
+        for member_id, day_code in roster.items()
+        if day_code in SHIFT_TYPES_BY_DAY_CODE
+    }
     own_gaps, covered_gaps = read_gap_links(site_id, day, {row.id: row.name for row in members})
     return AttendanceResponse(
         date=day,
@@ -96,12 +106,13 @@ def list_attendance(access: SiteAccess, day: date) -> AttendanceResponse:
                 phone=phone,
                 role=role,
                 crew_name=crew_name,
+                is_archived=archived_at is not None,
                 shift_type=shift_types[member_id],
                 request=requests.get(member_id),
                 own_gap=own_gaps.get(member_id),
                 covered_gap=covered_gaps.get(member_id),
             )
-            for member_id, name, phone, role, crew_name in members
+            for member_id, name, phone, role, crew_name, archived_at in members
             if member_id in shift_types
         ],
     )

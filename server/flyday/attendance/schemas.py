@@ -58,6 +58,8 @@ class AttendanceEntryResponse(ApiModel):
     phone: str
     role: str
     crew_name: str
+    # True if the member was removed from the site after this date.
+    is_archived: bool
     shift_type: ShiftType
     # Null until the member is asked or an answer is recorded.
     request: AttendanceRequestResponse | None

@@ -7,11 +7,11 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
+from flyday.attendance.roster_history import get_historical_day_codes
 from flyday.database import db
 from flyday.reports.flights import find_fly_in_indexes, find_fly_out_indexes
 from flyday.reports.schemas import FlyListDayResponse, FlyListMemberResponse, FlyListResponse
 from flyday.rosters.day_codes import LABELS_BY_DAY_CODE, ON_DAY_CODES
-from flyday.rosters.effective_roster import get_effective_day_codes
 from flyday.rosters.headcounts import get_absent_dates
 from flyday.rosters.quarters import ONE_DAY, get_quarter_start
 from flyday.rosters.versions import find_published_version
@@ -40,9 +40,7 @@ def get_context_range(site_id: UUID, week: list[date]) -> tuple[date, date]:
 
 def get_attended_day_codes(access: SiteAccess, start_date: date, end_date: date) -> dict[UUID, str]:
     """Return the effective roster with S on each absent date, which moves flights the same way."""
-    roster = get_effective_day_codes(
-        access.site.id, start_date, end_date, access.visible_member_ids
-    )
+    roster = get_historical_day_codes(access, start_date, end_date)
     absent_dates = get_absent_dates(access.site, start_date, end_date)
     for member_id in roster.keys() & absent_dates.keys():
         day_codes = list(roster[member_id])
@@ -53,7 +51,7 @@ def get_attended_day_codes(access: SiteAccess, start_date: date, end_date: date)
 
 
 def build_fly_list(access: SiteAccess, day: date) -> FlyListResponse:
-    site, member_ids = access.site, access.visible_member_ids
+    site = access.site
     week = [day + timedelta(days=weekday - day.weekday()) for weekday in range(7)]
     start_date, end_date = get_context_range(site.id, week)
     day_index = (day - start_date).days
@@ -66,8 +64,7 @@ def build_fly_list(access: SiteAccess, day: date) -> FlyListResponse:
             CrewMember.crew_name,
             CrewMember.phone,
         )
-        .filter_by(site_id=site.id, archived_at=None)
-        .where(match_members(CrewMember.id, member_ids))
+        .where(match_members(CrewMember.id, roster.keys()))
         .order_by(func.lower(CrewMember.crew_name), func.lower(CrewMember.name))
     ).all()
 

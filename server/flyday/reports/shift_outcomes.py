@@ -6,9 +6,8 @@ from typing import NamedTuple
 from sqlalchemy import case, func, select
 
 from flyday.attendance.models import AttendanceRequest
+from flyday.attendance.roster_history import get_historical_day_codes
 from flyday.database import db
-from flyday.rosters.day_codes import clear_days_from
-from flyday.rosters.effective_roster import get_effective_day_codes
 from flyday.sites.access import SiteAccess
 from flyday.sites.member_filter import match_members
 from flyday.sites.models import CrewMember
@@ -40,14 +39,12 @@ class OutcomeRow(NamedTuple):
 
 def load_outcome_rows(access: SiteAccess, start_date: date, end_date: date) -> list[OutcomeRow]:
     """Return a row per visible member. An archived member has no shifts from that day on."""
-    site = access.site
+    roster = get_historical_day_codes(access, start_date, end_date)
     members = db.session.execute(
-        select(CrewMember.id, CrewMember.crew_name, CrewMember.archived_at).where(
-            CrewMember.site_id == site.id, match_members(CrewMember.id, access.visible_member_ids)
+        select(CrewMember.id, CrewMember.crew_name).where(
+            match_members(CrewMember.id, roster.keys())
         )
     ).all()
-    member_ids = [member.id for member in members]
-    roster = get_effective_day_codes(site.id, start_date, end_date, member_ids)
     requests = db.session.execute(
         select(
             AttendanceRequest.member_id,
@@ -55,9 +52,8 @@ def load_outcome_rows(access: SiteAccess, start_date: date, end_date: date) -> l
             func.array_agg(REQUEST_OUTCOME),
         )
         .where(
-            AttendanceRequest.site_id == site.id,
+            AttendanceRequest.site_id == access.site.id,
             AttendanceRequest.date.between(start_date, end_date),
-            match_members(AttendanceRequest.member_id, access.visible_member_ids),
             REQUEST_OUTCOME != WORKED,
         )
         .group_by(AttendanceRequest.member_id)
@@ -67,12 +63,8 @@ def load_outcome_rows(access: SiteAccess, start_date: date, end_date: date) -> l
     }
 
     rows = []
-    for member_id, crew_name, archived_at in members:
-        day_codes = roster[member_id]
-        if archived_at:
-            archive_index = (site.get_local_date(archived_at) - start_date).days
-            day_codes = clear_days_from(day_codes, archive_index)
-        outcomes = list(day_codes.translate(OUTCOMES_BY_DAY_CODE))
+    for member_id, crew_name in members:
+        outcomes = list(roster[member_id].translate(OUTCOMES_BY_DAY_CODE))
         for day, outcome in request_outcomes.get(member_id, {}).items():
             outcomes[(day - start_date).days] = outcome
         rows.append(OutcomeRow(crew_name, "".join(outcomes)))

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, select
 
 from flyday.auth.models import User
 from flyday.auth.sessions import get_current_user
@@ -38,13 +38,17 @@ def select_subtree_ids(member_id: UUID) -> Select[UUID]:
     return select(subtree.c.id)
 
 
-def get_supervised_member_ids(supervisor: CrewMember) -> frozenset[UUID]:
-    """Return the active members with the supervisor's crew_name or below the supervisor."""
+def match_supervised_members(supervisor: CrewMember) -> ColumnElement[bool]:
+    """Build a filter for the members with the supervisor's crew_name or below the supervisor."""
     is_in_subtree = CrewMember.id.in_(select_subtree_ids(supervisor.id))
+    return (CrewMember.crew_name == supervisor.crew_name) | is_in_subtree
+
+
+def get_supervised_member_ids(supervisor: CrewMember) -> frozenset[UUID]:
     statement = select(CrewMember.id).where(
         CrewMember.site_id == supervisor.site_id,
         CrewMember.archived_at.is_(None),
-        (CrewMember.crew_name == supervisor.crew_name) | is_in_subtree,
+        match_supervised_members(supervisor),
     )
     return frozenset(db.session.scalars(statement))
 

@@ -7,7 +7,7 @@ from flyday.clock import get_current_time
 from flyday.reports.flights import find_fly_in_indexes, find_fly_out_indexes
 from tests.factories import create_crew_member, save_row
 from tests.rosters.factories import create_override, edit_roster, publish_roster
-from tests.sites.factories import create_linked_member
+from tests.sites.factories import create_linked_member, get_member_path
 
 MONDAY = date(2027, 2, 8)
 TUESDAY = date(2027, 2, 9)
@@ -140,3 +140,21 @@ def test_member_who_misses_first_shift_flies_in_for_the_next(client, site, membe
     create_absence(member, "noshow")
 
     assert read_names(client, site, date(2027, 2, 10)) == [["Bree"], [], ["Bree"]]
+
+
+def test_archived_member_is_listed_before_removal(client, set_time, site, member):
+    publish_roster(site, MONDAY, {member: "ODDDD"})
+    set_time("2027-02-11 07:00")
+
+    client.delete(get_member_path(member))
+
+    assert read_names(client, site) == [["Bree"], [], ["Bree"]]
+
+
+def test_archived_member_is_not_listed_from_removal(client, set_time, site, member):
+    publish_roster(site, MONDAY, {member: "ODDDD"})
+    set_time("2027-02-09 07:00")
+
+    client.delete(get_member_path(member))
+
+    assert read_names(client, site) == [[], [], []]
