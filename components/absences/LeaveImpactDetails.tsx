@@ -22,12 +22,23 @@ interface LeaveImpactDetailsProps {
   startDate: CalendarDate;
 }
 
+function filterByOnDays(headcounts: number[], dayCodes: string): number[] {
+  return headcounts.filter((_, dayIndex) => isOnDay(dayCodes[dayIndex]));
+}
+
 function describeHeadcount({ dayCodes, headcounts }: LeaveImpact, scopeText: string): string {
-  const reducedCounts = headcounts.filter((_, dayIndex) => isOnDay(dayCodes[dayIndex]));
+  const reducedCounts = filterByOnDays(headcounts, dayCodes);
   if (reducedCounts.length === 0)
     return 'No shifts are rostered on these days. Leave will replace any that are added.';
-  const lowestCount = Math.min(...reducedCounts);
-  return `Takes ${formatCount(reducedCounts.length, 'shift')} off the roster. At its lowest, ${scopeText} goes from ${lowestCount + 1} to ${lowestCount}.`;
+  return `Takes ${formatCount(reducedCounts.length, 'shift')} off the roster. At its lowest, ${scopeText} is down to ${Math.min(...reducedCounts)}.`;
+}
+
+function describeOtherPendingLeave(impact: LeaveImpact, scopeText: string): string {
+  const { dayCodes, otherPendingCount, headcountsIfAllApproved } = impact;
+  const pendingText = `${formatCount(otherPendingCount, 'other request is', 'other requests are')} waiting for these days.`;
+  const reducedCounts = filterByOnDays(headcountsIfAllApproved, dayCodes);
+  if (reducedCounts.length === 0) return pendingText;
+  return `${pendingText} With ${otherPendingCount === 1 ? 'both' : 'all'} approved, ${scopeText} is down to ${Math.min(...reducedCounts)}.`;
 }
 
 function HeadcountStrip({ impact, startDate }: LeaveImpactDetailsProps): ReactNode {
@@ -52,18 +63,25 @@ function HeadcountStrip({ impact, startDate }: LeaveImpactDetailsProps): ReactNo
 }
 
 export function LeaveImpactDetails({ impact, startDate }: LeaveImpactDetailsProps): ReactNode {
-  const isSuperintendent = useCurrentSite().accessLevel === 'superintendent';
+  const scopeText = useCurrentSite().accessLevel === 'superintendent' ? 'the site' : 'your crew';
   const unlistedCount = impact.othersAwayCount - impact.othersAway.length;
   return (
     <>
       <SectionHeader title="On site if approved" />
       <AppText variant="caption" color="secondary">
-        {describeHeadcount(impact, isSuperintendent ? 'the site' : 'your crew')}
+        {describeHeadcount(impact, scopeText)}
       </AppText>
       <HeadcountStrip impact={impact} startDate={startDate} />
       {impact.shortfallMessages.map((message) => (
         <Banner key={message} tone="danger" icon="alert" message={message} />
       ))}
+      {impact.otherPendingCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="timer-sand"
+          message={describeOtherPendingLeave(impact, scopeText)}
+        />
+      )}
       <SectionHeader title="Also away" />
       <ListCard>
         {impact.othersAwayCount === 0 && <ListRow icon="check" title="Nobody else is away" />}

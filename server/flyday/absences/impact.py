@@ -4,8 +4,9 @@ It reads the grid and not the published roster, because most leave falls in an u
 """
 
 import re
+from collections import defaultdict
 from collections.abc import Iterator
-from datetime import date
+from datetime import date, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
@@ -14,7 +15,7 @@ from flyday.absences.models import Absence
 from flyday.absences.schemas import AbsentMemberResponse, AwayPeriodResponse, LeaveImpactResponse
 from flyday.database import db
 from flyday.formatting import format_count
-from flyday.rosters.day_codes import ON_DAY_CODES
+from flyday.rosters.day_codes import NOT_ROSTERED, ON_DAY_CODES
 from flyday.rosters.effective_roster import read_date_range
 from flyday.rosters.headcounts import (
     DAY_CODES_BY_SHIFT,
@@ -22,6 +23,7 @@ from flyday.rosters.headcounts import (
     count_on_shift,
     describe_minimum_scope,
     filter_by_role,
+    get_absent_dates,
 )
 from flyday.rosters.overrides import apply_overrides, read_overrides
 from flyday.rosters.rows import MemberRow
@@ -49,6 +51,28 @@ def load_rows(access: SiteAccess, start_date: date, end_date: date) -> list[Memb
         for member_id, name, role, crew_name in members
         if member_id in planned
     ]
+
+
+def list_leave_dates(leave_requests: list[Absence]) -> dict[UUID, list[date]]:
+    dates_by_member_id = defaultdict(list)
+    for leave in leave_requests:
+        for day_index in range((leave.end_date - leave.start_date).days + 1):
+            dates_by_member_id[leave.member_id].append(leave.start_date + timedelta(days=day_index))
+    return dates_by_member_id
+
+
+def clear_dates(
+    rows: list[MemberRow], start_date: date, dates_by_member_id: dict[UUID, list[date]]
+) -> list[MemberRow]:
+    """Return rows, which begin on start_date, with each member not rostered on their dates."""
+
+    def clear_row(row: MemberRow) -> MemberRow:
+        day_codes = list(row.day_codes)
+        for day in dates_by_member_id[row.member_id]:
+            day_codes[(day - start_date).days] = NOT_ROSTERED
+        return row._replace(day_codes="".join(day_codes))
+
+    return [clear_row(row) if row.member_id in dates_by_member_id else row for row in rows]
 
 
 def find_planned_away_periods(row: MemberRow, start_date: date) -> Iterator[AwayPeriodResponse]:
@@ -114,11 +138,17 @@ def assess_pending_leave(
     end_date = max(leave.end_date for leave in pending_leave)
     day_count = (end_date - start_date).days + 1
     rows = load_rows(access, start_date, end_date)
-    rows_by_member_id = {row.member_id: row for row in rows}
-    headcounts = count_on_shift(rows, day_count, shift_type=None)
+    day_codes_by_member_id = {row.member_id: row.day_codes for row in rows}
+    attending_rows = clear_dates(
+        rows, start_date, get_absent_dates(access.site, start_date, end_date)
+    )
+    attending_rows_by_member_id = {row.member_id: row for row in attending_rows}
+    headcounts = count_on_shift(attending_rows, day_count, shift_type=None)
+    rows_if_all_approved = clear_dates(attending_rows, start_date, list_leave_dates(pending_leave))
+    headcounts_if_all_approved = count_on_shift(rows_if_all_approved, day_count, shift_type=None)
     # Minimums count the whole site, which a supervisor cannot see.
     sees_whole_site = access.visible_member_ids is None
-    minimums = build_minimums(access.site.id, rows, day_count) if sees_whole_site else []
+    minimums = build_minimums(access.site.id, attending_rows, day_count) if sees_whole_site else []
     periods = [AwayPeriodResponse.model_validate(absence) for absence in active_absences]
     for row in rows:
         periods.extend(find_planned_away_periods(row, start_date))
@@ -127,11 +157,13 @@ def assess_pending_leave(
         days = slice((leave.start_date - start_date).days, (leave.end_date - start_date).days + 1)
         others_away = list_others_away(leave, periods)
         return LeaveImpactResponse(
-            day_codes=row.day_codes[days],
+            day_codes=day_codes_by_member_id[leave.member_id][days],
             headcounts=[
                 count - 1 if day_code in ON_DAY_CODES else count
                 for count, day_code in zip(headcounts[days], row.day_codes[days], strict=True)
             ],
+            other_pending_count=sum(period.status == "pending" for period in others_away),
+            headcounts_if_all_approved=headcounts_if_all_approved[days],
             shortfall_messages=list(describe_shortfalls(row, minimums, days)),
             others_away=others_away[:MAX_LISTED_AWAY_COUNT],
             others_away_count=len(others_away),
@@ -139,7 +171,7 @@ def assess_pending_leave(
 
     # A read takes no lock, so a member can have been archived since active_absences was loaded.
     return {
-        leave.id: assess_leave(leave, rows_by_member_id[leave.member_id])
+        leave.id: assess_leave(leave, attending_rows_by_member_id[leave.member_id])
         for leave in pending_leave
-        if leave.member_id in rows_by_member_id
+        if leave.member_id in attending_rows_by_member_id
     }

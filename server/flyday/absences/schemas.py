@@ -70,6 +70,10 @@ class AwayPeriodResponse(ApiModel):
 class LeaveImpactResponse(ApiModel):
     day_codes: str = Field(description="The member's days in the grid, from the first leave day.")
     headcounts: list[int] = Field(description="Members on shift per day if the leave is approved.")
+    other_pending_count: int = Field(description="Other members' requests that share a date.")
+    headcounts_if_all_approved: list[int] = Field(
+        description="Members on shift per day if every pending request is approved."
+    )
     shortfall_messages: list[str]
     others_away: list[AwayPeriodResponse] = Field(description="The most relevant periods only.")
     others_away_count: int

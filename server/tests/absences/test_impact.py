@@ -1,6 +1,7 @@
 import pytest
 
 from tests.absences.factories import MARCH_8, get_absence_list, record_absence, request_leave
+from tests.attendance.factories import record_answer
 from tests.attendance.test_query_counts import count_queries
 from tests.factories import create_crew_member
 from tests.rosters.factories import publish_roster
@@ -29,6 +30,48 @@ def test_headcount_drops_only_on_member_on_days(client, site, member, colleague)
     impact = get_impact(client, site, absence_id)
 
     assert (impact["dayCodes"], impact["headcounts"]) == ("NO", [1, 1])
+
+
+def test_headcount_omits_colleague_who_said_no(client, site, member, colleague):
+    record_answer(client, colleague, "no")
+
+    assert get_impact(client, site, request_leave(member))["headcounts"] == [0, 1]
+
+
+def test_headcount_subtracts_requester_who_said_no_once(client, site, member, colleague):
+    record_answer(client, member, "no")
+
+    impact = get_impact(client, site, request_leave(member))
+
+    assert (impact["dayCodes"], impact["headcounts"]) == ("DN", [1, 1])
+
+
+def test_shortfall_omits_colleague_who_said_no(client, site, member, colleague):
+    RosterClient(client, site).set_minimums((None, None, 1))
+    record_answer(client, colleague, "no")
+
+    impact = get_impact(client, site, request_leave(member))
+
+    assert impact["shortfallMessages"] == [
+        "Down to 0 on site. You need 1, and would be short for 1 day."
+    ]
+
+
+def test_other_pending_count_includes_only_shared_dates(client, site, member):
+    request_leave(create_linked_member(site)[1], "2027-03-10", "2027-03-11")
+    request_leave(create_linked_member(site)[1], "2027-03-11", "2027-03-12")
+
+    assert get_impact(client, site, request_leave(member))["otherPendingCount"] == 1
+
+
+def test_headcount_if_all_approved_subtracts_other_requests(client, site, member):
+    _, other_member = create_linked_member(site)
+    publish_roster(site, MARCH_8, {other_member: "DDDD"})
+    request_leave(other_member, "2027-03-10", "2027-03-11")
+
+    impact = get_impact(client, site, request_leave(member))
+
+    assert (impact["headcounts"], impact["headcountsIfAllApproved"]) == ([1, 1], [1, 0])
 
 
 def test_shortfall_names_minimum(client, site, member, colleague):
