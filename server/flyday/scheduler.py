@@ -16,12 +16,14 @@ from flyday.messaging.outbox import delete_old_messages
 from flyday.notifications.delivery import deliver_due_notifications
 from flyday.rosters.end_reminders import send_roster_end_reminders
 from flyday.sites.invitations import delete_expired_invitations
+from flyday.sites.sockets import close_revoked_sockets
 from flyday.wallet.photo_cleanup import delete_unreferenced_photos
 from flyday.wallet.reminders import send_ticket_reminders
 
 JOB_INTERVALS: dict[Callable[[], None], timedelta] = {
     delete_expired_credentials: timedelta(hours=1),
     delete_expired_invitations: timedelta(hours=1),
+    close_revoked_sockets: timedelta(seconds=5),
     send_roster_end_reminders: timedelta(hours=1),
     deliver_due_messages: timedelta(seconds=1),
     send_due_requests: timedelta(seconds=30),

@@ -3,10 +3,10 @@
 from typing import cast
 from uuid import UUID
 
-from flask import request
-from flask_socketio import join_room
+from flask import current_app, request
+from flask_socketio import disconnect, join_room
 from pydantic import ValidationError
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 
 from flyday.auth.models import SocketConnection
 from flyday.auth.sessions import authenticate_token, close_sockets
@@ -53,7 +53,7 @@ def connect_socket(auth: object = None) -> bool:
 
 
 def disconnect_socket(reason: str) -> None:
-    # close_sockets has deleted the row, and calls this while its session is still committing.
+    # The row is already deleted, and close_sockets calls this while its session is committing.
     if reason == socketio.reason.SERVER_DISCONNECT:
         return
     db.session.execute(delete(SocketConnection).filter_by(socket_id=get_socket_id()))
@@ -63,6 +63,20 @@ def disconnect_socket(reason: str) -> None:
 def close_site_sockets(site_id: UUID, user_id: UUID) -> None:
     """Call it when the user's access changes. A client that still has access reconnects."""
     close_sockets(SocketConnection.site_id == site_id, SocketConnection.user_id == user_id)
+
+
+def close_revoked_sockets() -> None:
+    """Disconnect each socket of this process whose SocketConnection row has been deleted.
+
+    close_sockets reaches another process through Redis, which loses the message during an outage.
+    """
+    manager = current_app.extensions["socketio"].server.manager
+    local_socket_ids = {socket_id for socket_id, _ in manager.get_participants("/", room=None)}
+    stored_socket_ids = db.session.scalars(
+        select(SocketConnection.socket_id).where(SocketConnection.socket_id.in_(local_socket_ids))
+    )
+    for socket_id in local_socket_ids.difference(stored_socket_ids):
+        disconnect(socket_id, namespace="/")
 
 
 def handle_socket_error(error: BaseException) -> bool:

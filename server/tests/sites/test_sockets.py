@@ -1,7 +1,10 @@
+from unittest.mock import patch
+
 import pytest
 
 from flyday.clock import get_current_time
 from flyday.realtime import socketio
+from flyday.sites.sockets import close_revoked_sockets
 from tests.factories import create_site, create_user
 from tests.sites.factories import build_member_body, create_linked_member, get_member_path
 
@@ -101,3 +104,22 @@ def test_delete_site_closes_socket(client, connect_socket, site):
 
     assert response.status_code == 204
     assert not socket.is_connected()
+
+
+def test_job_closes_socket_whose_disconnect_was_lost(client, connect_socket, create_client, site):
+    user, member = create_linked_member(site, access_level="supervisor")
+    socket = connect_socket(create_client(user), site)
+    with patch.object(socketio.server, "disconnect"):
+        client.delete(get_member_path(member))
+
+    close_revoked_sockets()
+
+    assert not socket.is_connected()
+
+
+def test_job_keeps_socket_with_access(client, connect_socket, site):
+    socket = connect_socket(client, site)
+
+    close_revoked_sockets()
+
+    assert socket.is_connected()
