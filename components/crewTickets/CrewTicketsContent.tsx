@@ -23,7 +23,7 @@ import type { CrewTicketMatrix, TicketType } from '@/types/sites';
 
 const FILTERS: { status: CrewTicketStatus; label: string }[] = [
   { status: 'expired', label: 'Expired' },
-  { status: 'dueSoon', label: 'Expiring soon' },
+  { status: 'dueSoon', label: 'Due soon' },
   { status: 'missing', label: 'Missing' },
 ];
 

@@ -24,10 +24,10 @@ async function openCrewTickets(matrix: Partial<CrewTicketMatrix> = {}, site: Par
   await renderApp('/roster/crew-tickets', { now: new Date('2027-03-09T23:58+08:00') });
 }
 
-test('the Expiring soon counter filters the matrix', async () => {
+test('the Due soon counter filters the matrix', async () => {
   await openCrewTickets();
 
-  await pressControl('checkbox', '1 Expiring soon');
+  await pressControl('checkbox', '1 Due soon');
 
   expect(await screen.findByText('Bree Walsh')).toBeVisible();
   expect(screen.queryByText('Alex Tan')).toBeNull();
