@@ -104,8 +104,9 @@ def create_app(
         SQLALCHEMY_ENGINE_OPTIONS=DATABASE_ENGINE_OPTIONS,
         RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
         COMPRESS_MIMETYPES=["application/json", "text/calendar"],
-        # For gzip, whose default of 6 is slow on a large roster.
+        # The default levels of gzip and Brotli are slow on a large roster.
         COMPRESS_LEVEL=3,
+        COMPRESS_BR_LEVEL=1,
         OPENAPI_VERSION="3.1.0",
         AUTO_SERVERS=False,
         HTTP_ERROR_SCHEMA=ErrorResponse.model_json_schema(),

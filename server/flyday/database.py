@@ -5,8 +5,9 @@ from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, MetaData, Text, event, func, select, true
+from sqlalchemy import DateTime, Engine, MetaData, Text, event, func, select, true
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column
 
 from flyday.clock import get_current_time
@@ -35,6 +36,13 @@ class Base(DeclarativeBase):
 
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+@event.listens_for(Engine, "connect")
+def disable_jit(connection: DBAPIConnection, _: object) -> None:
+    """PostgreSQL compiles a roster query for longer than it then runs."""
+    connection.cursor().execute("SET jit = off")
+    connection.commit()
 
 
 def acquire_transaction_lock(lock_name: str) -> None:

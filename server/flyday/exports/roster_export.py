@@ -33,7 +33,7 @@ def load_published_export(access: SiteAccess, version: RosterVersion) -> RosterE
     label = f"Version {version.number}, published by {version.published_by_name}"
     if version.published_at:
         label += f" on {format_full_date(access.site.get_local_date(version.published_at))}"
-    rows = read_published_rows(access, version)
+    rows = read_published_rows(version, access.visible_member_ids)
     return RosterExport(access.site.name, version.quarter_start, label, rows)
 
 

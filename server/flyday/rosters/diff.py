@@ -5,21 +5,13 @@ from collections.abc import Iterator
 from datetime import date, timedelta
 from itertools import groupby, islice
 from typing import NamedTuple, get_args
-from uuid import UUID
 
 from flyday.rosters.day_codes import NOT_ROSTERED
-from flyday.rosters.rows import MemberRow
+from flyday.rosters.rows import MemberRow, RowChange
 from flyday.rosters.schemas import ChangeKind, RosterChangeResponse, RosterDiffResponse
 
 MAX_UNMERGED_CELL_COUNT = 50
 PAGE_SIZE = 200
-
-
-class RowChange(NamedTuple):
-    member_id: UUID
-    name: str
-    from_day_codes: str
-    to_day_codes: str
 
 
 class ChangeRun(NamedTuple):
@@ -29,7 +21,7 @@ class ChangeRun(NamedTuple):
 
 
 def list_row_changes(from_rows: list[MemberRow], to_rows: list[MemberRow]) -> list[RowChange]:
-    """Return the rows that differ, sorted by name. A missing row counts as not rostered."""
+    """Return the rows that differ. A missing row counts as not rostered."""
     unmatched_rows = {row.member_id: row for row in from_rows}
     row_changes = []
     for row in to_rows:
@@ -41,7 +33,7 @@ def list_row_changes(from_rows: list[MemberRow], to_rows: list[MemberRow]) -> li
         empty_row = NOT_ROSTERED * len(row.day_codes)
         if row.day_codes != empty_row:
             row_changes.append(RowChange(row.member_id, row.name, row.day_codes, empty_row))
-    return sorted(row_changes, key=lambda row_change: row_change.name.casefold())
+    return row_changes
 
 
 def classify_change(from_day_code: str, to_day_code: str) -> ChangeKind:
@@ -100,10 +92,10 @@ def build_change(quarter_start: date, run: ChangeRun) -> RosterChangeResponse:
 
 
 def build_diff(
-    quarter_start: date, from_rows: list[MemberRow], to_rows: list[MemberRow], offset: int = 0
+    quarter_start: date, row_changes: list[RowChange], offset: int = 0
 ) -> RosterDiffResponse:
     """Return the totals and the page of changes at offset, ordered by kind, name and date."""
-    row_changes = list_row_changes(from_rows, to_rows)
+    row_changes = sorted(row_changes, key=lambda row_change: row_change.name.casefold())
     cell_counts = count_cells_by_kind(row_changes)
     merges_days = cell_counts.total() > MAX_UNMERGED_CELL_COUNT
     runs = (

@@ -21,17 +21,14 @@ def save_rows(draft: RosterVersion, rows: Sequence[Mapping[str, object]]) -> Non
 
 def copy_rows(source: RosterVersion, draft: RosterVersion) -> None:
     """Fill an empty draft from source, continuing its presets if it is of an earlier quarter."""
+    column_names = ["member_id", "anchor_date", "cycle_day_codes", "name", "role", "crew_name"]
     source_rows = select(
         literal(draft.id),
-        RosterRow.member_id,
         build_day_codes_column(source, draft.quarter_start),
-        RosterRow.anchor_date,
-        RosterRow.cycle_day_codes,
+        *(RosterRow.__table__.c[name] for name in column_names),
     ).where(RosterRow.version_id == source.id)
     db.session.execute(
-        insert(RosterRow).from_select(
-            ["version_id", "member_id", "day_codes", "anchor_date", "cycle_day_codes"], source_rows
-        )
+        insert(RosterRow).from_select(["version_id", "day_codes", *column_names], source_rows)
     )
 
 

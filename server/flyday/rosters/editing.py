@@ -14,12 +14,13 @@ from flyday.rosters.day_codes import (
     ON_DAY_CODES,
     replace_range,
 )
-from flyday.rosters.diff import RowChange, count_changed_cells, list_changed_dates
+from flyday.rosters.diff import count_changed_cells, list_changed_dates
 from flyday.rosters.drafts import copy_rows, open_draft, save_rows
 from flyday.rosters.models import RosterRow, RosterVersion
 from flyday.rosters.overrides import get_active_overrides, read_overrides
 from flyday.rosters.presets import Preset, apply_presets
 from flyday.rosters.quarters import format_quarter, get_quarter_end, get_quarter_start
+from flyday.rosters.rows import RowChange
 from flyday.rosters.schemas import RosterEdit
 from flyday.rosters.versions import find_working_version, read_planned_day_codes
 from flyday.sites.access import SiteAccess

@@ -10,8 +10,9 @@ from flyday.database import db
 from flyday.formatting import format_date, format_date_range
 from flyday.notifications.creation import notify_users
 from flyday.rosters.day_codes import NOT_ROSTERED
-from flyday.rosters.diff import RowChange, list_changed_dates
+from flyday.rosters.diff import list_changed_dates
 from flyday.rosters.quarters import format_quarter
+from flyday.rosters.rows import RowChange
 from flyday.sites.models import CrewMember, Site
 
 CALENDAR_PATH = "/planner/calendar"

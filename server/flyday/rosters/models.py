@@ -51,7 +51,7 @@ class RosterRow(Base):
     # The last preset applied, which the next quarter continues.
     anchor_date: Mapped[datetime.date | None]
     cycle_day_codes: Mapped[str | None]
-    # Copied at publication.
+    # Copied from the member at publication. A draft inherits them and does not show them.
     name: Mapped[str] = mapped_column(server_default="")
     role: Mapped[str] = mapped_column(server_default="")
     crew_name: Mapped[str] = mapped_column(server_default="")

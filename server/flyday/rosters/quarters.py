@@ -8,6 +8,10 @@ def get_quarter_start(day: date) -> date:
     return date(day.year, day.month - (day.month - 1) % 3, 1)
 
 
+def get_previous_quarter_start(quarter_start: date) -> date:
+    return get_quarter_start(quarter_start - ONE_DAY)
+
+
 def get_next_quarter_start(quarter_start: date) -> date:
     return get_quarter_start(quarter_start + timedelta(days=MAX_QUARTER_DAY_COUNT))
 

@@ -2,7 +2,7 @@
 
 from datetime import date, timedelta
 
-from flyday.rosters.diff import count_changed_cells, list_row_changes
+from flyday.rosters.diff import count_changed_cells
 from flyday.rosters.headcounts import build_headcounts, build_minimums, clear_absent_days
 from flyday.rosters.models import RosterVersion
 from flyday.rosters.overrides import OverrideCell, get_active_overrides
@@ -54,6 +54,17 @@ def build_row(
     )
 
 
+def build_grid_rows(roster: QuarterRoster) -> list[RosterRowResponse]:
+    changed_rows = roster.row_changes if roster.published_version else []
+    published_day_codes = {row.member_id: row.from_day_codes for row in changed_rows}
+    responses = []
+    for row in roster.rows:
+        cells = roster.overrides.get(row.member_id)
+        overrides = build_override_ranges(roster.quarter_start, row, cells) if cells else []
+        responses.append(build_row(row, published_day_codes.get(row.member_id), overrides))
+    return responses
+
+
 def build_version(access: SiteAccess, version: RosterVersion) -> RosterVersionResponse:
     response = RosterVersionResponse.model_validate(version)
     if access.access_level != "superintendent":
@@ -61,12 +72,12 @@ def build_version(access: SiteAccess, version: RosterVersion) -> RosterVersionRe
     return response
 
 
-def build_draft(roster: QuarterRoster, changed_cell_count: int) -> RosterDraftResponse:
+def build_draft(roster: QuarterRoster) -> RosterDraftResponse:
     working_version = roster.working_version
     return RosterDraftResponse(
         number=roster.published_version.number + 1 if roster.published_version else 1,
         revision=roster.revision,
-        changed_cell_count=changed_cell_count,
+        changed_cell_count=count_changed_cells(roster.row_changes),
         can_discard=bool(working_version and working_version.quarter_start == roster.quarter_start),
     )
 
@@ -75,27 +86,16 @@ def read_roster(access: SiteAccess, quarter_start: date) -> RosterResponse:
     roster = load_quarter_roster(access, quarter_start)
     published_version = roster.published_version
     day_count = count_quarter_days(quarter_start)
-    row_changes = list_row_changes(roster.published_rows, roster.next_version_rows)
-    published_day_codes = {
-        row.member_id: row.from_day_codes for row in row_changes if published_version
-    }
     present_rows = clear_absent_days(access.site, quarter_start, roster.rows)
     # A minimum counts the whole site, which a supervisor does not see.
     is_superintendent = access.access_level == "superintendent"
     minimums = build_minimums(access.site.id, present_rows, day_count) if is_superintendent else []
     return RosterResponse(
         quarter_start=quarter_start,
-        draft=build_draft(roster, count_changed_cells(row_changes)) if roster.has_draft else None,
+        draft=build_draft(roster) if roster.has_draft else None,
         published_version=build_version(access, published_version) if published_version else None,
         published_until_date=find_published_until_date(access.site.id),
-        rows=[
-            build_row(
-                row,
-                published_day_codes.get(row.member_id),
-                build_override_ranges(quarter_start, row, roster.overrides.get(row.member_id, [])),
-            )
-            for row in roster.rows
-        ],
+        rows=build_grid_rows(roster),
         headcounts=build_headcounts(present_rows, day_count),
         minimums=minimums,
         warnings=build_warnings(access, roster, minimums),
@@ -103,7 +103,7 @@ def read_roster(access: SiteAccess, quarter_start: date) -> RosterResponse:
 
 
 def read_version(access: SiteAccess, version: RosterVersion) -> RosterVersionDetailResponse:
-    rows = read_published_rows(access, version)
+    rows = read_published_rows(version, access.visible_member_ids)
     return RosterVersionDetailResponse(
         version=build_version(access, version),
         rows=[build_row(row, published_day_codes=None, overrides=[]) for row in rows],

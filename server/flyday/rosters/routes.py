@@ -8,7 +8,7 @@ from flyday.auth.sessions import token_auth
 from flyday.clock import get_current_time
 from flyday.database import db
 from flyday.errors import FieldError
-from flyday.rosters.diff import build_diff
+from flyday.rosters.diff import build_diff, list_row_changes
 from flyday.rosters.editing import (
     apply_preset_to_members,
     discard_draft,
@@ -95,9 +95,7 @@ def get_draft_changes(
     site_id: UUID, quarter_start: str, query: RosterDiffPageQuery
 ) -> RosterDiffResponse:
     roster = load_quarter_roster(require_supervisor(site_id), parse_quarter_start(quarter_start))
-    return build_diff(
-        roster.quarter_start, roster.published_rows, roster.next_version_rows, query.offset
-    )
+    return build_diff(roster.quarter_start, roster.row_changes, query.offset)
 
 
 @blueprint.post("/rosters/<quarter_start>/publish")
@@ -176,9 +174,8 @@ def compare_roster_versions(site_id: UUID, query: RosterDiffQuery) -> RosterDiff
     to_version = get_published_version(site_id, query.to_version_id)
     if from_version.quarter_start != to_version.quarter_start:
         raise FieldError("toVersionId", "Pick two versions of the same quarter.")
-    return build_diff(
-        to_version.quarter_start,
-        read_published_rows(access, from_version),
-        read_published_rows(access, to_version),
-        query.offset,
+    row_changes = list_row_changes(
+        read_published_rows(from_version, access.visible_member_ids),
+        read_published_rows(to_version, access.visible_member_ids),
     )
+    return build_diff(to_version.quarter_start, row_changes, query.offset)

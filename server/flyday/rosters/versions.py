@@ -22,6 +22,9 @@ from flyday.rosters.quarters import count_quarter_days, get_quarter_end
 from flyday.sites.member_filter import match_members
 from flyday.sites.models import CrewMember
 
+# With the overrides that were in force at publication.
+PUBLISHED_DAY_CODES = func.coalesce(RosterRow.overridden_day_codes, RosterRow.day_codes)
+
 
 def list_versions(site_id: UUID, quarter_start: date) -> list[RosterVersion]:
     """Return the quarter's versions, newest first. Only the first can be a draft."""
@@ -88,17 +91,41 @@ def build_day_codes_column(version: RosterVersion, quarter_start: date) -> Colum
     return func.coalesce(continued_day_codes, build_empty_quarter(quarter_start))
 
 
+def select_empty_quarter(quarter_start: date) -> ColumnElement[str]:
+    return literal(build_empty_quarter(quarter_start), Text)
+
+
+def select_member_day_codes(
+    version: RosterVersion, quarter_start: date, column: ColumnElement[str]
+) -> ColumnElement[str]:
+    """Build a column for a CrewMember query. A member without a row is not rostered.
+
+    A subquery always uses the primary key. A join can take a quadratic plan on a new version,
+    which has no planner statistics.
+    """
+    stored_day_codes = select(column).where(
+        RosterRow.version_id == version.id, RosterRow.member_id == CrewMember.id
+    )
+    return func.coalesce(stored_day_codes.scalar_subquery(), select_empty_quarter(quarter_start))
+
+
 def select_planned_day_codes(
     version: RosterVersion | None, quarter_start: date
 ) -> ColumnElement[str]:
     """Build a column for a CrewMember query: the member's quarter, without overrides."""
-    empty_quarter = literal(build_empty_quarter(quarter_start), Text)
     if version is None:
-        return empty_quarter
-    stored_day_codes = select(build_day_codes_column(version, quarter_start)).where(
-        RosterRow.version_id == version.id, RosterRow.member_id == CrewMember.id
-    )
-    return func.coalesce(stored_day_codes.scalar_subquery(), empty_quarter)
+        return select_empty_quarter(quarter_start)
+    column = build_day_codes_column(version, quarter_start)
+    return select_member_day_codes(version, quarter_start, column)
+
+
+def select_published_day_codes(
+    version: RosterVersion | None, quarter_start: date
+) -> ColumnElement[str]:
+    """Build a column for a CrewMember query: the member's quarter as it was published."""
+    if version is None:
+        return select_empty_quarter(quarter_start)
+    return select_member_day_codes(version, quarter_start, PUBLISHED_DAY_CODES)
 
 
 def read_planned_day_codes(

@@ -8,13 +8,13 @@ from typing import NamedTuple
 from uuid import UUID
 
 from flyday.formatting import format_date, format_date_range
-from flyday.rosters.effective_roster import get_draft_day_codes
 from flyday.rosters.headcounts import describe_minimum_scope
+from flyday.rosters.overrides import apply_overrides, read_overrides
 from flyday.rosters.quarters import (
     ONE_DAY,
     get_next_quarter_start,
+    get_previous_quarter_start,
     get_quarter_end,
-    get_quarter_start,
 )
 from flyday.rosters.rows import MemberRow, QuarterRoster
 from flyday.rosters.schemas import RosterMinimumResponse, RosterWarningResponse, WarningKind
@@ -40,8 +40,7 @@ def get_match_dates(match: re.Match[str], first_date: date) -> tuple[date, date]
 def find_row_violations(
     row: MemberRow, day_codes: str, first_date: date, limit_days: int
 ) -> Iterator[Violation]:
-    # A literal prefix lets the regular expression engine skip the runs within the limit.
-    for match in re.finditer("D" * limit_days + "D+", day_codes.replace("N", "D")):
+    for match in re.finditer(f"D{{{limit_days + 1},}}", day_codes.replace("N", "D")):
         dates = get_match_dates(match, first_date)
         message = (
             f"{row.name} is on for {len(match[0])} days straight, "
@@ -94,13 +93,17 @@ def find_headcount_violations(
 def find_fatigue_violations(access: SiteAccess, roster: QuarterRoster) -> Iterator[Violation]:
     """Runs of on days are followed into the previous and the next quarter."""
     site, quarter_start = access.site, roster.quarter_start
-    first_date = get_quarter_start(quarter_start - ONE_DAY)
+    first_date = get_previous_quarter_start(quarter_start)
     last_date = get_quarter_end(get_next_quarter_start(quarter_start))
-    three_quarters = get_draft_day_codes(site.id, first_date, last_date, access.visible_member_ids)
+    overrides = read_overrides(site.id, first_date, last_date, access.visible_member_ids)
+    three_quarters = apply_overrides(roster.three_quarter_day_codes, overrides)
+    limit_days = site.fatigue_limit_days
+    long_run = "D" * (limit_days + 1)
     for row in roster.rows:
-        # A read takes no lock, so the member can have been archived since roster was loaded.
-        day_codes = three_quarters.get(row.member_id, "")
-        yield from find_row_violations(row, day_codes, first_date, site.fatigue_limit_days)
+        day_codes = three_quarters[row.member_id]
+        # Most rows have no violation, and a substring search is much faster than a pattern.
+        if "ND" in day_codes or long_run in day_codes.replace("N", "D"):
+            yield from find_row_violations(row, day_codes, first_date, limit_days)
 
 
 def build_warnings(

@@ -94,23 +94,25 @@ def list_lapsing_tickets(site_id: UUID, end_date: date) -> list[tuple[UUID, str,
     The date is date.min for a ticket that is not held. Unlike get_member_tickets, this leaves the
     valid records in the database.
     """
+    names_by_type_id = {ticket.id: ticket.name for ticket in list_ticket_types(site_id)}
+    # Filtering both tables by type id keeps every plan within the site's own records.
     statement = (
-        select(RequiredTicket.member_id, TicketType.name, CrewTicket.expiry_date)
-        .join(TicketType, TicketType.id == RequiredTicket.ticket_type_id)
+        select(RequiredTicket.member_id, RequiredTicket.ticket_type_id, CrewTicket.expiry_date)
         .outerjoin(
             CrewTicket,
             (CrewTicket.member_id == RequiredTicket.member_id)
-            & (CrewTicket.ticket_type_id == RequiredTicket.ticket_type_id),
+            & (CrewTicket.ticket_type_id == RequiredTicket.ticket_type_id)
+            & CrewTicket.ticket_type_id.in_(names_by_type_id),
         )
-        .where(TicketType.site_id == site_id)
+        .where(RequiredTicket.ticket_type_id.in_(names_by_type_id))
         .where(CrewTicket.member_id.is_(None) | (CrewTicket.expiry_date < end_date))
-        .order_by(TicketType.name)
     )
     shared_dates = get_shared_last_valid_dates(site_id)
     lapsing_tickets = []
-    for member_id, name, expiry_date in db.session.execute(statement):
+    for member_id, type_id, expiry_date in db.session.execute(statement):
+        name = names_by_type_id[type_id]
         shared_date = shared_dates.get(member_id, {}).get(name, date.min)
         last_valid_date = max(expiry_date or date.min, shared_date)
         if last_valid_date < end_date:
             lapsing_tickets.append((member_id, name, last_valid_date))
-    return lapsing_tickets
+    return sorted(lapsing_tickets, key=lambda ticket: ticket[1])

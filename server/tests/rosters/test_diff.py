@@ -3,7 +3,7 @@ from uuid import UUID
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from flyday.rosters.diff import build_diff
+from flyday.rosters.diff import build_diff, list_row_changes
 from flyday.rosters.rows import MemberRow
 from tests.rosters.factories import JANUARY_1, publish_roster
 
@@ -28,7 +28,8 @@ def create_rows(version):
 def list_all_changes(from_version, to_version):
     changes, offset = [], 0
     while offset is not None:
-        page = build_diff(JANUARY_1, create_rows(from_version), create_rows(to_version), offset)
+        row_changes = list_row_changes(create_rows(from_version), create_rows(to_version))
+        page = build_diff(JANUARY_1, row_changes, offset)
         changes.extend(page.changes)
         offset = page.next_offset
     return changes
@@ -85,7 +86,7 @@ def test_51_cells_are_listed_as_runs(roster, member):
 def test_long_diff_is_paged_with_full_totals():
     rows = create_rows(dict.fromkeys(MEMBER_IDS, "DO" * 45))
 
-    page = build_diff(JANUARY_1, [], rows, offset=200)
+    page = build_diff(JANUARY_1, list_row_changes([], rows), offset=200)
 
     assert (len(page.changes), page.next_offset, page.added_cell_count) == (200, 400, 450)
 
