@@ -5,6 +5,7 @@ export function createFakeBilling(): Billing {
   const receiptsByUserId = new Map<string, string>();
   return {
     getPlan: async (userId) => (receiptsByUserId.has(userId) ? 'paid' : 'free'),
+    getPriceText: async () => '$49.00 a month',
     purchasePlan: async (userId) => {
       const receipt = `fake-receipt:${userId}`;
       receiptsByUserId.set(userId, receipt);

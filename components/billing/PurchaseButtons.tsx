@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { type BillingAction, useActivatePlanMutation } from '@/hooks/billing/useBilling';
+import {
+  type BillingAction,
+  useActivatePlanMutation,
+  usePlanPriceQuery,
+} from '@/hooks/billing/useBilling';
 import type { Billing } from '@/services/billing';
 import { showErrorToast, showToast } from '@/store/useOverlayStore';
 
@@ -12,6 +18,7 @@ interface PurchaseButtonsProps {
 
 export function PurchaseButtons({ billing, onPurchased }: PurchaseButtonsProps): ReactNode {
   const { mutate, isPending, variables: lastAction } = useActivatePlanMutation(billing);
+  const priceQuery = usePlanPriceQuery(billing);
 
   function activatePlan(action: BillingAction): void {
     mutate(action, {
@@ -25,10 +32,21 @@ export function PurchaseButtons({ billing, onPurchased }: PurchaseButtonsProps):
 
   return (
     <>
+      {priceQuery.isError ? (
+        <Banner
+          tone="danger"
+          message="The store didn't send the price."
+          action={{ label: 'Try again', onPress: priceQuery.refetch }}
+        />
+      ) : (
+        <AppText aria-live="polite" variant="heading" className="text-center">
+          {priceQuery.data ?? 'Getting the price…'}
+        </AppText>
+      )}
       <Button
         label="Get the site plan"
         variant="accent"
-        disabled={isPending}
+        disabled={isPending || !priceQuery.isSuccess}
         isLoading={isPending && lastAction === 'purchase'}
         onPress={() => activatePlan('purchase')}
       />

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { apiClient, apiQueries } from '@/services/api/client';
@@ -11,6 +11,16 @@ export type BillingAction = 'purchase' | 'restore';
 
 export function useBillingStatusQuery(): ApiQuery<BillingStatus> {
   return apiQueries.useQuery('get', '/billing');
+}
+
+export function usePlanPriceQuery(billing: Billing): UseQueryResult<string> {
+  return useQuery({
+    queryKey: ['planPrice'],
+    queryFn: () => billing.getPriceText(),
+    // The price that the user agrees to must be the store's current one.
+    gcTime: 0,
+    networkMode: 'always',
+  });
 }
 
 /** Has the server verify a store receipt. Resolves to false if the store returns none. */
