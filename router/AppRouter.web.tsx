@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import { AppDownloadScreen } from '@/components/navigation/AppDownloadScreen';
 import { registerServiceWorker } from '@/services/serviceWorker';
+import { subscribeToBrowserLeave } from '@/store/leaveGuard';
 import { useAuthStore } from '@/store/useAuthStore';
 
 const publicRouteContext = require.context('../app', true, /^\.\/(?!\(signed-in\)).+\.tsx$/);
@@ -16,6 +17,7 @@ export function AppRouter(): ReactNode {
   const [routerModule, setRouterModule] = useState<typeof import('@/router/FullRouter')>();
   const [hasDownloadFailed, setHasDownloadFailed] = useState(false);
 
+  useEffect(() => subscribeToBrowserLeave(), []);
   useEffect(() => {
     if (!isSignedIn) return;
     import('@/router/FullRouter')

@@ -8,6 +8,7 @@ import { ScreenStack } from '@/components/navigation/ScreenStack';
 import { Sidebar } from '@/components/navigation/Sidebar';
 import { PlannerGate } from '@/components/sync/PlannerGate';
 import { TicketServices } from '@/components/tickets/TicketServices';
+import { HasSidebarContext } from '@/components/ui/Screen';
 import { useProfileRefresh } from '@/hooks/auth/useProfile';
 import { usePushRegistration } from '@/hooks/notifications/usePushRegistration';
 import { useSiteCacheEviction } from '@/hooks/sites/useSiteCacheEviction';
@@ -26,15 +27,18 @@ export default function SignedInLayout(): ReactNode {
   const user = useAuthStore((state) => state.session?.user);
   const isWide = useIsWideLayout();
   if (!user) return null;
+  const hasSidebar = isWide && user.displayName !== '';
   return (
     <UserScope key={user.id} user={user}>
       <MembershipGate>
         <PlannerGate>
           <GestureHandlerRootView>
             <View className="flex-1 flex-row">
-              {isWide && user.displayName !== '' && <Sidebar />}
+              {hasSidebar && <Sidebar />}
               <View className="flex-1">
-                <ScreenStack />
+                <HasSidebarContext value={hasSidebar}>
+                  <ScreenStack />
+                </HasSidebarContext>
               </View>
             </View>
           </GestureHandlerRootView>

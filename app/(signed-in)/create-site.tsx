@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { SideScreen } from '@/components/navigation/SideScreen';
 import { CreateSiteForm } from '@/components/sites/CreateSiteForm';
@@ -59,7 +60,13 @@ export default function CreateSiteRoute(): ReactNode {
         value={mode}
         onChange={(selectedMode) => router.setParams({ mode: selectedMode })}
       />
-      {mode === 'create' ? <CreateSiteForm /> : <JoinSiteForm />}
+      {/* Both stay mounted, so that each keeps its text. */}
+      <View className="gap-3" style={{ display: mode === 'create' ? 'flex' : 'none' }}>
+        <CreateSiteForm />
+      </View>
+      <View className="gap-3" style={{ display: mode === 'join' ? 'flex' : 'none' }}>
+        <JoinSiteForm />
+      </View>
     </SideScreen>
   );
 }

@@ -20,6 +20,7 @@ import { useSignOutMutation } from '@/hooks/auth/useSignOutMutation';
 import { usePreferences } from '@/hooks/planner/usePreferences';
 import { useInvitationQuery } from '@/hooks/sites/useInvitations';
 import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
+import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
 import { updatePreferences } from '@/store/plannerWrites';
 import { useDeviceStore } from '@/store/useDeviceStore';
 
@@ -54,6 +55,7 @@ export default function WelcomeRoute(): ReactNode {
     // Saved last, because a user with a name has finished this step.
     await profileMutation.mutateAsync({ displayName: values.displayName });
   });
+  useLeaveGuard(form.formState.isDirty);
 
   if (user.displayName) {
     const needsSite = defaultSide === 'roster' && !invitationToken && !profileMutation.isIdle;

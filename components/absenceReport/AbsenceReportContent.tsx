@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { CoverCharts } from '@/components/absenceReport/CoverCharts';
@@ -12,6 +11,7 @@ import { HeroPanel } from '@/components/ui/HeroPanel';
 import { ABSENCE_SERIES, type AbsenceSeries, MISSED_SHIFT_SERIES } from '@/constants/absences';
 import { SIDE_HOME_PATHS } from '@/constants/navigation';
 import { calculatePercent, calculateRate, countShifts } from '@/domain/absenceRates';
+import { navigateToTab } from '@/services/navigation';
 import type { AbsenceReport } from '@/types/absences';
 import { formatAbsenceRate } from '@/utils/describeAbsence';
 import { formatCount } from '@/utils/formatCount';
@@ -30,7 +30,7 @@ export function AbsenceReportContent({ report }: { report: AbsenceReport }): Rea
         <Button
           label="Open the roster grid"
           variant="accent"
-          onPress={() => router.dismissTo(SIDE_HOME_PATHS.roster)}
+          onPress={() => navigateToTab(SIDE_HOME_PATHS.roster)}
         />
       </EmptyState>
     );

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -10,13 +9,14 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCardItem } from '@/components/ui/ListCard';
 import { fetchNextPageIfIdle, NextPageButton } from '@/components/ui/NextPageButton';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { CONTENT_COLUMN_STYLE } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { buildAuditFeedItems } from '@/domain/auditFeed';
 import { addDays } from '@/domain/calendarDate';
 import { type AuditFilter, useAuditFeedQuery } from '@/hooks/reports/useAuditFeed';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
+import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
+import { navigateToTab } from '@/services/navigation';
 import type { CalendarDate } from '@/types/calendar';
 import { formatDate } from '@/utils/formatDate';
 
@@ -51,13 +51,14 @@ function EmptyFeed({ filter, onClearFilter }: AuditFeedListProps): ReactNode {
       <Button
         label="Open the roster grid"
         variant="accent"
-        onPress={() => router.dismissTo('/roster/grid')}
+        onPress={() => navigateToTab('/roster/grid')}
       />
     </EmptyState>
   );
 }
 
 export function AuditFeedList({ filter, onClearFilter }: AuditFeedListProps): ReactNode {
+  const contentStyle = useContentStyle();
   const { today, accessLevel } = useCurrentSite();
   const query = useAuditFeedQuery(filter);
   const refreshControl = usePullToRefresh(query.refetch);
@@ -72,7 +73,7 @@ export function AuditFeedList({ filter, onClearFilter }: AuditFeedListProps): Re
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      contentContainerStyle={CONTENT_COLUMN_STYLE}
+      contentContainerStyle={contentStyle}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       onEndReached={() => fetchNextPageIfIdle(query)}

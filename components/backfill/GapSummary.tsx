@@ -6,8 +6,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeroPanel } from '@/components/ui/HeroPanel';
-import { navigateBack } from '@/components/ui/ScreenHeader';
 import { ATTENDANCE_PATH, SHIFT_LABELS } from '@/constants/attendance';
+import { navigateBack } from '@/services/navigation';
 import type { Backfill } from '@/types/backfill';
 import { formatDate } from '@/utils/formatDate';
 

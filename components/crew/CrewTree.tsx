@@ -9,11 +9,11 @@ import { RenameCrewSheet } from '@/components/crew/RenameCrewSheet';
 import { SiteSummary } from '@/components/crew/SiteSummary';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCardItem } from '@/components/ui/ListCard';
-import { CONTENT_COLUMN_STYLE } from '@/components/ui/Screen';
 import { buildCrewTree, type CrewTreeRow, getLinkStatus, type LinkStatus } from '@/domain/crewTree';
 import { matchesMemberSearch } from '@/domain/memberSearch';
 import { useCanManageSite } from '@/hooks/sites/useCanManageSite';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
+import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import { useListScrollReset } from '@/hooks/ui/useListScrollReset';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { invalidateSiteQueries } from '@/services/api/queryClient';
@@ -26,6 +26,7 @@ interface CrewTreeProps {
 }
 
 export function CrewTree({ memberList, searchText }: CrewTreeProps): ReactNode {
+  const contentStyle = useContentStyle();
   const { members } = memberList;
   const site = useCurrentSite();
   const canManageSite = useCanManageSite();
@@ -63,7 +64,7 @@ export function CrewTree({ memberList, searchText }: CrewTreeProps): ReactNode {
   }
 
   const header = (
-    <View style={CONTENT_COLUMN_STYLE}>
+    <View style={contentStyle}>
       <SiteSummary members={members} statusFilter={statusFilter} onFilterChange={setStatusFilter} />
       {site.accessLevel === 'superintendent' && <BulkCrewActions />}
     </View>
@@ -82,18 +83,20 @@ export function CrewTree({ memberList, searchText }: CrewTreeProps): ReactNode {
         contentContainerStyle={{ paddingBottom: 16 }}
         ListHeaderComponent={isSearching ? null : header}
         ListEmptyComponent={
-          <EmptyState
-            icon="account-search-outline"
-            title="Nobody found"
-            message={
-              isSearching
-                ? 'Try another name, role, crew or mobile.'
-                : 'Tap the counter again to see everyone.'
-            }
-          />
+          <View style={contentStyle}>
+            <EmptyState
+              icon="account-search-outline"
+              title="Nobody found"
+              message={
+                isSearching
+                  ? 'Try another name, role, crew or mobile.'
+                  : 'Tap the counter again to see everyone.'
+              }
+            />
+          </View>
         }
         renderItem={({ item, index }) => (
-          <View style={CONTENT_COLUMN_STYLE}>
+          <View style={contentStyle}>
             <ListCardItem isLast={index === rows.length - 1}>{renderRow(item)}</ListCardItem>
           </View>
         )}

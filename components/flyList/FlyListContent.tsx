@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -12,10 +11,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCardItem } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryFallback } from '@/components/ui/QueryContent';
-import { CONTENT_COLUMN_STYLE } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { formatQuarterMonths, getGridPath } from '@/domain/quarter';
+import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
+import { navigateToTab } from '@/services/navigation';
 import type { CalendarDate } from '@/types/calendar';
 import type { FlyList } from '@/types/reports';
 import type { ApiQuery } from '@/types/schemas';
@@ -53,7 +53,7 @@ function EmptyFlyList({
       <Button
         label="Open the roster grid"
         variant="accent"
-        onPress={() => router.dismissTo(getGridPath(flyList.date))}
+        onPress={() => navigateToTab(getGridPath(flyList.date))}
       />
     </EmptyState>
   );
@@ -66,6 +66,7 @@ interface FlyListContentProps {
 }
 
 export function FlyListContent({ query, date, onDateChange }: FlyListContentProps): ReactNode {
+  const contentStyle = useContentStyle();
   const [selectedSection, setSelectedSection] = useState<Section | null>(null);
   const refreshControl = usePullToRefresh(query.refetch);
   const flyList = query.isPlaceholderData ? undefined : query.data;
@@ -77,7 +78,7 @@ export function FlyListContent({ query, date, onDateChange }: FlyListContentProp
       tabIndex={0}
       data={rows}
       keyExtractor={({ section, member }) => section.key + member.memberId}
-      contentContainerStyle={{ ...CONTENT_COLUMN_STYLE, paddingBottom: 16 }}
+      contentContainerStyle={{ ...contentStyle, paddingBottom: 16 }}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       ListHeaderComponent={

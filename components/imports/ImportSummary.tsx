@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
@@ -7,6 +6,7 @@ import { CounterRow } from '@/components/ui/CounterRow';
 import { HeroPanel } from '@/components/ui/HeroPanel';
 import { Icon } from '@/components/ui/Icon';
 import type { FinishedImport } from '@/hooks/imports/useImportCommit';
+import { navigateToTab } from '@/services/navigation';
 import type { ImportRow } from '@/types/imports';
 import { formatCount } from '@/utils/formatCount';
 
@@ -51,12 +51,12 @@ export function ImportSummary({ result, skippedRows, onClose }: ImportSummaryPro
       <Button
         label="Open the roster grid"
         variant="accent"
-        onPress={() => router.dismissTo('/roster/grid')}
+        onPress={() => navigateToTab('/roster/grid')}
       />
       <Button
         label="See the crew"
         variant="secondary"
-        onPress={() => router.dismissTo('/roster/crew')}
+        onPress={() => navigateToTab('/roster/crew')}
       />
       <Button label="Import another file" variant="plain" onPress={onClose} />
     </>

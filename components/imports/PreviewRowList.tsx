@@ -6,7 +6,7 @@ import { getRowStatus, PreviewRow, type RowStatus } from '@/components/imports/P
 import { Banner } from '@/components/ui/Banner';
 import { CounterRow } from '@/components/ui/CounterRow';
 import { ListCardItem } from '@/components/ui/ListCard';
-import { CONTENT_COLUMN_STYLE } from '@/components/ui/Screen';
+import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import type { ImportRow } from '@/types/imports';
 
 const STATUS_COUNTERS = [
@@ -23,6 +23,7 @@ interface PreviewRowListProps {
 
 /** Lists the rows with errors first, under counters that filter by status. */
 export function PreviewRowList({ rows, children }: PreviewRowListProps): ReactNode {
+  const contentStyle = useContentStyle();
   const [filter, setFilter] = useState<RowStatus | null>(null);
   const groups = STATUS_COUNTERS.map((counter) => ({
     ...counter,
@@ -45,7 +46,7 @@ export function PreviewRowList({ rows, children }: PreviewRowListProps): ReactNo
       keyExtractor={(row) => String(row.rowNumber)}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
-        <View className="gap-3 pb-3" style={CONTENT_COLUMN_STYLE}>
+        <View className="gap-3 pb-3" style={contentStyle}>
           <CounterRow counters={counters} />
           {children}
           {visibleRows.length === 0 && (
@@ -58,7 +59,7 @@ export function PreviewRowList({ rows, children }: PreviewRowListProps): ReactNo
       }
       ListFooterComponent={<View className="h-4" />}
       renderItem={({ item: row, index }) => (
-        <View style={CONTENT_COLUMN_STYLE}>
+        <View style={contentStyle}>
           <ListCardItem isLast={index === visibleRows.length - 1}>
             <PreviewRow row={row} />
           </ListCardItem>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +8,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { listWalletEntries, type WalletEntry } from '@/domain/ticketWallet';
 import { usePlannerRecords } from '@/hooks/planner/usePlannerRecords';
 import { useToday } from '@/hooks/useToday';
+import { navigateToTab } from '@/services/navigation';
 import { savePlannerRecord } from '@/store/plannerWrites';
 import { showErrorToast } from '@/store/useOverlayStore';
 import type { Membership } from '@/types/memberships';
@@ -44,7 +44,7 @@ export function TicketSharingList({ membership }: { membership: Membership }): R
           <ListRow
             icon="card-account-details-outline"
             title="Add tickets to your wallet"
-            onPress={() => router.dismissTo('/planner/tickets')}
+            onPress={() => navigateToTab('/planner/tickets')}
           />
         )}
         {entries.map((entry) => (

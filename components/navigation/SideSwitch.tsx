@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
-import { router } from 'expo-router';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { type Side, SIDE_HOME_PATHS, SIDE_OPTIONS } from '@/constants/navigation';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
+import { navigateToTab } from '@/services/navigation';
+import { confirmLeave } from '@/store/leaveGuard';
 
 export function SideSwitch({ side, isCompact }: { side: Side; isCompact?: boolean }): ReactNode {
-  function openSide(selectedSide: Side): void {
-    if (selectedSide !== side) router.dismissTo(SIDE_HOME_PATHS[selectedSide]);
+  async function openSide(selectedSide: Side): Promise<void> {
+    if (selectedSide !== side && (await confirmLeave()))
+      navigateToTab(SIDE_HOME_PATHS[selectedSide]);
   }
   return (
     <SegmentedControl

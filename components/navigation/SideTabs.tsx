@@ -22,7 +22,8 @@ export function SideTabs({ side }: { side: Side }): ReactNode {
   return (
     <HasTabBarContext value={hasTabBar}>
       <Tabs
-        backBehavior="history"
+        // 'history' forgets the earlier visit to a tab, which makes a browser's Back skip one.
+        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         tabBar={({ state }) =>

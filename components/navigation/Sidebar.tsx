@@ -13,6 +13,11 @@ import { ThemeScope } from '@/components/ui/ThemeScope';
 import { Touchable } from '@/components/ui/Touchable';
 import { DESTINATIONS, NOTIFICATIONS_PATH } from '@/constants/navigation';
 import { useCurrentSide } from '@/hooks/ui/useCurrentSide';
+import { confirmLeave } from '@/store/leaveGuard';
+
+async function openDestination(path: string): Promise<void> {
+  if (await confirmLeave()) router.navigate(path);
+}
 
 export function Sidebar(): ReactNode {
   const side = useCurrentSide();
@@ -47,7 +52,7 @@ export function Sidebar(): ReactNode {
                 'min-h-11 flex-row items-center gap-2.5 border-l-4 px-4',
                 isActive ? 'border-accent bg-hero-muted' : 'border-transparent',
               )}
-              onPress={() => router.navigate(path)}
+              onPress={() => openDestination(path)}
             >
               <Icon name={icon} size={20} color={color} />
               <AppText weight={isActive ? 'semibold' : 'regular'} color={color} className="flex-1">

@@ -9,6 +9,7 @@ import { HeroPanel } from '@/components/ui/HeroPanel';
 import { Icon } from '@/components/ui/Icon';
 import { parseShareToken } from '@/domain/homeTogether';
 import { fetchSharedCalendar } from '@/hooks/sharing/useSharedCalendarQuery';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 import { getErrorMessage } from '@/services/api/errors';
 import { updatePreferences } from '@/store/plannerWrites';
@@ -25,6 +26,7 @@ export function PartnerLinkForm(): ReactNode {
       (error) => form.setError('link', { message: getErrorMessage(error) }),
     ),
   );
+  useDiscardGuard(form.formState.isDirty);
   return (
     <>
       <HeroPanel

@@ -13,6 +13,7 @@ import { FREE_MEMBER_LIMIT } from '@/constants/sites';
 import { getDefaultSiteLocation } from '@/domain/siteLocation';
 import { usePaywall } from '@/hooks/billing/usePaywall';
 import { useCreateSiteMutation } from '@/hooks/sites/useSiteAdministration';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
@@ -29,8 +30,10 @@ export function CreateSiteForm(): ReactNode {
   });
   const { submitForm, isSubmitting } = useFormSubmit(form, async ({ location, ...values }) => {
     await paywall.runAction(() => createSiteMutation.mutateAsync({ ...values, ...location }));
+    form.reset({ ...values, location });
     router.dismissTo('/roster/crew');
   });
+  useDiscardGuard(form.formState.isDirty);
 
   return (
     <>

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { HeroPanel } from '@/components/ui/HeroPanel';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 
 // Unanchored, because a user may paste the whole invitation message.
@@ -14,9 +15,12 @@ export function JoinSiteForm(): ReactNode {
   const form = useForm({ defaultValues: { link: '' } });
   const { submitForm } = useFormSubmit(form, async ({ link }) => {
     const token = INVITATION_LINK_PATTERN.exec(link)?.[1];
-    if (token) router.push(`/join/${token}`);
-    else form.setError('link', { message: 'Paste the whole link from your invitation.' });
+    if (!token)
+      return form.setError('link', { message: 'Paste the whole link from your invitation.' });
+    form.reset();
+    router.push(`/join/${token}`);
   });
+  useDiscardGuard(form.formState.isDirty);
 
   return (
     <>

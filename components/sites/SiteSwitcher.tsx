@@ -61,10 +61,11 @@ export const SiteSwitcher = memo(function SiteSwitcher(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      {/* The padding makes a 44 px target, and the margins cancel it in the layout. */}
+      {/* The box holds only the label and its focus ring. hitSlop, or ::after on the web, makes it 44 px. */}
       <Touchable
         aria-label={`${site.name}, switch site`}
-        className="z-10 -mb-4 -mt-3 max-w-full flex-row items-center self-start pb-4 pt-3"
+        hitSlop={10}
+        className="z-10 -mx-1.5 -my-1 max-w-full flex-row items-center self-start py-1 pl-1.5 web:after:absolute web:after:-inset-2.5"
         onPress={() => setIsOpen(true)}
       >
         <AppText variant="overline" color="secondary" numberOfLines={1} className="shrink">

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, use } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { ListCardItem } from '@/components/ui/ListCard';
-import { CONTENT_COLUMN_STYLE, ContentStyleContext } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 
@@ -32,15 +32,16 @@ function flattenSection(section: CardSection): ListItem[] {
 }
 
 function SectionItem({ section, rowIndex }: Omit<ListItem, 'key'>): ReactNode {
+  const contentStyle = useContentStyle();
   if (rowIndex === null) {
     return (
-      <View className="min-h-11 justify-center lg:min-h-12" style={CONTENT_COLUMN_STYLE}>
+      <View className="min-h-11 justify-center lg:min-h-12" style={contentStyle}>
         <SectionHeader title={section.title} action={section.action} />
       </View>
     );
   }
   return (
-    <View style={CONTENT_COLUMN_STYLE}>
+    <View style={contentStyle}>
       <ListCardItem isLast={rowIndex === section.rows.length - 1}>
         {section.rows[rowIndex].content}
       </ListCardItem>
@@ -66,7 +67,7 @@ export function CardSectionList({
   onRefresh,
 }: CardSectionListProps): ReactNode {
   const refreshControl = usePullToRefresh(onRefresh);
-  const contentStyle = use(ContentStyleContext);
+  const contentStyle = useContentStyle();
   const isSplit = useIsWideLayout() && hasSidePanel;
   const list = (
     <FlashList
@@ -78,12 +79,12 @@ export function CardSectionList({
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       ListHeaderComponent={
-        <View className="gap-3" style={CONTENT_COLUMN_STYLE}>
+        <View className="gap-3" style={contentStyle}>
           {!isSplit && header}
         </View>
       }
       ListFooterComponent={
-        <View className="py-2" style={CONTENT_COLUMN_STYLE}>
+        <View className="py-2" style={contentStyle}>
           {footer}
         </View>
       }

@@ -1,23 +1,17 @@
-import { createContext, type ReactNode, use } from 'react';
+import { createContext, type ReactNode, use, useMemo } from 'react';
 import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FormScrollView } from '@/components/ui/FormScrollView';
+import { ContentStyleContext } from '@/hooks/ui/useContentStyle';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 
-/** The centred column that a header, scrolling content and a footer share. */
-export const CONTENT_COLUMN_STYLE: ViewStyle = {
-  width: '100%',
-  maxWidth: 672,
-  alignSelf: 'center',
-  paddingHorizontal: 16,
-};
+const ONE_COLUMN_MAX_WIDTH = 672;
+const TWO_COLUMN_MAX_WIDTH = 1280;
 
-const TWO_COLUMN_STYLE: ViewStyle = { ...CONTENT_COLUMN_STYLE, maxWidth: 1152 };
-
-/** The content width of the enclosing Screen. */
-export const ContentStyleContext = createContext(CONTENT_COLUMN_STYLE);
+/** True beside the sidebar. */
+export const HasSidebarContext = createContext(false);
 
 /** True above a visible tab bar, which clears the home indicator itself. */
 export const HasTabBarContext = createContext(false);
@@ -34,6 +28,22 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
+/** Returns the column that a header, scrolling content and a footer share. */
+function useColumnStyle(hasColumns = false): ViewStyle {
+  const hasSidebar = use(HasSidebarContext);
+  const isWide = useIsWideLayout();
+  return useMemo(
+    () => ({
+      width: '100%',
+      maxWidth: isWide && hasColumns ? TWO_COLUMN_MAX_WIDTH : ONE_COLUMN_MAX_WIDTH,
+      // Centred columns of different widths would move the title from screen to screen.
+      alignSelf: hasSidebar ? 'flex-start' : 'center',
+      paddingHorizontal: 16,
+    }),
+    [hasColumns, hasSidebar, isWide],
+  );
+}
+
 /** The frame of every screen: safe areas, keyboard avoidance, scrolling and pull to refresh. */
 export function Screen({
   header,
@@ -46,7 +56,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = use(HasTabBarContext) ? 0 : insets.bottom;
   const refreshControl = usePullToRefresh(onRefresh);
-  const contentStyle = useIsWideLayout() && hasColumns ? TWO_COLUMN_STYLE : CONTENT_COLUMN_STYLE;
+  const contentStyle = useColumnStyle(hasColumns);
   return (
     <KeyboardAvoidingView
       behavior="padding"

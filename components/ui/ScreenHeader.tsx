@@ -1,12 +1,12 @@
-import { type ReactNode, use, useCallback } from 'react';
-import { router } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { ContentStyleContext } from '@/components/ui/Screen';
 import { useAndroidBackButton } from '@/hooks/ui/useAndroidBackButton';
+import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import { useDocumentTitle } from '@/hooks/ui/useDocumentTitle';
+import { navigateBack } from '@/services/navigation';
 
 export interface ScreenHeaderProps {
   overline: ReactNode;
@@ -19,11 +19,6 @@ export interface ScreenHeaderProps {
   isFullWidth?: boolean;
   /** Banners and controls that stay under the title while the content scrolls. */
   children?: ReactNode;
-}
-
-export function navigateBack(fallbackPath: string): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(fallbackPath);
 }
 
 function BackButton({ backPath }: { backPath: string }): ReactNode {
@@ -42,7 +37,7 @@ export function ScreenHeader({
   isFullWidth,
   children,
 }: ScreenHeaderProps): ReactNode {
-  const contentStyle = use(ContentStyleContext);
+  const contentStyle = useContentStyle();
   useDocumentTitle(title);
   return (
     <View className="gap-3 px-4 py-3 lg:py-4" style={isFullWidth ? undefined : contentStyle}>

@@ -10,6 +10,7 @@ import { ModalFrame } from '@/components/ui/ModalFrame';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useEntranceProgress } from '@/hooks/ui/useEntranceProgress';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
+import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
 import { useScreenBlur } from '@/hooks/ui/useScreenBlur';
 import { confirmDiscard, useOverlayStore } from '@/store/useOverlayStore';
 
@@ -20,7 +21,7 @@ interface SheetProps {
   title: string;
   overline?: string;
   onClose: () => void;
-  /** Asks before the user closes the sheet. */
+  /** Asks before the user closes the sheet or leaves its screen. */
   hasUnsavedChanges?: boolean;
   /** Makes the sheet full height and leaves scrolling and padding to its child list. */
   hasOwnScroll?: boolean;
@@ -37,7 +38,7 @@ export function Sheet({
   title,
   overline,
   onClose,
-  hasUnsavedChanges,
+  hasUnsavedChanges = false,
   hasOwnScroll,
   footer,
   children,
@@ -58,10 +59,9 @@ export function Sheet({
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
   }
 
+  useLeaveGuard(hasUnsavedChanges);
   // A tab stays mounted after it loses focus, so its sheet would cover the next screen.
-  useScreenBlur(() => {
-    if (!isCovered) void requestClose();
-  });
+  useScreenBlur(onClose);
 
   return (
     <ModalFrame label={title} isCentered={isWide} isCovered={isCovered} onDismiss={requestClose}>

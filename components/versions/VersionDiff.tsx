@@ -6,9 +6,9 @@ import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { fetchNextPageIfIdle, NextPageButton } from '@/components/ui/NextPageButton';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { CONTENT_COLUMN_STYLE } from '@/components/ui/Screen';
 import { ChangeListItem } from '@/components/versions/ChangeListItem';
 import { DiffCounters } from '@/components/versions/DiffCounters';
+import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import { useVersionDiffQuery } from '@/hooks/versions/useVersions';
 import type { RosterVersion } from '@/types/rosters';
 
@@ -18,6 +18,7 @@ interface VersionDiffProps {
 }
 
 export function VersionDiff({ fromVersion, toVersion }: VersionDiffProps): ReactNode {
+  const contentStyle = useContentStyle();
   const query = useVersionDiffQuery(fromVersion.id, toVersion.id);
   const changes = query.data?.pages.flatMap((page) => page.changes) ?? [];
   const emptyMessage =
@@ -29,7 +30,7 @@ export function VersionDiff({ fromVersion, toVersion }: VersionDiffProps): React
       tabIndex={0}
       data={changes}
       keyExtractor={(change) => change.memberId + change.startDate}
-      contentContainerStyle={CONTENT_COLUMN_STYLE}
+      contentContainerStyle={contentStyle}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => fetchNextPageIfIdle(query)}
       ListHeaderComponent={query.data && <DiffCounters diff={query.data.pages[0]} />}

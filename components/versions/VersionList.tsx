@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,25 +6,27 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { CONTENT_COLUMN_STYLE } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { VersionCard } from '@/components/versions/VersionCard';
 import { formatQuarterMonths, getGridPath } from '@/domain/quarter';
+import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { useVersionListQuery } from '@/hooks/versions/useVersions';
+import { navigateToTab } from '@/services/navigation';
 import type { CalendarDate } from '@/types/calendar';
 
 export function VersionList({ quarterStart }: { quarterStart: CalendarDate }): ReactNode {
+  const contentStyle = useContentStyle();
   const query = useVersionListQuery(quarterStart);
   const refreshControl = usePullToRefresh(query.refetch);
   const draftNumber = query.data?.draftNumber;
-  const openGrid = (): void => router.dismissTo(getGridPath(quarterStart));
+  const openGrid = (): void => navigateToTab(getGridPath(quarterStart));
   return (
     <FlashList
       tabIndex={0}
       data={query.data?.versions ?? []}
       keyExtractor={(version) => version.id}
-      contentContainerStyle={CONTENT_COLUMN_STYLE}
+      contentContainerStyle={contentStyle}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       ListHeaderComponent={

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { DayCodeTile } from '@/components/ui/DayCodeTile';
 import { ListCardItem } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { CONTENT_COLUMN_STYLE } from '@/components/ui/Screen';
 import { ScoreBadge } from '@/components/wellness/ScoreBadge';
 import { ScoreChart } from '@/components/wellness/ScoreChart';
 import { resolveDayCode } from '@/domain/schedule';
 import type { WellbeingLogs } from '@/domain/wellbeing';
 import { useSchedule } from '@/hooks/calendar/useSchedule';
+import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { syncPlanner } from '@/store/usePlannerStore';
 import type { CalendarDate } from '@/types/calendar';
@@ -23,6 +23,7 @@ interface CheckInListProps {
 }
 
 export function CheckInList({ logs, today, onSelectDate }: CheckInListProps): ReactNode {
+  const contentStyle = useContentStyle();
   const schedule = useSchedule();
   const refreshControl = usePullToRefresh(syncPlanner);
   const entries = useMemo(
@@ -30,7 +31,7 @@ export function CheckInList({ logs, today, onSelectDate }: CheckInListProps): Re
     [logs],
   );
   return (
-    <View className="flex-1" style={CONTENT_COLUMN_STYLE}>
+    <View className="flex-1" style={contentStyle}>
       <FlashList
         data={entries}
         keyExtractor={([date]) => date}

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 
 import { getGridPath } from '@/domain/quarter';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { apiClient, getResponseData } from '@/services/api/client';
 import { invalidateSiteQueries } from '@/services/api/queryClient';
+import { navigateToTab } from '@/services/navigation';
 import { requestConfirmation, showErrorToast, showToast } from '@/store/useOverlayStore';
 import type { RosterVersion } from '@/types/rosters';
 import type { ApiMutation } from '@/types/schemas';
@@ -34,7 +34,7 @@ export function useRestoreVersion(): ApiMutation<void, RosterVersion> {
         params: { path: { siteId, versionId: version.id } },
       });
       await invalidateSiteQueries();
-      router.dismissTo(getGridPath(version.quarterStart));
+      navigateToTab(getGridPath(version.quarterStart));
       showToast({ message: `Draft started from version ${version.number}.` });
     },
     onError: (error) => showErrorToast(error),

@@ -13,11 +13,26 @@ test('the page title follows the open screen', async ({ page }) => {
   await expect(page).toHaveTitle('Pay · Flyday');
 });
 
-test('a sidebar destination has no back button', async ({ page }) => {
-  await openApp(page, await signInSeedUser('worker'), '/planner/swing');
+for (const [title, path] of [
+  ['My swing', '/planner/swing'],
+  ['Notifications', '/notifications'],
+]) {
+  test(`the sidebar destination ${title} has no back button`, async ({ page }) => {
+    await openApp(page, await signInSeedUser('worker'), path);
 
-  await expect(page.getByRole('heading', { name: 'My swing', exact: true })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Back', exact: true })).toBeHidden();
+    await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Back', exact: true })).toBeHidden();
+  });
+}
+
+test('the title stays at the same edge with one column and with two', async ({ page }) => {
+  await openApp(page, await signInSeedUser('worker'), '/planner/pay');
+  const payBox = await page.getByRole('heading', { name: 'Pay', exact: true }).boundingBox();
+
+  await page.getByRole('navigation').getByRole('button', { name: 'Tickets' }).click();
+
+  const ticketsBox = await page.getByRole('heading', { name: 'Tickets', level: 1 }).boundingBox();
+  expect(ticketsBox!.x).toBe(payBox!.x);
 });
 
 test('the sidebar keeps Pay current while Simulate is open', async ({ page }) => {

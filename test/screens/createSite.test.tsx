@@ -7,7 +7,9 @@ import { mockCrew } from '@/test/support/crewApi';
 import { createSite } from '@/test/support/factories';
 import { fillField, pickOption, pressButton, pressControl } from '@/test/support/interactions';
 import { mockMembership } from '@/test/support/membershipFactories';
-import { renderApp } from '@/test/support/renderApp';
+import { advanceTime, renderApp } from '@/test/support/renderApp';
+
+const STORE_RETRY_DELAY_MS = 1000;
 
 async function submitSiteForm() {
   await fillField('Site name', 'Blue Lake');
@@ -47,6 +49,25 @@ describe('a user with no site', () => {
       holidayRegion: 'AU-QLD',
       hasMessagingConsent: true,
     });
+  });
+
+  test('keeps the site name after a look at Join a site', async () => {
+    await renderApp('/create-site');
+    await fillField('Site name', 'Blue Lake');
+
+    await pressControl('tab', 'Join a site');
+    await pressControl('tab', 'Create a site');
+
+    expect(screen.getByLabelText('Site name')).toHaveDisplayValue('Blue Lake');
+  });
+
+  test('is asked before switching sides drops the site name', async () => {
+    await renderApp('/create-site');
+    await fillField('Site name', 'Blue Lake');
+
+    await pressControl('tab', 'Planner');
+
+    expect(await screen.findByText('Discard your changes?')).toBeVisible();
   });
 
   test('can still reach Settings', async () => {
@@ -90,8 +111,25 @@ describe('the Paywall for a second site', () => {
     });
     await renderApp('/create-site', { dependencies: { billing } });
     await submitSiteForm();
+    await advanceTime(STORE_RETRY_DELAY_MS);
     return purchaseRequests;
   }
+
+  test("shows the store's price", async () => {
+    await openPaywall();
+
+    expect(screen.getByText('$49.00 a month')).toBeVisible();
+  });
+
+  test('allows no purchase without a price', async () => {
+    const billing = createFakeBilling();
+    jest.spyOn(billing, 'getPriceText').mockRejectedValue(new Error('store unavailable'));
+
+    await openPaywall(billing);
+
+    expect(await screen.findByText("The store didn't send the price.")).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Get the site plan' })).toBeDisabled();
+  });
 
   test('sends the receipt and resumes creating the site', async () => {
     const purchaseRequests = await openPaywall();

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { EmptyCrew } from '@/components/crew/EmptyCrew';
@@ -11,6 +10,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { useCrewTicketsQuery } from '@/hooks/sites/useCrewTickets';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { navigateToTab } from '@/services/navigation';
 import type { CrewTicketMatrix } from '@/types/sites';
 
 export default function CrewTicketsRoute(): ReactNode {
@@ -34,7 +34,7 @@ export default function CrewTicketsRoute(): ReactNode {
   function renderContent(matrix: CrewTicketMatrix): ReactNode {
     if (hasCells) return <CrewTicketsContent matrix={matrix} />;
     if (matrix.rows.length === 0) {
-      return <EmptyCrew onAddMember={() => router.dismissTo('/roster/crew?sheet=add')} />;
+      return <EmptyCrew onAddMember={() => navigateToTab('/roster/crew?sheet=add')} />;
     }
     return (
       <EmptyState

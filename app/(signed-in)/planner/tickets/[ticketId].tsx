@@ -7,10 +7,10 @@ import { TicketDetails } from '@/components/tickets/TicketDetails';
 import { TicketFormSheet } from '@/components/tickets/TicketFormSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { navigateBack } from '@/components/ui/ScreenHeader';
 import { getTicketStatus } from '@/domain/ticketStatus';
 import { usePlannerRecord } from '@/hooks/planner/usePlannerRecords';
 import { useToday } from '@/hooks/useToday';
+import { navigateBack } from '@/services/navigation';
 import { deleteRecordWithUndo } from '@/store/undoablePlannerWrites';
 
 const WALLET_PATH = '/planner/tickets';

@@ -12,6 +12,7 @@ import { VersionPicker } from '@/components/versions/VersionPicker';
 import { formatQuarter, getGridPath } from '@/domain/quarter';
 import { useQuarterParam } from '@/hooks/versions/useQuarterParam';
 import { useVersionListQuery } from '@/hooks/versions/useVersions';
+import { navigateToTab } from '@/services/navigation';
 
 export default function CompareVersionsRoute(): ReactNode {
   const quarterStart = useQuarterParam();
@@ -37,7 +38,7 @@ export default function CompareVersionsRoute(): ReactNode {
               <Button
                 label="Open the roster grid"
                 variant="accent"
-                onPress={() => router.dismissTo(getGridPath(quarterStart))}
+                onPress={() => navigateToTab(getGridPath(quarterStart))}
               />
             </EmptyState>
           )}
