@@ -11,6 +11,10 @@ export type Habit = Schemas['HabitData'];
 export type HabitLog = Schemas['HabitLogData'];
 export type WellbeingLog = Schemas['WellbeingLogData'];
 export type Preferences = Schemas['PreferencesData'];
+export type Profile = Schemas['ProfileData'];
+
+/** Preferences with each notification switch as a setting of its own. */
+export type Settings = Omit<Preferences, 'notifications'> & Preferences['notifications'];
 
 export type SyncCursor = Schemas['SyncCursor'];
 export type SyncRecord = Schemas['SyncRecord'];
@@ -37,6 +41,8 @@ export interface RecordDataByKind {
   wellbeingLog: WellbeingLog;
   /** Keyed by SINGLETON_KEY. */
   preferences: Preferences;
+  /** Keyed by SINGLETON_KEY. */
+  profile: Profile;
 }
 
 /** The data of the live records of each kind, by key. */
@@ -51,7 +57,7 @@ export type PlannerWrite<Kind extends RecordKind = RecordKind> = {
 export interface RecordVersion extends Omit<SyncRecord, 'updatedAt'> {
   updatedAtMs: number;
   /** In a pending preferences mutation, the value that each edited setting had before. */
-  replacedSettings?: Partial<Preferences>;
+  replacedSettings?: Partial<Settings & Preferences>;
 }
 
 export interface RejectedMutation extends RecordVersion {

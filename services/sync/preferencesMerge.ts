@@ -4,15 +4,26 @@
  */
 import { DEFAULT_PREFERENCES } from '@/constants/planner';
 import { isEqualJson, isNewerVersion } from '@/services/sync/recordVersions';
-import type { Preferences, RecordVersion } from '@/types/planner';
+import type { Preferences, RecordVersion, Settings } from '@/types/planner';
 
-const SETTING_NAMES = Object.keys(DEFAULT_PREFERENCES) as (keyof Preferences)[];
+const SETTING_NAMES = Object.keys(getSettings(undefined)) as (keyof Settings)[];
 
-function getSettings(version: RecordVersion | undefined): Preferences {
-  return (version?.data ?? DEFAULT_PREFERENCES) as Preferences;
+function getSettings(version: RecordVersion | undefined): Settings {
+  const { notifications, ...settings } = (version?.data ?? DEFAULT_PREFERENCES) as Preferences;
+  return { ...settings, ...notifications };
 }
 
-function pickSettings(settings: Preferences, names: (keyof Preferences)[]): Partial<Preferences> {
+function buildPreferences({ ticket, roster, leave, gap, ...settings }: Settings): Preferences {
+  return { ...settings, notifications: { ticket, roster, leave, gap } };
+}
+
+/** A mutation that an earlier app version stored has the switches nested in notifications. */
+function getReplacedSettings(version: RecordVersion | undefined): Partial<Settings> {
+  const { notifications, ...settings } = version?.replacedSettings ?? {};
+  return { ...settings, ...notifications };
+}
+
+function pickSettings(settings: Settings, names: (keyof Settings)[]): Partial<Settings> {
   return Object.fromEntries(names.map((name) => [name, settings[name]]));
 }
 
@@ -23,13 +34,13 @@ export function addReplacedSettings(
 ): RecordVersion {
   const previousSettings = getSettings(previous);
   const editedNames = SETTING_NAMES.filter(
-    (name) => !isEqualJson(previousSettings[name], getSettings(mutation)[name]),
+    (name) => previousSettings[name] !== getSettings(mutation)[name],
   );
   return {
     ...mutation,
     replacedSettings: {
       ...pickSettings(previousSettings, editedNames),
-      ...previous?.replacedSettings,
+      ...getReplacedSettings(previous),
     },
   };
 }
@@ -42,13 +53,16 @@ export function mergePreferences(
   pending: RecordVersion,
   synced: RecordVersion,
 ): RecordVersion | null {
-  const { replacedSettings = {} } = pending;
+  const replacedSettings = getReplacedSettings(pending);
   const syncedSettings = getSettings(synced);
   const isPendingNewer = isNewerVersion(pending, synced);
   const appliedNames = SETTING_NAMES.filter((name) => name in replacedSettings).filter(
-    (name) => isPendingNewer || isEqualJson(syncedSettings[name], replacedSettings[name]),
+    (name) => isPendingNewer || syncedSettings[name] === replacedSettings[name],
   );
-  const data = { ...syncedSettings, ...pickSettings(getSettings(pending), appliedNames) };
+  const data = buildPreferences({
+    ...syncedSettings,
+    ...pickSettings(getSettings(pending), appliedNames),
+  });
 
   const newer = isPendingNewer ? pending : synced;
   if (isEqualJson(newer.data, data)) return null;

@@ -1,4 +1,5 @@
 import { SINGLETON_KEY } from '@/constants/planner';
+import { mergePreferences } from '@/services/sync/preferencesMerge';
 import { createFakeSyncServer } from '@/test/support/fakeSyncServer';
 import { createPreferences } from '@/test/support/plannerRecords';
 import { startDevice, type SyncDevice } from '@/test/support/syncDevice';
@@ -54,6 +55,44 @@ describe('changes to different settings on two devices', () => {
     await syncDevices(laptop, await startDevice(phone), laptop);
 
     expect(getPreferences(laptop)).toEqual(expectedPreferences);
+  });
+});
+
+describe('notification switches', () => {
+  const allEnabled = createPreferences().notifications;
+
+  test('different ones changed on two devices both survive', async () => {
+    await savePreferences(phone, { notifications: { ...allEnabled, ticket: false } });
+    await savePreferences(laptop, { notifications: { ...allEnabled, gap: false } });
+
+    await syncDevices(phone, laptop, phone);
+
+    expect(getPreferences(phone)?.notifications).toEqual({
+      ticket: false,
+      roster: true,
+      leave: true,
+      gap: false,
+    });
+  });
+
+  test('a pending change that an earlier app version stored is still merged', () => {
+    const version = { kind: 'preferences', key: SINGLETON_KEY } as const;
+    const notifications = { ...allEnabled, ticket: false };
+    const pending = {
+      ...version,
+      data: createPreferences({ notifications }),
+      updatedAtMs: 1,
+      replacedSettings: { notifications: allEnabled },
+    };
+    const synced = {
+      ...version,
+      data: createPreferences({ holidayRegion: 'AU-NT' }),
+      updatedAtMs: 2,
+    };
+
+    expect(mergePreferences(pending, synced)?.data).toEqual(
+      createPreferences({ notifications, holidayRegion: 'AU-NT' }),
+    );
   });
 });
 
