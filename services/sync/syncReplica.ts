@@ -8,6 +8,8 @@ import { clampNumber } from '@/utils/clampNumber';
 const MAX_BATCH_SIZE = 500;
 // Codes with which the API refuses a whole body, for example over a NUL character in one note.
 const INVALID_BODY_CODES = ['bad_request', 'invalid_input', 'too_large'];
+// The API's message for such a refusal describes the request body, not the user's edit.
+const INVALID_BODY_MESSAGE = "It has a character that Flyday can't store. Type it again.";
 
 export interface SyncContext {
   replica: PlannerReplica;
@@ -53,7 +55,7 @@ async function pushBatch(context: SyncContext, batch: RecordVersion[]): Promise<
   } catch (error) {
     if (!(error instanceof ApiError && INVALID_BODY_CODES.includes(error.code))) throw error;
     if (batch.length > 1) return pushVersions(context, batch, Math.ceil(batch.length / 2));
-    await context.replica.rejectMutations([{ ...batch[0], message: error.message }]);
+    await context.replica.rejectMutations([{ ...batch[0], message: INVALID_BODY_MESSAGE }]);
     return true;
   }
 }

@@ -197,6 +197,20 @@ test('a mutation that makes the API refuse the whole body is rejected alone', as
   expect(device.getSnapshot().rejectedMutations).toMatchObject([{ key: '2027-03-14' }]);
 });
 
+test("the rejection of a refused body does not show the API's message", async () => {
+  const device = await startDevice();
+  await device.saveNote(DATE, 'Half an emoji \ud83d');
+
+  await device.syncThrough(async (request) => {
+    if (request.mutations.length === 0) return server.handleRequest(request);
+    throw new ApiError(400, { code: 'bad_request', message: 'unexpected end of hex escape' });
+  });
+
+  expect(device.getSnapshot().rejectedMutations[0].message).toBe(
+    "It has a character that Flyday can't store. Type it again.",
+  );
+});
+
 test('a new epoch makes the device push its synced records and pull the rest', async () => {
   const [device, otherDevice] = [await startDevice(), await startDevice()];
   await device.saveNote('2027-03-01', 'Before the restore');

@@ -135,10 +135,27 @@ def test_rejected_mutation_does_not_block_the_rest_of_its_batch(client):
     assert get_entry_types(response) == {"2027-03-02": "sick"}
 
 
-def test_rejection_names_the_field_and_its_limit(client):
-    response = post_sync(client, [build_entry_mutation(note="x" * 2001)])
+@pytest.mark.parametrize(
+    ("fields", "expected_message"),
+    [
+        ({"note": "x" * 2001}, "Note: Use 2,000 characters or fewer."),
+        ({"hours": 25}, "Hours can't be more than 24."),
+        ({"hours": -1}, "Hours can't be less than 0."),
+        ({"date": "1999-12-31"}, "Its date isn't between 2000 and 2099."),
+    ],
+)
+def test_rejection_names_the_field_and_its_limit(client, fields, expected_message):
+    response = post_sync(client, [build_entry_mutation(**fields)])
 
-    assert response["results"][0]["message"] == "Note: Use 2,000 characters or fewer."
+    assert response["results"][0]["message"] == expected_message
+
+
+@pytest.mark.parametrize("fields", [{"type": "holiday"}, {"hours": "twelve"}])
+def test_rejection_of_a_malformed_value_has_no_validator_text(client, fields):
+    response = post_sync(client, [build_entry_mutation(**fields)])
+
+    expected_message = "Flyday couldn't read it. If this happens again, update the app."
+    assert response["results"][0]["message"] == expected_message
 
 
 @pytest.mark.parametrize(
