@@ -4,12 +4,12 @@ import { findActivePattern, resolveBaseDayCode, type Schedule } from '@/domain/s
 import type { CalendarDate } from '@/types/calendar';
 import type { Membership } from '@/types/memberships';
 
-/** Returns whether leave or a sick day on date replaces an on day. */
+/** Returns whether leave or a sick day on date replaces an on day, or null if that is unknown. */
 export function replacesOnDay(
   schedule: Schedule,
   followedMembership: Membership | undefined,
   date: CalendarDate,
-): boolean {
+): boolean | null {
   const baseDayCode = resolveBaseDayCode(schedule, date);
   if (!isAbsenceDay(baseDayCode)) return isOnDay(baseDayCode);
 
@@ -18,6 +18,7 @@ export function replacesOnDay(
     ({ status, startDate, endDate }) =>
       status === 'approved' && startDate <= date && date <= endDate,
   );
+  if (isApproved) return true;
   const cycle = followedMembership?.preset ?? findActivePattern(schedule.patterns, date);
-  return isApproved || !cycle || isOnDay(getPatternDayCode(cycle, date));
+  return cycle ? isOnDay(getPatternDayCode(cycle, date)) : null;
 }

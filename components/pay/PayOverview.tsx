@@ -7,6 +7,7 @@ import { PayChart } from '@/components/pay/PayChart';
 import { PayRatesSheet } from '@/components/pay/PayRatesSheet';
 import { PayTable } from '@/components/pay/PayTable';
 import { TaxYearBanner } from '@/components/pay/TaxYearBanner';
+import { UncountedLeaveBanner } from '@/components/pay/UncountedLeaveBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Column, Columns } from '@/components/ui/Columns';
@@ -37,6 +38,7 @@ export function PayOverview({ profile }: { profile: PayProfile }): ReactNode {
   return (
     <>
       <TaxYearBanner profile={profile} />
+      <UncountedLeaveBanner profile={profile} />
       <HeroPanel
         overline="Estimated take-home"
         title={formatWholeDollars(forecast.year.net)}

@@ -16,7 +16,7 @@ export function usePayForecast(profile: PayProfile): PayForecast {
     const workMonths = countWorkByMonth(profile, {
       dayCodes,
       dayEntries: schedule.dayEntries,
-      replacesOnDay: (date) => replacesOnDay(schedule, followedMembership, date),
+      replacesOnDay: (date) => replacesOnDay(schedule, followedMembership, date) ?? false,
     });
     return forecastPay(profile, workMonths);
   }, [profile, dayCodes, schedule, followedMembership]);

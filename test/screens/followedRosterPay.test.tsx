@@ -36,6 +36,24 @@ describe('a week of leave in the site roster', () => {
     expect(await screen.findByText(/Plus 5 days of paid leave/)).toBeOnTheScreen();
   });
 
+  test('is not paid without a preset or a pattern', async () => {
+    mockMembership({ roster, preset: null });
+
+    await renderApp('/planner/pay');
+
+    expect(await screen.findByText(/leaves out 7 days of leave/)).toBeOnTheScreen();
+    expect(screen.queryByText(/of paid leave/)).toBeNull();
+  });
+
+  test('leads to adding a swing if there is no preset or pattern', async () => {
+    mockMembership({ roster, preset: null });
+    const app = await renderApp('/planner/pay');
+
+    await pressButton('Add swing');
+
+    expect(app.getPathname()).toBe('/planner/swing');
+  });
+
   test('is paid in full if it was approved, because approval replaces only on days', async () => {
     const absences = [
       createAbsence({ status: 'approved', startDate: '2027-03-01', endDate: '2027-03-07' }),
