@@ -2,6 +2,7 @@ import { suggestExpiryDates, suggestTicketNames } from '@/domain/ticketForm';
 import { listTicketReminders } from '@/domain/ticketReminders';
 import { getTicketStatus } from '@/domain/ticketStatus';
 import { findLastHomeBreakStart, getTimeSpan, listWalletEntries } from '@/domain/ticketWallet';
+import reminderCases from '@/test/fixtures/ticketReminderCases.json';
 import { createTicket } from '@/test/support/ticketRecords';
 
 const TODAY = '2027-03-09';
@@ -53,23 +54,8 @@ test.each([
 });
 
 describe('listTicketReminders', () => {
-  test('reminders fall 30 and 7 days before expiry', () => {
-    expect(listReminderDates('2027-05-31', '2027-03-09T08:00')).toEqual([
-      '2027-05-01',
-      '2027-05-24',
-    ]);
-  });
-
-  test('a past reminder is skipped', () => {
-    expect(listReminderDates('2027-03-29', '2027-03-09T08:00')).toEqual(['2027-03-22']);
-  });
-
-  test('a ticket added with fewer than 7 days left is reminded on its expiry date', () => {
-    expect(listReminderDates('2027-03-15', '2027-03-09T08:00')).toEqual(['2027-03-15']);
-  });
-
-  test('a ticket added after 09:00 with 7 days left is reminded on its expiry date', () => {
-    expect(listReminderDates('2027-03-16', '2027-03-09T10:00')).toEqual(['2027-03-16']);
+  test.each(reminderCases)('$name', ({ expiryDate, localExpirySetTime, expectedDates }) => {
+    expect(listReminderDates(expiryDate, localExpirySetTime)).toEqual(expectedDates);
   });
 
   test('a ticket that had its 7-day reminder gets no other', () => {

@@ -1,4 +1,7 @@
-from datetime import UTC, datetime
+import json
+from datetime import UTC, date, datetime, time, timedelta
+from pathlib import Path
+from zoneinfo import ZoneInfo
 
 import pytest
 from sqlalchemy import select
@@ -7,10 +10,12 @@ from flyday.database import db
 from flyday.notifications.delivery import deliver_due_notifications
 from flyday.notifications.models import Notification
 from flyday.planner.mutations import delete_record
-from flyday.wallet.reminders import send_ticket_reminders
+from flyday.wallet.reminders import is_reminder_due, send_ticket_reminders
 from tests.factories import create_user
 from tests.notifications.factories import register_device
 from tests.planner.factories import create_planner_record
+
+CASES_PATH = Path(__file__).parents[3] / "test" / "fixtures" / "ticketReminderCases.json"
 
 
 @pytest.fixture
@@ -47,13 +52,28 @@ def test_ticket_is_reminded_30_and_7_days_before_expiry(user, run_job_at):
     assert list_notification_titles() == ["CPR expires in 30 days", "CPR expires in 7 days"]
 
 
-def test_ticket_added_with_under_7_days_left_is_reminded_on_its_expiry_date(user, run_job_at):
+def test_reminder_on_the_expiry_date_says_today(user, run_job_at):
     create_ticket(user, expiry_set_at="2027-03-26T08:00+08:00")
 
-    for day in range(26, 32):
-        run_job_at(f"2027-03-{day}T09:00+08:00")
+    run_job_at("2027-03-31T09:00+08:00")
 
     assert list_notification_titles() == ["CPR expires today"]
+
+
+@pytest.mark.parametrize("case", json.loads(CASES_PATH.read_text()), ids=lambda case: case["name"])
+def test_reminder_dates_agree_with_the_app_fixture(case):
+    timezone = ZoneInfo("Australia/Perth")
+    expiry_date = date.fromisoformat(case["expiryDate"])
+    expiry_set_at = datetime.fromisoformat(case["localExpirySetTime"]).replace(tzinfo=timezone)
+    expiry_noon = datetime.combine(expiry_date, time(12), timezone)
+
+    reminder_dates = [
+        str(expiry_date - timedelta(days=days_left))
+        for days_left in range(40, -10, -1)
+        if is_reminder_due(days_left, expiry_set_at, expiry_noon - timedelta(days=days_left))
+    ]
+
+    assert reminder_dates == case["expectedDates"]
 
 
 @pytest.mark.parametrize(
