@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 
+import { DeletedAccountCleanup } from '@/components/auth/DeletedAccountCleanup';
 import { AppTheme } from '@/components/navigation/AppTheme';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { STACK_SCREEN_OPTIONS } from '@/constants/navigation';
@@ -40,6 +41,7 @@ export default function RootLayout(): ReactNode {
         </Stack>
         <OverlayHost hostId="root" toastPosition="bottom" />
       </AppTheme>
+      <DeletedAccountCleanup />
     </QueryClientProvider>
   );
 }

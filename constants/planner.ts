@@ -13,6 +13,7 @@ export const EMPTY_RECORDS: RecordsByKind = {
   habitLog: new Map(),
   wellbeingLog: new Map(),
   preferences: new Map(),
+  profile: new Map(),
 };
 
 export const DEFAULT_PREFERENCES: Preferences = {

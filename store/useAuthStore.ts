@@ -3,6 +3,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { setSessionCallbacks } from '@/services/api/client';
 import { queryClient } from '@/services/api/queryClient';
+import { saveRevokedToken } from '@/services/storage/revokedTokenStorage';
 import { secureStorage, subscribeToExternalWrites } from '@/services/storage/secureStorage';
 import { dismissOverlays } from '@/store/useOverlayStore';
 import type { Session, User } from '@/types/auth';
@@ -38,6 +39,14 @@ export function endSession(): void {
   useAuthStore.setState({ session: null });
 }
 
+async function endRevokedSession(): Promise<void> {
+  const { session } = useAuthStore.getState();
+  if (!session) return;
+  // Full storage must not keep the user from Sign-in.
+  await Promise.allSettled([saveRevokedToken(session.user.id, session.token)]);
+  endSession();
+}
+
 /** Calls onChange after each sign-in and sign-out, so that it can drop per-user state. */
 export function subscribeToUserChange(onChange: () => void): void {
   useAuthStore.subscribe((state, previousState) => {
@@ -55,5 +64,5 @@ subscribeToExternalWrites(SESSION_STORAGE_KEY, useAuthStore.persist.rehydrate);
 
 setSessionCallbacks({
   getAccessToken: () => useAuthStore.getState().session?.token,
-  handleUnauthorized: endSession,
+  handleUnauthorized: () => void endRevokedSession(),
 });

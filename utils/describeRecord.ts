@@ -11,6 +11,7 @@ const KIND_LABELS: Record<RecordKind, string> = {
   habitLog: 'Habit tick',
   wellbeingLog: 'Check-in',
   preferences: 'Settings',
+  profile: 'Your name',
 };
 const KEY_DATE_PATTERN = /\d{4}-\d{2}-\d{2}$/;
 

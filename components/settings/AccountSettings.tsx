@@ -8,13 +8,15 @@ import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
+import { useDisplayName } from '@/hooks/auth/useProfile';
 import { useSignOutMutation } from '@/hooks/auth/useSignOutMutation';
 import { useDataExportMutation } from '@/hooks/settings/useDataExportMutation';
 import { useThemeColors } from '@/hooks/ui/useTheme';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 export function AccountSettings(): ReactNode {
-  const { displayName } = useCurrentUser();
+  const displayName = useDisplayName();
+  const isOnline = useIsOnline();
   const colors = useThemeColors();
   const exportMutation = useDataExportMutation();
   const signOutMutation = useSignOutMutation();
@@ -34,7 +36,7 @@ export function AccountSettings(): ReactNode {
         <ListRow
           icon="lock-outline"
           title="Password"
-          subtitle="Set or change it"
+          subtitle={isOnline ? 'Set or change it' : 'Needs signal'}
           onPress={() => setOpenSheet('password')}
         />
         <ListRow
@@ -53,6 +55,7 @@ export function AccountSettings(): ReactNode {
           icon="trash-can-outline"
           color="danger"
           title="Delete account"
+          subtitle={isOnline ? undefined : 'Needs signal'}
           onPress={() => setOpenSheet('deletion')}
         />
       </ListCard>

@@ -5,11 +5,13 @@ import { AppText } from '@/components/ui/AppText';
 import { HeroPanel } from '@/components/ui/HeroPanel';
 import { Icon } from '@/components/ui/Icon';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
+import { useDisplayName } from '@/hooks/auth/useProfile';
 import { usePlannerStore } from '@/store/usePlannerStore';
 import { formatCount } from '@/utils/formatCount';
 
 export function AccountSummary(): ReactNode {
-  const { displayName, email } = useCurrentUser();
+  const { email } = useCurrentUser();
+  const displayName = useDisplayName();
   const pendingCount = usePlannerStore((state) => state.pendingCount);
   const isSynced = pendingCount === 0;
   return (

@@ -4,13 +4,16 @@ import { useForm } from 'react-hook-form';
 import { NEW_PASSWORD_INPUT_PROPS } from '@/components/auth/accountInputProps';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Sheet } from '@/components/ui/Sheet';
 import { usePasswordStatusQuery, useSetPasswordMutation } from '@/hooks/auth/usePassword';
 import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { showToast } from '@/store/useOverlayStore';
 
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const isOnline = useIsOnline();
   const statusQuery = usePasswordStatusQuery();
   const form = useForm({ defaultValues: { currentPassword: '', password: '' } });
   const passwordMutation = useSetPasswordMutation();
@@ -28,13 +31,19 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
       hasUnsavedChanges={form.formState.isDirty}
       footer={
         statusQuery.data && (
-          <Button label="Save password" isLoading={isSubmitting} onPress={submitForm} />
+          <Button
+            label="Save password"
+            disabled={!isOnline}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
         )
       }
     >
       <QueryContent query={statusQuery}>
         {({ needsCurrentPassword }) => (
           <>
+            {!isOnline && <OfflineBanner message="You need signal to change your password" />}
             {needsCurrentPassword && (
               <FormTextField
                 control={form.control}

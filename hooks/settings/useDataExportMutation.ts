@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
+import { useDisplayName } from '@/hooks/auth/useProfile';
 import { useToday } from '@/hooks/useToday';
 import { buildDataExport } from '@/services/dataExport';
 import { saveFile } from '@/services/files/saveFile';
@@ -10,7 +11,7 @@ import type { ApiMutation } from '@/types/schemas';
 import { formatCount } from '@/utils/formatCount';
 
 export function useDataExportMutation(): ApiMutation<void> {
-  const user = useCurrentUser();
+  const user = { ...useCurrentUser(), displayName: useDisplayName() };
   const today = useToday();
 
   async function exportData(): Promise<void> {

@@ -65,6 +65,34 @@ test('deleting the account returns to Sign-in and revokes the token', async ({ p
   await expect(callApi(session, 'GET /me')).rejects.toThrow('401');
 });
 
+test('an account deleted on another device leaves this one', async ({ page }) => {
+  const session = await createAccount();
+  await openApp(page, session, '/settings');
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+
+  await callApi(session, 'DELETE /me');
+  await page.getByRole('radio', { name: 'Roster' }).click();
+
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain(
+    session.user.id,
+  );
+});
+
+test('a name changed without signal reaches the server on reconnect', async ({ page, context }) => {
+  const session = await createAccount();
+  await openApp(page, session, '/settings');
+  await page.getByRole('button', { name: /^Name/ }).click();
+  await context.setOffline(true);
+  await page.getByLabel('Your name').fill('Jamie Park');
+  await page.getByRole('button', { name: 'Save name' }).click();
+  await expect(page.getByText('Offline · 1 edit waiting to sync')).toBeVisible();
+
+  await context.setOffline(false);
+
+  await expect.poll(async () => (await callApi(session, 'GET /me')).displayName).toBe('Jamie Park');
+});
+
 test('signing out without signal also signs out the other tab', async ({ page, context }) => {
   await openApp(page, await createAccount(), '/settings');
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();

@@ -107,6 +107,17 @@ test('a phone that allows notifications registers for push', async () => {
   });
 });
 
+test('a phone without a push token still reports that it schedules its own reminders', async () => {
+  notificationState.permissionStatus = 'granted';
+  notificationState.hasPushCredentials = false;
+  const requests = mockApi('PUT /me/push-device', { isRegistered: false });
+
+  await renderApp('/settings');
+  await advanceTime(100);
+
+  expect(requests[0].body).toMatchObject({ deviceToken: null, schedulesLocalReminders: true });
+});
+
 test('a phone that refuses notifications unregisters from push', async () => {
   notificationState.permissionStatus = 'denied';
   const requests = mockApi('DELETE /me/push-device');

@@ -45,9 +45,9 @@ test("a slow response to one user does not replace the next user's profile", asy
     await new Promise((resolve) => setTimeout(resolve, 30_000));
     return createSession().user;
   });
-  await renderApp('/settings');
-  await pressButton(/^Name/);
-  await pressButton('Save name');
+  await renderApp('/', { session: createSession({ displayName: '' }) });
+  await fillField('Your name', 'Sam Carter');
+  await pressButton('Get started');
   await loseSession();
   await act(async () => startSession({ ...createSession({ id: 'user-2' }), token: 'token-2' }));
 

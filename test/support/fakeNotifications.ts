@@ -12,6 +12,7 @@ function createInitialState() {
     permissionStatus: 'undetermined' as PermissionStatus,
     /** What the user chooses in the permission prompt. */
     promptAnswer: 'granted' as PermissionStatus,
+    hasPushCredentials: true,
     channelIds: [] as string[],
     scheduled: [] as ScheduledNotification[],
     lastResponse: null as TapResponse | null,
@@ -54,7 +55,10 @@ export const fakeNotificationsModule = {
     }
     return getPermissionsAsync();
   },
-  getDevicePushTokenAsync: async () => ({ data: 'device-token-1' }),
+  getDevicePushTokenAsync: async () => {
+    if (!notificationState.hasPushCredentials) throw new Error('No push credentials');
+    return { data: 'device-token-1' };
+  },
   scheduleNotificationAsync: async (notification: ScheduledNotification) =>
     notificationState.scheduled.push(notification),
   cancelAllScheduledNotificationsAsync: async () => {

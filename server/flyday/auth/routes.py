@@ -13,14 +13,12 @@ from flyday.auth.schemas import (
     LoginRequest,
     PasswordRequest,
     PasswordStatusResponse,
-    ProfileRequest,
     SessionResponse,
     UserResponse,
 )
 from flyday.auth.sessions import (
     create_session_token,
     get_current_session,
-    get_current_user,
     revoke_sessions,
     token_auth,
 )
@@ -79,24 +77,6 @@ def sign_out() -> str:
     revoke_sessions(UserSession.id == get_current_session().id)
     db.session.commit()
     return ""
-
-
-@blueprint.get("/me")
-@blueprint.auth_required(token_auth)
-@blueprint.output(UserResponse)
-def get_profile() -> UserResponse:
-    return UserResponse.model_validate(get_current_user())
-
-
-@blueprint.patch("/me")
-@blueprint.auth_required(token_auth)
-@blueprint.input(ProfileRequest, arg_name="body")
-@blueprint.output(UserResponse)
-def update_profile(body: ProfileRequest) -> UserResponse:
-    user = get_current_user()
-    user.display_name = body.display_name
-    db.session.commit()
-    return UserResponse.model_validate(user)
 
 
 @blueprint.get("/me/password")

@@ -5,7 +5,7 @@ from uuid import UUID
 from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, Field, StringConstraints
 
-from flyday.schemas import ApiModel, Name, create_field_error
+from flyday.schemas import ApiModel, create_field_error
 
 MIN_PASSWORD_LENGTH = 10
 MAX_PASSWORD_LENGTH = 128
@@ -40,10 +40,6 @@ class CodeRequest(ApiModel):
 class CodeVerificationRequest(ApiModel):
     email: EmailAddress
     code: Annotated[str, StringConstraints(strip_whitespace=True, max_length=6)]
-
-
-class ProfileRequest(ApiModel):
-    display_name: Name
 
 
 class PasswordRequest(ApiModel):

@@ -18,6 +18,7 @@ from flyday.database import db, run_after_commit
 
 SESSION_LIFETIME = timedelta(days=60)
 RENEWAL_INTERVAL = timedelta(hours=1)
+USER_ID_CLAIM = "user_id"
 
 token_auth = HTTPTokenAuth()
 
@@ -27,17 +28,27 @@ def create_session_token(user: User, method: SignInMethod) -> str:
     session = UserSession(user=user, method=method, expires_at=expires_at)
     db.session.add(session)
     db.session.flush()
-    token: str = create_access_token(identity=str(session.id), expires_delta=False)
+    token: str = create_access_token(
+        identity=str(session.id),
+        expires_delta=False,
+        additional_claims={USER_ID_CLAIM: str(user.id)},
+    )
     return token
+
+
+def read_token_claims(token: str) -> dict[str, str]:
+    """Return the claims of token, or {} if this server did not sign it."""
+    try:
+        claims: dict[str, str] = decode_token(token)
+    except (PyJWTError, JWTExtendedException):
+        return {}
+    return claims
 
 
 def authenticate_token(token: str) -> UserSession | None:
     """Return the live session that token names, and extend its lifetime."""
-    try:
-        session_id = UUID(decode_token(token)["sub"])
-    except (PyJWTError, JWTExtendedException):
-        return None
-    session = db.session.get(UserSession, session_id)
+    session_id = read_token_claims(token).get("sub")
+    session = db.session.get(UserSession, UUID(session_id)) if session_id else None
     now = get_current_time()
     if session is None or session.expires_at <= now:
         return None

@@ -1,4 +1,4 @@
-"""Sends each notification at least once: by push, or by e-mail to a user with no device."""
+"""Sends each notification at least once: by push, or by e-mail if no device receives it."""
 
 from datetime import timedelta
 
@@ -25,19 +25,17 @@ def get_link_path(notification: Notification) -> str:
 
 
 def send_by_push(
-    notification: Notification, push_sender: PushSender, devices: list[PushDevice]
+    notification: Notification, push_sender: PushSender, device_tokens: list[str]
 ) -> None:
     """Raise OSError only if every send fails, because a retry goes to every device again."""
     push = PushNotification(notification.title, notification.body, get_link_path(notification))
-    if notification.kind == "ticket":
-        devices = [device for device in devices if not device.schedules_local_reminders]
     errors = []
-    for device in devices:
+    for device_token in device_tokens:
         try:
-            push_sender.send_notification(device.device_token, push)
+            push_sender.send_notification(device_token, push)
         except OSError as error:
             errors.append(error)
-    if errors and len(errors) == len(devices):
+    if len(errors) == len(device_tokens):
         raise errors[0]
 
 
@@ -59,12 +57,21 @@ def should_send(notification: Notification) -> bool:
     return bool(is_enabled_by_kind[notification.kind])
 
 
+def is_scheduled_locally(notification: Notification, device: PushDevice) -> bool:
+    return notification.kind == "ticket" and device.schedules_local_reminders
+
+
 def send_notification(notification: Notification) -> None:
     push_sender = get_dependencies().push_sender
     devices = list_devices(notification.user_id)
-    if push_sender and devices:
-        send_by_push(notification, push_sender, devices)
-    else:
+    device_tokens = [
+        device.device_token
+        for device in devices
+        if device.device_token and not is_scheduled_locally(notification, device)
+    ]
+    if push_sender and device_tokens:
+        send_by_push(notification, push_sender, device_tokens)
+    elif not any(is_scheduled_locally(notification, device) for device in devices):
         send_by_email(notification)
 
 

@@ -4,27 +4,40 @@ from sqlalchemy import delete, select
 
 from flyday.auth.models import UserSession
 from flyday.database import acquire_transaction_lock, db
+from flyday.dependencies import get_dependencies
 from flyday.errors import ApiError
-from flyday.interfaces import PushSender
 from flyday.notifications.models import PushDevice
 from flyday.notifications.schemas import PushDeviceRequest
 
 
-def register_device(push_sender: PushSender, session_id: UUID, request: PushDeviceRequest) -> None:
-    """Attach the device to session_id, and detach it from whoever signed in on it before."""
+def register_push_token(request: PushDeviceRequest) -> str | None:
+    """Return the token with which the server can push to the device, if there is one."""
+    push_sender = get_dependencies().push_sender
+    if push_sender is None or request.device_token is None:
+        return None
     try:
         push_sender.register_device(request.device_token, request.platform)
     except OSError as error:
         message = "Couldn't turn on notifications for this phone. Try again later."
         raise ApiError(503, "push_unavailable", message) from error
+    return request.device_token
+
+
+def register_device(session_id: UUID, request: PushDeviceRequest) -> PushDevice:
+    """Attach the device to session_id, and detach it from whoever signed in on it before."""
+    device_token = register_push_token(request)
     acquire_transaction_lock("push_devices")
-    db.session.execute(
-        delete(PushDevice).where(
-            (PushDevice.session_id == session_id)
-            | (PushDevice.device_token == request.device_token)
-        )
+    unregister_device(session_id)
+    if device_token is not None:
+        db.session.execute(delete(PushDevice).filter_by(device_token=device_token))
+    device = PushDevice(
+        session_id=session_id,
+        device_token=device_token,
+        platform=request.platform,
+        schedules_local_reminders=request.schedules_local_reminders,
     )
-    db.session.add(PushDevice(session_id=session_id, **request.model_dump()))
+    db.session.add(device)
+    return device
 
 
 def unregister_device(session_id: UUID) -> None:

@@ -39,6 +39,7 @@ class PushDevice(Base):
     session_id: Mapped[UUID] = mapped_column(
         ForeignKey("user_sessions.id", ondelete="CASCADE"), primary_key=True
     )
-    device_token: Mapped[str] = mapped_column(unique=True)
+    # None if the server cannot push to the device.
+    device_token: Mapped[str | None] = mapped_column(unique=True)
     platform: Mapped[DevicePlatform] = mapped_column(Text)
     schedules_local_reminders: Mapped[bool]

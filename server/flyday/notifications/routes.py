@@ -2,7 +2,6 @@ from apiflask import APIBlueprint, EmptySchema
 
 from flyday.auth.sessions import get_current_session, get_current_user, token_auth
 from flyday.database import db
-from flyday.dependencies import get_dependencies
 from flyday.notifications.devices import register_device, unregister_device
 from flyday.notifications.inbox import mark_notifications_read, read_inbox
 from flyday.notifications.schemas import (
@@ -38,11 +37,9 @@ def update_read_status(body: NotificationReadRequest) -> NotificationListRespons
 @blueprint.input(PushDeviceRequest, arg_name="body")
 @blueprint.output(PushDeviceResponse)
 def save_push_device(body: PushDeviceRequest) -> PushDeviceResponse:
-    push_sender = get_dependencies().push_sender
-    if push_sender:
-        register_device(push_sender, get_current_session().id, body)
-        db.session.commit()
-    return PushDeviceResponse(is_registered=push_sender is not None)
+    device = register_device(get_current_session().id, body)
+    db.session.commit()
+    return PushDeviceResponse(is_registered=device.device_token is not None)
 
 
 @blueprint.delete("/me/push-device")

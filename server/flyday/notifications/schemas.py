@@ -32,11 +32,12 @@ class NotificationReadRequest(ApiModel):
 
 
 class PushDeviceRequest(ApiModel):
-    device_token: str = Field(pattern=r"^[!-~]{1,1000}$")
+    # None if the build has no push credentials.
+    device_token: Annotated[str, Field(pattern=r"^[!-~]{1,1000}$")] | None
     platform: DevicePlatform
     schedules_local_reminders: bool
 
 
 class PushDeviceResponse(ApiModel):
-    # False when the deployment has no PushSender, so notifications go by e-mail.
+    # Whether the server will push to the device, which needs a PushSender and a device_token.
     is_registered: bool

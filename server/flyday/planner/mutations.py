@@ -7,12 +7,13 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
+from flyday.auth.models import User
 from flyday.bulk_writes import upsert_rows
 from flyday.clock import get_current_time
 from flyday.database import acquire_transaction_lock, db
 from flyday.planner.changes import SYNC_RECORD_COLUMNS, build_sync_record
 from flyday.planner.models import CappedMutation, PlannerRecord
-from flyday.planner.record_schemas import RecordData, RecordKind
+from flyday.planner.record_schemas import ProfileData, RecordData, RecordKind
 from flyday.planner.schemas import (
     SyncMutation,
     SyncMutationResult,
@@ -101,6 +102,13 @@ def upsert_records(user_id: UUID, records: Collection[SyncRecord]) -> None:
     upsert_rows(PlannerRecord, rows, updated_columns=["data", "updated_at", "revision"])
 
 
+def update_display_name(user_id: UUID, changed_records: Collection[SyncRecord]) -> None:
+    """Copy a changed profile record to User.display_name, which the other features read."""
+    for record in changed_records:
+        if isinstance(record.data, ProfileData):
+            db.session.get_one(User, user_id).display_name = record.data.display_name
+
+
 def apply_mutations(user_id: UUID, mutations: Sequence[SyncMutation]) -> list[SyncMutationResult]:
     """Apply mutations in order, in the current transaction, and return a result for each."""
     if not mutations:
@@ -119,6 +127,7 @@ def apply_mutations(user_id: UUID, mutations: Sequence[SyncMutation]) -> list[Sy
     ]
     if changed_records:
         upsert_records(user_id, changed_records)
+        update_display_name(user_id, changed_records)
     db.session.add_all(
         CappedMutation(user_id=user_id, kind=kind, key=key, requested_updated_at=updated_at)
         for kind, key, updated_at in capped_ids - stored_capped_ids

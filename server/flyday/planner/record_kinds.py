@@ -18,6 +18,7 @@ from flyday.planner.record_schemas import (
     PatternData,
     PayProfileData,
     PreferencesData,
+    ProfileData,
     RecordKind,
     ScenarioData,
     TicketData,
@@ -66,4 +67,5 @@ KIND_DEFINITIONS: dict[RecordKind, KindDefinition] = {
     "habitLog": KindDefinition(HabitLogData, is_habit_log_key),
     "wellbeingLog": KindDefinition(WellbeingLogData, is_date_key),
     "preferences": KindDefinition(PreferencesData, is_singleton_key),
+    "profile": KindDefinition(ProfileData, is_singleton_key),
 }

@@ -28,6 +28,7 @@ RecordKind = Literal[
     "habitLog",
     "wellbeingLog",
     "preferences",
+    "profile",
 ]
 
 # The key of a kind that has one record per user.
@@ -177,6 +178,12 @@ class PreferencesData(RecordData):
     partner_share_token: Annotated[str, Field(max_length=64)] | None
 
 
+class ProfileData(RecordData):
+    record_kind = "profile"
+
+    display_name: Name
+
+
 DEFAULT_PREFERENCES = PreferencesData(
     default_side="planner",
     holiday_region="AU-WA",
@@ -196,4 +203,5 @@ AnyRecordData = (
     | HabitLogData
     | WellbeingLogData
     | PreferencesData
+    | ProfileData
 )

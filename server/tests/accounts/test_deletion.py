@@ -1,10 +1,12 @@
 from io import BytesIO
 from uuid import uuid4
 
+import jwt
 import pytest
 from PIL import Image
-from sqlalchemy import Text, cast, func, select
+from sqlalchemy import Text, cast, delete, func, select
 
+from flyday.auth.models import User
 from flyday.database import Base, db
 from flyday.planner.record_kinds import KIND_DEFINITIONS
 from tests.factories import create_crew_member, create_site, create_user
@@ -40,6 +42,10 @@ def find_tables_containing(text):
     }
 
 
+def get_deletion_status(anonymous_client, token):
+    return anonymous_client.post("/auth/deletion-status", json={"token": token}).json
+
+
 def test_deletion_leaves_no_row_or_photo_of_the_user(client, user):
     for kind in KIND_DEFINITIONS:
         create_planner_record(user, kind)
@@ -62,6 +68,38 @@ def test_deletion_revokes_every_token(client, user, create_client):
         401,
         401,
     ]
+
+
+def test_another_device_learns_of_the_deletion_with_its_token(
+    client, user, create_client, anonymous_client
+):
+    second_device_token = create_client(user).token
+
+    client.delete("/me")
+
+    assert get_deletion_status(anonymous_client, second_device_token) == {"isDeleted": True}
+
+
+def test_revoked_session_is_not_reported_as_a_deletion(client, anonymous_client):
+    client.post("/auth/logout")
+
+    assert get_deletion_status(anonymous_client, client.token) == {"isDeleted": False}
+
+
+def test_user_missing_after_a_restore_is_not_reported_as_deleted(client, user, anonymous_client):
+    db.session.execute(delete(User).filter_by(id=user.id))
+    db.session.commit()
+
+    assert get_deletion_status(anonymous_client, client.token) == {"isDeleted": False}
+
+
+def test_token_with_an_invalid_signature_reveals_no_deletion(client, anonymous_client):
+    claims = jwt.decode(client.token, options={"verify_signature": False})
+    forged_token = jwt.encode(claims, "x" * 32)
+
+    client.delete("/me")
+
+    assert get_deletion_status(anonymous_client, forged_token) == {"isDeleted": False}
 
 
 def test_deletion_ends_the_share_link(client, user, anonymous_client):

@@ -63,6 +63,7 @@ ACCOUNT_REQUESTS = [
     ValidRequest("POST", "/auth/login", {"email": "$email", "password": "a long password"}),
     ValidRequest("POST", "/auth/code/request", {"email": "$email"}),
     ValidRequest("POST", "/auth/code/verify", {"email": "$email", "code": "123456"}),
+    ValidRequest("POST", "/auth/deletion-status", {"token": "abc"}),
     ValidRequest("PATCH", "/me", {"displayName": "Sam Carter"}),
     ValidRequest("PUT", "/me/password", {"password": "a long password", "currentPassword": ""}),
     ValidRequest("PUT", "/me/push-device", PUSH_DEVICE_BODY),

@@ -21,6 +21,12 @@ def client(create_client, user):
     return create_client(user)
 
 
+@pytest.fixture
+def without_push_sender(app, fakes):
+    with patch.dict(app.config, DEPENDENCIES=Dependencies(fakes.email_sender)):
+        yield
+
+
 def get_pushed_device_tokens(fakes):
     return [device_token for device_token, _ in fakes.push_sender.sent_notifications]
 
@@ -155,8 +161,46 @@ def test_failed_email_is_retried_from_two_minutes_to_a_day(
     assert len(fakes.email_sender.sent_emails) == expected_email_count
 
 
-def test_deployment_without_a_push_sender_says_so(app, client, fakes, monkeypatch):
-    with monkeypatch.context() as patcher:
-        patcher.setitem(app.config, "DEPENDENCIES", Dependencies(fakes.email_sender))
+def test_device_without_a_push_token_gets_a_roster_change_by_email(client, user, fakes):
+    register_device(client, device_token=None)
+    create_notification(user)
 
-        assert register_device(client).json == {"isRegistered": False}
+    deliver_due_notifications()
+
+    assert len(fakes.email_sender.sent_emails) == 1
+
+
+def test_registering_without_a_push_token_keeps_another_users_device(
+    client, user, create_client, fakes
+):
+    register_device(client, device_token=None)
+    register_device(create_client(create_user()), device_token=None)
+    create_notification(user, "ticket")
+
+    deliver_due_notifications()
+
+    assert fakes.email_sender.sent_emails == []
+
+
+@pytest.mark.usefixtures("without_push_sender")
+def test_deployment_without_a_push_sender_says_so(client):
+    assert register_device(client).json == {"isRegistered": False}
+
+
+@pytest.mark.usefixtures("without_push_sender")
+def test_ticket_reminder_that_a_phone_schedules_is_not_emailed(client, user, fakes):
+    register_device(client)
+    create_notification(user, "ticket")
+
+    deliver_due_notifications()
+
+    assert fakes.email_sender.sent_emails == []
+
+
+@pytest.mark.usefixtures("without_push_sender")
+def test_ticket_reminder_is_emailed_to_a_user_without_a_phone(user, fakes):
+    create_notification(user, "ticket")
+
+    deliver_due_notifications()
+
+    assert len(fakes.email_sender.sent_emails) == 1

@@ -50,6 +50,7 @@ DEFAULT_FIELDS = {
     "habitLog": {"done": True},
     "wellbeingLog": {"sleep_hours": 7, "mood": 4, "fatigue": 2},
     "preferences": DEFAULT_PREFERENCES.model_dump(),
+    "profile": {"display_name": "Sam Carter"},
 }
 
 
@@ -61,7 +62,7 @@ def create_default_key(data):
             return "2027-03-10"
         case "habitLog":
             return f"{uuid4()}:2027-03-10"
-        case "payProfile" | "preferences":
+        case "payProfile" | "preferences" | "profile":
             return SINGLETON_KEY
         case _:
             return uuid4()

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 
 import { MoreMenu } from '@/components/navigation/MoreMenu';
 import { PlannerScreen } from '@/components/navigation/PlannerScreen';
-import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
+import { useDisplayName } from '@/hooks/auth/useProfile';
 
 export default function PlannerMoreRoute(): ReactNode {
-  const user = useCurrentUser();
+  const displayName = useDisplayName();
   return (
-    <PlannerScreen overline={user.displayName} title="More">
+    <PlannerScreen overline={displayName} title="More">
       <MoreMenu side="planner" />
     </PlannerScreen>
   );
