@@ -1,7 +1,7 @@
 """A sheet as rows of text, whichever file format it came from."""
 
 from collections.abc import Iterable, Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
 from itertools import islice
 from sys import intern
@@ -18,6 +18,8 @@ from flyday.imports.limits import (
 )
 
 RawRow = Sequence[object]
+# The last row number of each merged cell, by its first row number and column index.
+MergedRows = dict[tuple[int, int], int]
 
 
 @dataclass(frozen=True)
@@ -37,6 +39,7 @@ class Sheet:
     # Non-empty rows only.
     rows: list[SheetRow]
     has_unscanned_rows: bool
+    merged_rows: MergedRows = field(default_factory=dict)
 
 
 def format_cell(value: object) -> str:

@@ -7,6 +7,7 @@ from flyday.imports.csv_files import read_csv_sheet
 from flyday.imports.errors import FileLimitError, UnreadableFileError
 from flyday.imports.headers import count_known_headers
 from flyday.imports.limits import HEADER_SEARCH_ROW_COUNT, MAX_FILE_BYTES, MAX_IMPORT_ROW_COUNT
+from flyday.imports.merged_cells import fill_merged_cells
 from flyday.imports.sheets import Sheet, SheetRow, create_row_limit_error
 from flyday.imports.xlsx_files import read_xlsx_sheet
 from flyday.request_guards import MEGABYTE
@@ -82,4 +83,5 @@ def read_table(content: bytes, sheet_name: str | None = None) -> Table:
     if len(rows) > MAX_IMPORT_ROW_COUNT:
         raise create_row_limit_error()
     column_count = max(len(row.cells) for row in [header_row, *rows])
-    return Table(sheet, [header_row.get_cell(index) for index in range(column_count)], rows)
+    headers = [header_row.get_cell(index) for index in range(column_count)]
+    return Table(sheet, headers, fill_merged_cells(rows, sheet.merged_rows))

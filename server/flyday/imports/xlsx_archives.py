@@ -11,10 +11,9 @@ from flyday.imports.xlsx_limits import SIZE_FIX, is_part_small, validate_large_p
 from flyday.request_guards import MEGABYTE
 
 # These can be large, and reading cell values does not need them.
-UNUSED_PART_PREFIXES = ("xl/calcChain", "xl/pivotCache")
+UNUSED_PART_PREFIXES = ("xl/calcChain", "xl/pivotCache", "xl/media")
 # openpyxl reads a plain string value in about half the time of an inline string.
 INLINE_STRING_PATTERN = re.compile(rb't="inlineStr"><is><t>([^<]*)</t></is>')
-STRING_VALUE_TEMPLATE = rb't="str"><v>\1</v>'
 
 
 def read_part(archive: ZipFile, entry: ZipInfo) -> bytes:
@@ -24,7 +23,7 @@ def read_part(archive: ZipFile, entry: ZipInfo) -> bytes:
     with archive.open(entry) as part_file:
         part = part_file.read(entry.file_size)
     if is_part_small(part):
-        return INLINE_STRING_PATTERN.sub(STRING_VALUE_TEMPLATE, part)
+        return INLINE_STRING_PATTERN.sub(lambda match: b't="str"><v>%b</v>' % match[1], part)
     validate_large_part(entry.filename, part)
     return part
 

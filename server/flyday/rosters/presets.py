@@ -1,5 +1,6 @@
 """Fills rows from a repeating cycle. The caller holds the site lock and audits the change."""
 
+import re
 from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
@@ -18,6 +19,8 @@ from flyday.rosters.models import RosterVersion
 from flyday.rosters.overrides import OverrideCell, get_active_overrides, read_overrides
 from flyday.rosters.quarters import get_quarter_end
 from flyday.rosters.versions import find_working_version, read_planned_day_codes
+
+ABSENCE_PATTERN = re.compile(f"[{ABSENCE_DAY_CODES}]")
 
 
 @dataclass(frozen=True)
@@ -41,7 +44,7 @@ def fill_row(
     preset_day_codes = expand_cycle(
         preset.cycle_day_codes, preset.anchor_date, quarter_start, len(day_codes)
     )
-    skipped_indexes = {index for index, code in enumerate(day_codes) if code in ABSENCE_DAY_CODES}
+    skipped_indexes = {match.start() for match in ABSENCE_PATTERN.finditer(day_codes)}
     skipped_indexes.update(get_active_overrides(day_codes, override_cells))
     return replace_range(day_codes, start_index, preset_day_codes[start_index:], skipped_indexes)
 

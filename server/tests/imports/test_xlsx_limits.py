@@ -31,6 +31,22 @@ def test_cell_limit_counts_cells_with_a_namespace_prefix():
         validate_large_part(SHEET_PART_NAME, b"<x:sheetData>" + rows + b"</x:sheetData>")
 
 
+def create_attributes(attribute_count):
+    return b"".join(b' a%d=""' % index for index in range(attribute_count))
+
+
+@pytest.mark.parametrize(
+    ("row_count", "attribute_count"),
+    [(1, 400_000), (200, 2000), (1700, 900)],
+    ids=["long tag", "many names", "many attributes"],
+)
+def test_sheet_with_too_many_attributes_is_refused(row_count, attribute_count):
+    rows = b"<row%b/>" % create_attributes(attribute_count) * row_count
+
+    with pytest.raises(FileLimitError):
+        validate_large_part(SHEET_PART_NAME, b"<sheetData>" + rows + b"</sheetData>")
+
+
 @pytest.mark.parametrize("row_count", [0, 200_000])
 def test_xml_entity_is_refused(row_count):
     content = replace_sheet_xml(
