@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PaywallSheet } from '@/components/billing/PaywallSheet';
+import { CommitProgress } from '@/components/imports/CommitProgress';
 import { type ImportStepProps, ImportStepScreen } from '@/components/imports/ImportStepScreen';
 import { PreviewRowList } from '@/components/imports/PreviewRowList';
 import { Banner } from '@/components/ui/Banner';
@@ -18,9 +19,8 @@ interface PreviewStepProps extends ImportStepProps {
 export function PreviewStep({ draft, editor, onImported }: PreviewStepProps): ReactNode {
   const isOnline = useIsOnline();
   const commit = useImportCommit(draft, editor, onImported);
-  const { validRowCount, skippedRowCount, isPending } = commit;
+  const { validRowCount, skippedRowCount, isPending, progress } = commit;
   const { rows, notice } = draft.preview;
-  const validRowsText = formatCount(validRowCount, 'row');
 
   return (
     <ImportStepScreen
@@ -31,20 +31,24 @@ export function PreviewStep({ draft, editor, onImported }: PreviewStepProps): Re
       error={commit.error}
       hasOwnScroll
       footer={
-        <FooterSummary
-          title={isPending ? `Saving ${validRowsText}` : `${validRowsText} ready`}
-          caption={
-            skippedRowCount > 0 ? `${formatCount(skippedRowCount, 'row')} to skip` : 'No errors'
-          }
-        >
-          <Button
-            label="Commit import"
-            variant="accent"
-            disabled={!isOnline || editor.isLoading || validRowCount === 0}
-            isLoading={isPending}
-            onPress={commit.commitDraft}
-          />
-        </FooterSummary>
+        progress ? (
+          <CommitProgress progress={progress} rowCount={validRowCount} />
+        ) : (
+          <FooterSummary
+            title={`${formatCount(validRowCount, 'row')} ready`}
+            caption={
+              skippedRowCount > 0 ? `${formatCount(skippedRowCount, 'row')} to skip` : 'No errors'
+            }
+          >
+            <Button
+              label="Commit import"
+              variant="accent"
+              disabled={!isOnline || editor.isLoading || validRowCount === 0}
+              isLoading={isPending}
+              onPress={commit.commitDraft}
+            />
+          </FooterSummary>
+        )
       }
     >
       <PreviewRowList rows={rows}>

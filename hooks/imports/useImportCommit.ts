@@ -1,9 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { type Paywall, usePaywall } from '@/hooks/billing/usePaywall';
 import type { ImportDraft, ImportDraftEditor } from '@/hooks/imports/useImportDraft';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { hasErrorCode } from '@/services/api/errors';
+import type { UploadProgress } from '@/services/api/fetchWithUploadProgress';
 import { invalidateSiteQueries } from '@/services/api/queryClient';
 import { commitImport } from '@/services/files/crewImport';
 import { requestConfirmation } from '@/store/useOverlayStore';
@@ -20,6 +22,8 @@ interface ImportCommit {
   skippedRowCount: number;
   paywall: Paywall;
   isPending: boolean;
+  /** Null unless a request is in flight, so also while the Paywall is open. */
+  progress: UploadProgress | null;
   error: Error | null;
   /** Asks first if the draft has rows with errors. */
   commitDraft: () => Promise<void>;
@@ -41,6 +45,7 @@ export function useImportCommit(
 ): ImportCommit {
   const siteId = useCurrentSite().id;
   const paywall = usePaywall();
+  const [progress, setProgress] = useState<UploadProgress | null>(null);
   const { sheetName, mapping, rows } = draft.preview;
   const skippedRows = rows.filter((row) => row.errors.length > 0);
   const skippedRowCount = skippedRows.length;
@@ -53,8 +58,12 @@ export function useImportCommit(
     skippedRowCount,
   };
 
+  function sendCommit(): Promise<ImportResult> {
+    return commitImport(siteId, request, setProgress).finally(() => setProgress(null));
+  }
+
   const { mutate, isPending, error } = useMutation({
-    mutationFn: () => paywall.runAction(() => commitImport(siteId, request)),
+    mutationFn: () => paywall.runAction(sendCommit),
     onSuccess: (result) => {
       void invalidateSiteQueries();
       onImported({ result, skippedRows });
@@ -68,5 +77,5 @@ export function useImportCommit(
     if (skippedRowCount === 0 || (await confirmSkip(skippedRowCount, validRowCount))) mutate();
   }
 
-  return { validRowCount, skippedRowCount, paywall, isPending, error, commitDraft };
+  return { validRowCount, skippedRowCount, paywall, isPending, progress, error, commitDraft };
 }

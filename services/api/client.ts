@@ -26,11 +26,15 @@ function throwNetworkError(): never {
   });
 }
 
-async function sendRequest(request: Request): Promise<Response> {
+/** Sends request through transport with the session's token. A failure rejects with an ApiError. */
+export async function sendRequest(
+  request: Request,
+  transport: (request: Request) => Promise<Response>,
+): Promise<Response> {
   const token = sessionCallbacks?.getAccessToken();
   if (token) request.headers.set('Authorization', `Bearer ${token}`);
 
-  const response = await fetchWithTimeout(request).catch(throwNetworkError);
+  const response = await transport(request).catch(throwNetworkError);
 
   // A late response must neither reach the next user's cache nor end their session.
   const currentToken = sessionCallbacks?.getAccessToken();
@@ -45,7 +49,10 @@ async function sendRequest(request: Request): Promise<Response> {
 }
 
 /** The typed HTTP client. Every failed call rejects with an ApiError. */
-export const apiClient = createFetchClient<paths>({ baseUrl: API_URL, fetch: sendRequest });
+export const apiClient = createFetchClient<paths>({
+  baseUrl: API_URL,
+  fetch: (request) => sendRequest(request, fetchWithTimeout),
+});
 
 /** Typed TanStack Query hooks. A query's key is [method, path template, parameters]. */
 export const apiQueries = createQueryHooks(apiClient);

@@ -1,4 +1,4 @@
-const REQUEST_TIMEOUT_MS = 45_000;
+export const REQUEST_TIMEOUT_MS = 45_000;
 
 async function readBody(response: Response): Promise<string | ArrayBuffer | null> {
   if (response.status === 204) return null;

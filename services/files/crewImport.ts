@@ -1,7 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { apiClient, getResponseData } from '@/services/api/client';
+import { apiClient, getResponseData, sendRequest } from '@/services/api/client';
 import { ApiError } from '@/services/api/errors';
+import {
+  fetchWithUploadProgress,
+  type UploadProgress,
+} from '@/services/api/fetchWithUploadProgress';
 import type { ImportMapping, ImportPreview, ImportResult } from '@/types/imports';
 
 const MAX_FILE_MEGABYTES = 5;
@@ -58,7 +62,15 @@ export function previewImport(siteId: string, request: PreviewRequest): Promise<
   return getResponseData(apiClient.POST('/sites/{siteId}/import/preview', options));
 }
 
-export function commitImport(siteId: string, request: CommitRequest): Promise<ImportResult> {
-  const options = buildRequestOptions(siteId, request);
+export function commitImport(
+  siteId: string,
+  request: CommitRequest,
+  onProgress: (progress: UploadProgress) => void,
+): Promise<ImportResult> {
+  const transport = (httpRequest: Request) => fetchWithUploadProgress(httpRequest, onProgress);
+  const options = {
+    ...buildRequestOptions(siteId, request),
+    fetch: (httpRequest: Request) => sendRequest(httpRequest, transport),
+  };
   return getResponseData(apiClient.POST('/sites/{siteId}/import/commit', options));
 }

@@ -5,7 +5,14 @@ import type { Page } from '@playwright/test';
 import { getQuarterStart } from '@/domain/quarter';
 import { callApi } from '@/test/e2e/support/accounts';
 import { expect, test } from '@/test/e2e/support/fixtures';
-import { chooseFile, openImportScreen, uploadCsv } from '@/test/e2e/support/imports';
+import {
+  chooseFile,
+  openImportScreen,
+  pauseCommitResponse,
+  previewLargeFile,
+  throttleUploads,
+  uploadCsv,
+} from '@/test/e2e/support/imports';
 import { createPhone } from '@/test/e2e/support/sites';
 import type { Roster } from '@/types/rosters';
 import type { MemberList } from '@/types/sites';
@@ -145,15 +152,21 @@ test('an unrecognized swing imports once a pattern is chosen for it', async ({ p
   await expect(page.getByText('1 row ready')).toBeVisible();
 });
 
-test('a commit of 2,000 rows shows its progress', async ({ page }) => {
-  await openImportScreen(page, []);
-  const lines = Array.from({ length: 2000 }, (_, index) =>
-    createLine(`Member ${index}`, `0${413_000_000 + index}`),
+test('a commit shows how much of the file has been sent', async ({ page }) => {
+  await previewLargeFile(page);
+  await throttleUploads(page);
+
+  await clickButton(page, 'Commit import');
+
+  await expect(page.getByRole('progressbar', { name: 'File sent' })).toHaveAttribute(
+    'aria-valuenow',
+    /^[1-9]\d?$/,
   );
-  await uploadCsv(page, [HEADER, ...lines]);
-  await clickButton(page, 'Preview rows');
-  // The request is never answered, so the commit stays in progress.
-  await page.route('**/import/commit', () => {});
+});
+
+test('a commit says that it is saving once the file has been sent', async ({ page }) => {
+  await previewLargeFile(page);
+  await pauseCommitResponse(page);
 
   await clickButton(page, 'Commit import');
 

@@ -1,6 +1,13 @@
 import { openApp, signInSeedUser } from '@/test/e2e/support/accounts';
 import { expect, test } from '@/test/e2e/support/fixtures';
-import { chooseFile, openImportScreen, uploadCsv } from '@/test/e2e/support/imports';
+import {
+  chooseFile,
+  openImportScreen,
+  pauseCommitResponse,
+  previewLargeFile,
+  throttleUploads,
+  uploadCsv,
+} from '@/test/e2e/support/imports';
 import { captureScreen } from '@/test/screenshots/support/captureScreen';
 
 const CREW_LINES = [
@@ -37,6 +44,18 @@ test('import steps', async ({ page }) => {
   await page.getByRole('button', { name: 'Skip and import' }).click();
   await expect(page.getByText('3 people imported')).toBeVisible();
   await captureScreen(page, 'import-finished');
+});
+
+test('commit progress', async ({ page }) => {
+  await previewLargeFile(page);
+  await throttleUploads(page);
+  await pauseCommitResponse(page);
+  await page.getByRole('button', { name: 'Commit import' }).click();
+  await expect(page.getByText('Sending the file')).toBeVisible();
+  await captureScreen(page, 'import-sending');
+
+  await expect(page.getByText('Saving 2,000 rows')).toBeVisible();
+  await captureScreen(page, 'import-saving');
 });
 
 test('export for a supervisor, offline', async ({ page, context }) => {
