@@ -2,6 +2,7 @@ import { execSync } from 'node:child_process';
 
 import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
+import { getMorningTimeZone } from './test/e2e/support/timeZone';
 import { API_URL, WEB_URL } from './test/e2e/support/urls';
 
 const chromiumPath =
@@ -47,7 +48,7 @@ export default defineConfig({
     launchOptions: { executablePath: chromiumPath || undefined },
   },
   projects: [
-    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'e2e', testDir: 'test/e2e', use: { timezoneId: getMorningTimeZone(new Date()) } },
     { name: 'screenshots', testDir: 'test/screenshots', timeout: 300_000 },
   ],
   webServer: process.env.E2E_WEB_URL ? [] : testServers,

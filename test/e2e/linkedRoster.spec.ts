@@ -6,9 +6,6 @@ import { createFollowingWorker } from '@/test/e2e/support/memberships';
 import { editRoster, publishRoster } from '@/test/e2e/support/rosters';
 import type { Session } from '@/types/auth';
 
-// The site's time zone, so that the device's today is the site's.
-test.use({ timezoneId: 'Australia/Perth' });
-
 function getTodayCell(page: Page) {
   return page.getByLabel(/, today/);
 }

@@ -28,7 +28,7 @@ async function expectFullScreenPhoto(page: Page) {
 test('acceptance 4: a ticket that expires in 20 days is due soon and shows its reminder', async ({
   page,
 }) => {
-  await page.clock.setFixedTime('2027-03-09T08:00+08:00');
+  await page.clock.setFixedTime('2027-03-09T10:00Z');
   await openApp(page, await createWorker(), '/planner/tickets');
 
   await startTicket(page, 'Forklift');

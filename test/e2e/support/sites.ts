@@ -1,5 +1,7 @@
 import { randomInt } from 'node:crypto';
 
+import { test } from '@playwright/test';
+
 import { callApi, createAccount } from '@/test/e2e/support/accounts';
 import type { Session } from '@/types/auth';
 import type { CrewTicketMatrix, Member, MemberRequest, Site } from '@/types/sites';
@@ -9,7 +11,7 @@ export function createPhone() {
   return `+6141${randomInt(1_000_000, 10_000_000)}`;
 }
 
-/** Creates an owner and a site in Perth, and adds members in the order of memberFields. */
+/** Creates an owner and a site in the browser's time zone, and adds memberFields in order. */
 export async function createSiteWithMembers(
   memberFields: Partial<MemberRequest>[],
   plan: Site['plan'] = 'paid',
@@ -22,7 +24,7 @@ export async function createSiteWithMembers(
   }
   const site: Site = await callApi(session, 'POST /sites', {
     name: 'Red Hill Mine',
-    timezone: 'Australia/Perth',
+    timezone: test.info().project.use.timezoneId,
     country: 'AU',
     holidayRegion: 'AU-WA',
     hasMessagingConsent: true,
