@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { createContext, type ReactNode, use, useLayoutEffect } from 'react';
 import { Keyboard, Modal, type ModalProps, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -20,15 +21,19 @@ function NestedModal({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** An edge-to-edge native modal. It is open while mounted. */
+/** An edge-to-edge native modal. It is open while it is mounted and its screen is focused. */
 export function AppModal({ children, ...modalProps }: Omit<ModalProps, 'visible'>): ReactNode {
   const isNested = use(IsInModalContext);
+  const isScreenFocused = useIsFocused();
 
   // A KeyboardAvoidingView ignores a keyboard that was open before it mounted.
   useLayoutEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
   }, []);
 
+  // A link or a notification can cover the screen. Android would then close the modal for good
+  // without telling React, and iOS would leave it over the new screen.
+  if (!isScreenFocused) return null;
   if (isNested && Platform.OS === 'ios') return <NestedModal>{children}</NestedModal>;
   return (
     <Modal

@@ -42,6 +42,7 @@ export function ModalFrame({
       >
         <KeyboardAvoidingView
           behavior="padding"
+          enabled={!isCovered}
           // The keyboard may cover the padding that a bottom sheet has for the home indicator.
           keyboardVerticalOffset={isCentered ? 0 : -insets.bottom}
           className="flex-1"

@@ -6,6 +6,7 @@ import { FormScrollView } from '@/components/ui/FormScrollView';
 import { ContentStyleContext } from '@/hooks/ui/useContentStyle';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
+import { useOverlayStore } from '@/store/useOverlayStore';
 
 const ONE_COLUMN_MAX_WIDTH = 672;
 const TWO_COLUMN_MAX_WIDTH = 1280;
@@ -57,9 +58,12 @@ export function Screen({
   const bottomInset = use(HasTabBarContext) ? 0 : insets.bottom;
   const refreshControl = usePullToRefresh(onRefresh);
   const contentStyle = useColumnStyle(hasColumns);
+  const isUnderSheet = useOverlayStore(({ hostIds }) => hostIds.length > 1);
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // A sheet's keyboard would otherwise resize and scroll the screen behind it.
+      enabled={!isUnderSheet}
       // The keyboard may cover the padding for the home indicator.
       keyboardVerticalOffset={-bottomInset}
       className="flex-1 bg-background"

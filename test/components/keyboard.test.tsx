@@ -1,8 +1,10 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { Keyboard, Platform, ScrollView, TextInput } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Platform, ScrollView, TextInput } from 'react-native';
 
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { OverlayHost } from '@/components/ui/OverlayHost';
+import { Screen } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/store/useOverlayStore';
 import { renderComponent } from '@/test/support/renderComponent';
 
@@ -37,4 +39,18 @@ test('a toast shows at the top while the keyboard is open', async () => {
   await act(async () => showToast({ message: 'New code sent' }));
 
   expect(screen.UNSAFE_getByProps({ role: 'alert' }).props.style).toContainEqual({ top: 59 });
+});
+
+test("the screen under a sheet ignores the sheet's keyboard", async () => {
+  await renderComponent(
+    <Screen header={<OverlayHost hostId="root" toastPosition="bottom" />}>
+      <Sheet title="Edit" onClose={jest.fn()}>
+        {null}
+      </Sheet>
+    </Screen>,
+  );
+
+  const [screenView, sheetView] = screen.UNSAFE_getAllByType(KeyboardAvoidingView);
+
+  expect([screenView.props.enabled, sheetView.props.enabled]).toEqual([false, true]);
 });

@@ -5,7 +5,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { mockApi } from '@/test/support/apiMock';
 import { createSite } from '@/test/support/factories';
 import { tapNotification } from '@/test/support/fakeNotifications';
-import { pressButton, pressControl } from '@/test/support/interactions';
+import { fillField, pressButton, pressControl } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 /** Uses the system's button on Android and the header's on iOS. */
@@ -56,6 +56,25 @@ test('back from a ticket reminder returns to the Roster side', async () => {
   await pressBack();
 
   expect(app.getPathname()).toBe('/roster/more');
+});
+
+describe('a reminder that is tapped while a sheet is open', () => {
+  beforeEach(async () => {
+    await renderApp('/planner/tickets');
+    await pressButton('Add ticket');
+    await fillField('Name', 'White Card');
+    await act(async () => tapNotification('/planner/tickets/first-aid'));
+  });
+
+  test('removes the modal from the covered screen', () => {
+    expect(screen.queryByText('Save ticket', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('keeps the typed text for the return', async () => {
+    await pressBack();
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('White Card');
+  });
 });
 
 test('switching sides leaves no screen to swipe back to', async () => {
