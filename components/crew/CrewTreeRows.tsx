@@ -78,7 +78,7 @@ export function MemberRow({ member, depth, onPress }: MemberRowProps): ReactNode
         <AppText weight="semibold" numberOfLines={2}>
           {member.name}
         </AppText>
-        <AppText variant="caption" color="secondary" numberOfLines={1}>
+        <AppText variant="caption" color="secondary" numberOfLines={2}>
           {describeMember(member)}
         </AppText>
       </View>

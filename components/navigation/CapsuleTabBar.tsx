@@ -33,6 +33,9 @@ export function CapsuleTabBar({ side, activePath }: { side: Side; activePath: st
                 key={path}
                 role="tab"
                 aria-selected={isActive}
+                // As in the system's tab bars, labels keep their size and a long press enlarges one.
+                accessibilityShowsLargeContentViewer
+                accessibilityLargeContentTitle={tabLabel}
                 className={clsx(
                   'min-h-[50px] items-center justify-center rounded-full',
                   isActive ? 'flex-[1.25] bg-primary' : 'flex-1 bg-surface',
@@ -45,11 +48,11 @@ export function CapsuleTabBar({ side, activePath }: { side: Side; activePath: st
                   weight="semibold"
                   color={color}
                   numberOfLines={1}
-                  maxFontSizeMultiplier={1.15}
+                  allowFontScaling={false}
                 >
                   {tabLabel}
                 </AppText>
-                {path === morePath && <UnreadBadge className="absolute right-2 top-0.5" />}
+                {path === morePath && <UnreadBadge className="absolute left-1/2 top-0.5 ml-2" />}
               </Touchable>
             );
           })}

@@ -16,7 +16,7 @@ export function UnreadBadge({ className }: { className?: string }): ReactNode {
       aria-label={`${unreadCount} unread`}
       className={clsx('min-w-[18px] items-center rounded-full bg-sick px-1 py-0.5', className)}
     >
-      <AppText variant="micro" weight="bold" color="on-accent">
+      <AppText variant="micro" weight="bold" color="on-accent" maxFontSizeMultiplier={1.15}>
         {Math.min(unreadCount, MAX_SHOWN_COUNT)}
       </AppText>
     </View>

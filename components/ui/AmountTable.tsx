@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 
+const MAX_CELL_FONT_SCALE = 1.3;
+
 interface AmountRow {
   label: string;
   amounts: string[];
@@ -56,7 +58,13 @@ export function AmountTable({ label, columnLabels, rows, isDense }: AmountTableP
             row.isEmphasized && 'bg-muted',
           )}
         >
-          <AppText role="rowheader" variant={variant} weight="semibold" className={labelClassName}>
+          <AppText
+            role="rowheader"
+            variant={variant}
+            weight="semibold"
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+            className={labelClassName}
+          >
             {row.label}
           </AppText>
           {row.amounts.map((amount, amountIndex) => (
@@ -67,6 +75,7 @@ export function AmountTable({ label, columnLabels, rows, isDense }: AmountTableP
               weight={row.isEmphasized ? 'semibold' : 'regular'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
               className="flex-1 text-right"
             >
               {amount}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { type Tone, TONE_COLORS } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/ui/useHasLargeText';
 import type { IconName } from '@/types/icons';
 
 interface BannerProps {
@@ -21,15 +23,25 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const { background, foreground } = TONE_COLORS[tone];
+  const hasLargeText = useHasLargeText();
   return (
-    <View aria-live="polite" className={`flex-row items-center gap-2.5 px-3 bg-${background}`}>
+    <View
+      aria-live="polite"
+      className={clsx(
+        `flex-row items-center gap-x-2.5 px-3 bg-${background}`,
+        hasLargeText && 'flex-wrap',
+      )}
+    >
       <Icon name={icon} size={18} color={foreground} />
       <AppText variant="caption" weight="semibold" color={foreground} className="flex-1 py-2.5">
         {message}
       </AppText>
       {action && (
         <Touchable
-          className="min-h-11 min-w-11 max-w-[40%] items-center justify-center"
+          className={clsx(
+            'min-h-11 min-w-11 justify-center',
+            hasLargeText ? 'w-full items-end' : 'max-w-[40%] items-center',
+          )}
           onPress={action.onPress}
         >
           <AppText variant="caption" weight="bold" color={foreground} className="underline">

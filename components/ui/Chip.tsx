@@ -27,6 +27,7 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
         weight="semibold"
         color={isSelected ? 'on-primary' : 'foreground'}
         numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
       >
         {label}
       </AppText>

@@ -6,6 +6,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ColorToken } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/ui/useHasLargeText';
+
+const MAX_LARGE_TEXT_COLUMN_COUNT = 3;
 
 export interface Counter {
   label: string;
@@ -57,10 +60,17 @@ function CounterCell({
 }
 
 export function CounterRow({ counters }: { counters: Counter[] }): ReactNode {
+  const isSplit = useHasLargeText() && counters.length > MAX_LARGE_TEXT_COLUMN_COUNT;
+  const splitIndex = Math.ceil(counters.length / 2);
+  const rows = isSplit ? [counters.slice(0, splitIndex), counters.slice(splitIndex)] : [counters];
   return (
-    <Card className="flex-row">
-      {counters.map((counter, index) => (
-        <CounterCell key={counter.label} counter={counter} hasDivider={index > 0} />
+    <Card>
+      {rows.map((row, rowIndex) => (
+        <View key={rowIndex} className={clsx('flex-row', rowIndex > 0 && 'border-t border-border')}>
+          {row.map((counter, index) => (
+            <CounterCell key={counter.label} counter={counter} hasDivider={index > 0} />
+          ))}
+        </View>
       ))}
     </Card>
   );

@@ -1,7 +1,9 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useHasLargeText } from '@/hooks/ui/useHasLargeText';
 
 interface HeroPanelProps {
   overline: string;
@@ -21,10 +23,11 @@ export function HeroPanel({
   trailing,
   children,
 }: HeroPanelProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <View className="gap-3 border-b-4 border-accent bg-hero p-4">
       <View className="flex-row flex-wrap items-center gap-3">
-        <View className="min-w-[50%] flex-1 gap-0.5">
+        <View className={clsx('flex-1 gap-0.5', hasLargeText ? 'min-w-[70%]' : 'min-w-[50%]')}>
           <AppText variant="overline" color="accent">
             {overline}
           </AppText>

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -5,9 +6,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ColorToken } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/ui/useHasLargeText';
 import type { IconName } from '@/types/icons';
-
-const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 px-3.5 py-2.5';
 
 interface ListRowProps {
   title: string;
@@ -31,11 +31,17 @@ export function ListRow({
   onPress,
   disabled,
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  // With large text, a wide badge or button wraps under the title.
+  const rowClassName = clsx(
+    'min-h-14 flex-row items-center gap-3 px-3.5 py-2.5',
+    hasLargeText && 'flex-wrap justify-end',
+  );
   const content = (
     <>
       {icon ? <Icon name={icon} color={color} /> : leading}
-      <View className="flex-1">
-        <AppText weight="semibold" color={color} numberOfLines={2}>
+      <View className={clsx('flex-1', hasLargeText && 'min-w-[60%]')}>
+        <AppText weight="semibold" color={color} numberOfLines={hasLargeText ? undefined : 2}>
           {title}
         </AppText>
         {subtitle ? (
@@ -47,9 +53,9 @@ export function ListRow({
       {trailing ?? (onPress && <Icon name="chevron-right" />)}
     </>
   );
-  if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;
+  if (!onPress) return <View className={rowClassName}>{content}</View>;
   return (
-    <Touchable className={ROW_CLASS_NAME} onPress={onPress} disabled={disabled}>
+    <Touchable className={rowClassName} onPress={onPress} disabled={disabled}>
       {content}
     </Touchable>
   );

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useAndroidBackButton } from '@/hooks/ui/useAndroidBackButton';
 import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import { useDocumentTitle } from '@/hooks/ui/useDocumentTitle';
+import { useHasLargeText } from '@/hooks/ui/useHasLargeText';
 import { navigateBack } from '@/services/navigation';
 
 export interface ScreenHeaderProps {
@@ -38,19 +39,23 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps): ReactNode {
   const contentStyle = useContentStyle();
+  const hasLargeText = useHasLargeText();
   useDocumentTitle(title);
+  const overlineContent =
+    typeof overline === 'string' ? (
+      <AppText variant="overline" color="secondary" numberOfLines={hasLargeText ? 2 : 1}>
+        {overline}
+      </AppText>
+    ) : (
+      overline
+    );
   return (
     <View className="gap-3 px-4 py-3 lg:py-4" style={isFullWidth ? undefined : contentStyle}>
+      {hasLargeText && <View className="-mb-2">{overlineContent}</View>}
       <View className="min-h-[46px] flex-row items-center gap-2">
         {backPath ? <BackButton backPath={backPath} /> : null}
         <View className="flex-1">
-          {typeof overline === 'string' ? (
-            <AppText variant="overline" color="secondary" numberOfLines={1}>
-              {overline}
-            </AppText>
-          ) : (
-            overline
-          )}
+          {!hasLargeText && overlineContent}
           <View className={titleControls ? 'flex-row items-center' : undefined}>
             {/* With large text, a single word shrinks instead of breaking. */}
             <AppText

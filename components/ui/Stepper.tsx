@@ -45,7 +45,12 @@ export function Stepper({
         disabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <AppText aria-live="polite" weight="semibold" className="min-w-10 shrink text-center">
+      <AppText
+        aria-live="polite"
+        weight="semibold"
+        maxFontSizeMultiplier={1.5}
+        className="min-w-10 shrink text-center"
+      >
         {valueText ?? value}
       </AppText>
       <IconButton
