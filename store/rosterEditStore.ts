@@ -1,37 +1,53 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore, type StateCreator, type StoreApi } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { type EditHistory, EMPTY_EDIT_HISTORY } from '@/domain/grid/history';
 import { ApiError } from '@/services/api/errors';
 import { sendRosterEdits } from '@/services/api/rosters';
-import { getUserStorageKey, listUserKeySuffixes } from '@/services/storage/userStorage';
+import {
+  listQueuedRosterKeys,
+  type QueuedStep,
+  RosterEditQueue,
+} from '@/services/storage/RosterEditQueue';
 import { isUserSignedIn, subscribeToUserChange } from '@/store/useAuthStore';
 import { showErrorToast, showToast } from '@/store/useOverlayStore';
 import type { RosterKey, RowEdit } from '@/types/grid';
 
-const STORAGE_NAME_PREFIX = 'roster-edits:';
 const SAVE_DELAY_MS = 800;
 const RETRY_DELAY_MS = 5000;
 // Keeps a batch of whole rows under the API's 2 MB body limit.
 const MAX_BATCH_EDIT_COUNT = 5000;
 const REFUSAL_STATUSES = [400, 403, 404, 409, 413, 422];
 
-interface StoredEdits {
+export interface RosterEditState {
   /** Shown on the grid but not yet accepted by the server, oldest first. */
   pendingEdits: RowEdit[];
-}
-
-interface RosterEditState extends StoredEdits {
   history: EditHistory;
   hasSaveFailed: boolean;
+  /** How many times the server has accepted edits. */
+  saveCount: number;
+}
+
+interface RosterEditActions {
   queueEdits: (edits: RowEdit[], history: EditHistory) => void;
-  /** Sends pendingEdits now, and resolves to whether the server accepted all of them. */
+  /** Sends the queue now, and resolves to whether the server accepted all of it. */
   saveEdits: () => Promise<boolean>;
 }
 
-function createEditState(userId: string, rosterKey: RosterKey): StateCreator<RosterEditState> {
+type RosterEditStore = StoreApi<RosterEditState & RosterEditActions>;
+
+export const INITIAL_EDIT_STATE: RosterEditState = {
+  pendingEdits: [],
+  history: EMPTY_EDIT_HISTORY,
+  hasSaveFailed: false,
+  saveCount: 0,
+};
+
+function createEditState(
+  userId: string,
+  rosterKey: RosterKey,
+): StateCreator<RosterEditState & RosterEditActions> {
   return (set, get) => {
+    const queue = new RosterEditQueue(userId, rosterKey);
     let saveTimeoutId: ReturnType<typeof setTimeout> | undefined;
     let activeSave: Promise<boolean> | null = null;
 
@@ -40,14 +56,10 @@ function createEditState(userId: string, rosterKey: RosterKey): StateCreator<Ros
       saveTimeoutId = setTimeout(get().saveEdits, delayMs);
     }
 
-    function removeBatch(batch: RowEdit[]): void {
-      set({ pendingEdits: get().pendingEdits.slice(batch.length), hasSaveFailed: false });
-    }
-
-    function handleSaveError(error: unknown, batch: RowEdit[]): void {
+    async function handleSaveError(error: unknown, steps: QueuedStep[]): Promise<void> {
       if (error instanceof ApiError && REFUSAL_STATUSES.includes(error.status)) {
-        removeBatch(batch);
-        set({ history: EMPTY_EDIT_HISTORY });
+        await queue.removeSteps(steps);
+        set({ pendingEdits: queue.listEdits(), hasSaveFailed: false, history: EMPTY_EDIT_HISTORY });
         showErrorToast(error);
         scheduleSave(SAVE_DELAY_MS);
         return;
@@ -59,32 +71,46 @@ function createEditState(userId: string, rosterKey: RosterKey): StateCreator<Ros
       scheduleSave(RETRY_DELAY_MS);
     }
 
-    async function sendPendingEdits(): Promise<boolean> {
-      while (get().pendingEdits.length > 0) {
+    /** Returns false if the user signed out before the last batch. */
+    async function sendSteps(steps: QueuedStep[]): Promise<boolean> {
+      const edits = steps.flatMap((step) => step.edits);
+      for (let startIndex = 0; startIndex < edits.length; startIndex += MAX_BATCH_EDIT_COUNT) {
         if (!isUserSignedIn(userId)) return false;
-        const batch = get().pendingEdits.slice(0, MAX_BATCH_EDIT_COUNT);
-        try {
-          await sendRosterEdits(rosterKey, batch);
-        } catch (error) {
-          if (isUserSignedIn(userId)) handleSaveError(error, batch);
-          return false;
-        }
-        // Every state change is persisted, which must not happen after sign-out clears storage.
-        if (isUserSignedIn(userId)) removeBatch(batch);
+        const batch = edits.slice(startIndex, startIndex + MAX_BATCH_EDIT_COUNT);
+        await sendRosterEdits(rosterKey, batch);
       }
       return true;
     }
 
+    async function sendQueue(): Promise<boolean> {
+      while (true) {
+        // Resending a step that another tab has sent could overwrite that tab's later edit.
+        const steps = await queue.readSteps();
+        set({ pendingEdits: queue.listEdits() });
+        if (steps.length === 0) break;
+        try {
+          if (!(await sendSteps(steps))) return false;
+        } catch (error) {
+          if (isUserSignedIn(userId)) await handleSaveError(error, steps);
+          return false;
+        }
+        await queue.removeSteps(steps);
+        const saveCount = get().saveCount + 1;
+        set({ pendingEdits: queue.listEdits(), hasSaveFailed: false, saveCount });
+      }
+      set({ hasSaveFailed: false });
+      return true;
+    }
+
     return {
-      pendingEdits: [],
-      history: EMPTY_EDIT_HISTORY,
-      hasSaveFailed: false,
+      ...INITIAL_EDIT_STATE,
       queueEdits: (edits, history) => {
-        set({ pendingEdits: [...get().pendingEdits, ...edits], history });
+        if (edits.length > 0) queue.addStep(edits);
+        set({ pendingEdits: queue.listEdits(), history });
         scheduleSave(SAVE_DELAY_MS);
       },
       saveEdits: () => {
-        activeSave ??= sendPendingEdits().finally(() => {
+        activeSave ??= sendQueue().finally(() => {
           activeSave = null;
         });
         return activeSave;
@@ -93,43 +119,30 @@ function createEditState(userId: string, rosterKey: RosterKey): StateCreator<Ros
   };
 }
 
-const storesByStorageKey = new Map<string, StoreApi<RosterEditState>>();
+const storesById = new Map<string, RosterEditStore>();
 
-subscribeToUserChange(() => storesByStorageKey.clear());
+subscribeToUserChange(() => storesById.clear());
 
 /**
  * Returns the unsaved edits and the undo history of one roster. The store outlives the screen and
  * keeps pendingEdits on the device, so neither navigation nor a restart loses an edit.
  */
-export function getRosterEditStore(
-  userId: string,
-  rosterKey: RosterKey,
-): StoreApi<RosterEditState> {
-  const { siteId, quarterStart } = rosterKey;
-  const storageKey = getUserStorageKey(userId, `${STORAGE_NAME_PREFIX}${siteId}:${quarterStart}`);
-  const existingStore = storesByStorageKey.get(storageKey);
+export function getRosterEditStore(userId: string, rosterKey: RosterKey): RosterEditStore {
+  const storeId = `${userId}:${rosterKey.siteId}:${rosterKey.quarterStart}`;
+  const existingStore = storesById.get(storeId);
   if (existingStore) return existingStore;
 
-  const store = createStore<RosterEditState>()(
-    persist(createEditState(userId, rosterKey), {
-      name: storageKey,
-      storage: createJSONStorage(() => AsyncStorage),
-      partialize: ({ pendingEdits }): StoredEdits => ({ pendingEdits }),
-      onRehydrateStorage: () => (state) => void state?.saveEdits(),
-    }),
-  );
-  storesByStorageKey.set(storageKey, store);
+  const store = createStore(createEditState(userId, rosterKey));
+  storesById.set(storeId, store);
+  void store.getState().saveEdits();
   return store;
 }
 
 /** Loads and sends the edits that an earlier run of the app left on the device. */
 export async function resumeRosterEdits(userId: string): Promise<void> {
-  for (const keySuffix of await listUserKeySuffixes(userId, STORAGE_NAME_PREFIX)) {
-    const [siteId, quarterStart] = keySuffix.split(':');
-    getRosterEditStore(userId, { siteId, quarterStart });
-  }
+  for (const rosterKey of await listQueuedRosterKeys(userId)) getRosterEditStore(userId, rosterKey);
 }
 
 export function hasPendingRosterEdits(): boolean {
-  return [...storesByStorageKey.values()].some((store) => store.getState().pendingEdits.length > 0);
+  return [...storesById.values()].some((store) => store.getState().pendingEdits.length > 0);
 }

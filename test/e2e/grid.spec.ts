@@ -139,6 +139,23 @@ test('paste refuses text that is not a day type', async ({ page }) => {
   await expect(getMemberRow(page, 'Alex Tan')).toHaveAccessibleName(/: Days 1 Jul to 2 Jul,/);
 });
 
+test("two tabs keep each other's unsent edits", async ({ page, context }) => {
+  const { readSavedCodes } = await openDraft(page);
+  const otherTab = await context.newPage();
+  await otherTab.goto(GRID_PATH);
+  await expect(getMemberRow(otherTab, 'Alex Tan')).toBeVisible();
+  await context.route('**/edits', (route) => route.fulfill({ status: 503, json: {} }));
+  await clickCell(page, ['Alex Tan', '2050-07-01']);
+  await page.keyboard.press('l');
+  await clickCell(otherTab, ['Bree Walsh', '2050-07-01']);
+  await otherTab.keyboard.press('n');
+
+  await page.close();
+  await context.unroute('**/edits');
+
+  await expect.poll(readSavedCodes).toEqual(['LDN', 'N']);
+});
+
 test("another editor's change arrives live", async ({ page, openDevice }) => {
   const { session } = await openDraft(page);
   const otherPage = await openDevice({ viewport: WIDE_VIEWPORT });

@@ -7,6 +7,7 @@ import { useAuthStore } from '@/store/useAuthStore';
 import { createErrorResponse, mockApi } from '@/test/support/apiMock';
 import { createSession } from '@/test/support/factories';
 import { createRoster, QUARTER_START } from '@/test/support/gridFactories';
+import type { RosterEdit } from '@/types/rosters';
 
 const EDITS_ROUTE = `POST /sites/site-1/rosters/${QUARTER_START}/edits`;
 const EDIT = { memberId: 'bree', startIndex: 0, previousDayCodes: 'O', dayCodes: 'L' };
@@ -16,6 +17,28 @@ async function queueEdits(editCount: number) {
   await jest.advanceTimersByTimeAsync(0);
   store.getState().queueEdits(Array(editCount).fill(EDIT), EMPTY_EDIT_HISTORY);
   return store.getState();
+}
+
+/** Clearing the session forgets the stores, so the next one shares only storage with them. */
+async function openTab() {
+  useAuthStore.setState({ session: null });
+  useAuthStore.setState({ session: createSession() });
+  const store = getRosterEditStore('user-1', { siteId: 'site-1', quarterStart: QUARTER_START });
+  await jest.advanceTimersByTimeAsync(0);
+  const { queueEdits, saveEdits } = store.getState();
+  return {
+    saveEdits,
+    async queueDayCode(dayCodes: string) {
+      queueEdits([{ ...EDIT, dayCodes }], EMPTY_EDIT_HISTORY);
+      await jest.advanceTimersByTimeAsync(1);
+    },
+  };
+}
+
+function listSentDayCodes(requests: { body?: unknown }[]) {
+  return requests.flatMap(({ body }) =>
+    (body as { edits: RosterEdit[] }).edits.map(({ dayCodes }) => dayCodes),
+  );
 }
 
 beforeEach(() => {
@@ -72,4 +95,59 @@ test('a save that fails after sign-out leaves no edit on the device', async () =
   await saveEdits();
 
   expect(await AsyncStorage.getAllKeys()).toEqual(['flyday.device']);
+});
+
+test('an edit is sent when storage is full', async () => {
+  const requests = mockApi(EDITS_ROUTE, createRoster());
+  const tab = await openTab();
+  const quotaError = new Error('QuotaExceededError');
+  jest
+    .mocked(AsyncStorage.multiSet)
+    .mockRejectedValueOnce(quotaError)
+    .mockRejectedValueOnce(quotaError);
+  await tab.queueDayCode('L');
+
+  await tab.saveEdits();
+
+  expect(listSentDayCodes(requests)).toEqual(['L']);
+});
+
+test('a queue that is stored as one value is sent', async () => {
+  const requests = mockApi(EDITS_ROUTE, createRoster());
+  await AsyncStorage.setItem(
+    `flyday:v1:user-1:roster-edits:site-1:${QUARTER_START}`,
+    JSON.stringify({ state: { pendingEdits: [EDIT] }, version: 0 }),
+  );
+
+  await openTab();
+
+  expect(listSentDayCodes(requests)).toEqual(['L']);
+});
+
+describe('two browser tabs', () => {
+  test('the unsent edits of both are sent in order after a restart', async () => {
+    const requests = mockApi(EDITS_ROUTE, createRoster());
+    const firstTab = await openTab();
+    const secondTab = await openTab();
+    await firstTab.queueDayCode('D');
+    await secondTab.queueDayCode('N');
+    await firstTab.queueDayCode('T');
+
+    await openTab();
+
+    expect(listSentDayCodes(requests)).toEqual(['D', 'N', 'T']);
+  });
+
+  test("a tab's older edit is not sent after the other tab's newer one", async () => {
+    const requests = mockApi(EDITS_ROUTE, createRoster());
+    const firstTab = await openTab();
+    const secondTab = await openTab();
+    await firstTab.queueDayCode('D');
+    await secondTab.queueDayCode('N');
+
+    await secondTab.saveEdits();
+    await firstTab.saveEdits();
+
+    expect(listSentDayCodes(requests)).toEqual(['D', 'N']);
+  });
 });
