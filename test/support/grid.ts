@@ -52,6 +52,11 @@ export async function renderGrid(rosterFields: Partial<Roster> = {}, site: Parti
   return editRequests;
 }
 
+export async function openOption(name: string) {
+  await pressButton('Roster options');
+  await pressButton(name);
+}
+
 export function queryRow(memberName: string) {
   return screen.queryByLabelText(new RegExp(`^${memberName}: `));
 }
@@ -82,6 +87,15 @@ export async function dragAcrossCells(startCell: Cell, endCell: Cell, endState: 
     { state: State.ACTIVE, ...getCellPoint(startCell) },
     { state: State.ACTIVE, ...getCellPoint(endCell) },
     { state: endState, ...getCellPoint(endCell) },
+  ]);
+}
+
+export async function swipeDates(translationX: number) {
+  await fireGesture('grid-date-swipe', [
+    { state: State.BEGAN },
+    { state: State.ACTIVE },
+    { state: State.ACTIVE, translationX },
+    { state: State.END, translationX, velocityX: 0 },
   ]);
 }
 

@@ -8,6 +8,7 @@ import type { Roster, RosterRow, RosterVersion, RosterWarning } from '@/types/ro
 
 export const QUARTER_START = '2027-01-01';
 export const GRID_DAYS = listGridDays(QUARTER_START, TODAY, 'AU-WA');
+export const EMPTY_DAY_CODES = '-'.repeat(GRID_DAYS.length);
 
 /** memberId is the name in lower case, and dayCodes is padded to the quarter with days off. */
 export function createRow(name: string, dayCodes = '', fields: Partial<RosterRow> = {}): RosterRow {
