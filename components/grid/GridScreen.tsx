@@ -1,12 +1,13 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
-import { FirstPresetPrompt, NoCrewState } from '@/components/grid/GridEmptyStates';
+import { EmptyCrew } from '@/components/crew/EmptyCrew';
 import { GridFallback } from '@/components/grid/GridFallback';
 import { GridPane } from '@/components/grid/GridPane';
 import { PhoneGridToolbar } from '@/components/grid/PhoneGridToolbar';
+import { PresetPrompt } from '@/components/grid/PresetPrompt';
 import { GridSheets } from '@/components/grid/sheets/GridSheets';
-import { UnrosteredBanner } from '@/components/grid/UnrosteredBanner';
 import {
   WideGridActions,
   WideGridOverline,
@@ -15,9 +16,10 @@ import {
 } from '@/components/grid/WideGridToolbar';
 import { RosterScreen } from '@/components/navigation/RosterScreen';
 import { Banner } from '@/components/ui/Banner';
-import { hasUnrosteredCrew, isRowEmpty } from '@/domain/grid/rows';
+import { isRowEmpty } from '@/domain/grid/rows';
 import { describeMinimums } from '@/domain/grid/summaries';
 import { formatQuarter, formatQuarterMonths } from '@/domain/quarter';
+import { PendingEditContext, useSaveStatus } from '@/hooks/grid/usePendingEdits';
 import { type RosterWorkspace, useRosterWorkspace } from '@/hooks/grid/useRosterWorkspace';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 import type { CalendarDate } from '@/types/calendar';
@@ -25,16 +27,15 @@ import type { CalendarDate } from '@/types/calendar';
 // In a narrower window the toolbar does not fit beside the title.
 const SINGLE_ROW_HEADER_MIN_WIDTH = 1420;
 
-/** Leads to a preset for an empty quarter, then for each remaining crew until it is published. */
-function PresetPrompt({ workspace }: { workspace: RosterWorkspace }): ReactNode {
-  const { rows } = workspace.editor;
-  const openPreset = (): void => workspace.openSheet('preset');
-  if (rows.every(isRowEmpty)) return <FirstPresetPrompt onPress={openPreset} />;
-  if (workspace.rosterQuery.data?.publishedVersion || !hasUnrosteredCrew(rows)) return null;
+function SaveFailureBanner({ onRetry }: { onRetry: () => void }): ReactNode {
+  if (useSaveStatus() !== 'failed') return null;
   return (
-    <View className="px-4 pb-3">
-      <UnrosteredBanner memberCount={rows.filter(isRowEmpty).length} onOpenPreset={openPreset} />
-    </View>
+    <Banner
+      tone="danger"
+      icon="cloud-alert-outline"
+      message="Your last edits are kept on this device until they save."
+      action={{ label: 'Retry', onPress: onRetry }}
+    />
   );
 }
 
@@ -42,15 +43,24 @@ function GridContent({ workspace }: { workspace: RosterWorkspace }): ReactNode {
   const { rosterQuery, editor, view, commands, isSuperintendent, openSheet } = workspace;
   const roster = rosterQuery.data;
   if (!roster) return <GridFallback query={rosterQuery} />;
-  if (roster.rows.length === 0) return <NoCrewState />;
+  if (roster.rows.length === 0) {
+    return (
+      <ScrollView>
+        <EmptyCrew onAddMember={() => router.navigate('/roster/crew?sheet=add')} />
+      </ScrollView>
+    );
+  }
 
+  const canNeedPreset = !roster.publishedVersion || roster.rows.every(isRowEmpty);
   const minimumsLabel = {
     caption: describeMinimums(roster),
     onPress: editor.canEdit ? () => openSheet('minimums') : undefined,
   };
   return (
     <>
-      {editor.canEdit && <PresetPrompt workspace={workspace} />}
+      {editor.canEdit && canNeedPreset && (
+        <PresetPrompt roster={roster} onOpenPreset={() => openSheet('preset')} />
+      )}
       <GridPane
         view={view}
         commands={commands}
@@ -64,39 +74,34 @@ function GridContent({ workspace }: { workspace: RosterWorkspace }): ReactNode {
 
 export function GridScreen({ quarterStart }: { quarterStart: CalendarDate }): ReactNode {
   const workspace = useRosterWorkspace(quarterStart);
-  const { saveStatus, saveEdits } = workspace.editor;
+  const { editSource, saveEdits } = workspace.editor;
   const isWide = useIsWideLayout();
   const isSingleRow = useWindowDimensions().width >= SINGLE_ROW_HEADER_MIN_WIDTH;
   const Toolbar = isWide ? WideGridToolbar : PhoneGridToolbar;
   return (
-    <RosterScreen
-      overline={isWide ? <WideGridOverline workspace={workspace} /> : undefined}
-      title={isWide ? formatQuarter(quarterStart) : formatQuarterMonths(quarterStart)}
-      titleControls={isWide && <WideQuarterButtons workspace={workspace} />}
-      isFullWidth
-      hasOwnScroll
-      trailing={
-        <>
-          {isSingleRow && <Toolbar workspace={workspace} />}
-          {isWide && <WideGridActions workspace={workspace} />}
-        </>
-      }
-      toolbar={
-        <>
-          {saveStatus === 'failed' && (
-            <Banner
-              tone="danger"
-              icon="cloud-alert-outline"
-              message="Your last edits are kept on this device until they save."
-              action={{ label: 'Retry', onPress: saveEdits }}
-            />
-          )}
-          {!isSingleRow && <Toolbar workspace={workspace} />}
-        </>
-      }
-    >
-      <GridContent workspace={workspace} />
-      <GridSheets workspace={workspace} sheetNames={workspace.sheetNames} />
-    </RosterScreen>
+    <PendingEditContext value={editSource}>
+      <RosterScreen
+        overline={isWide ? <WideGridOverline workspace={workspace} /> : undefined}
+        title={isWide ? formatQuarter(quarterStart) : formatQuarterMonths(quarterStart)}
+        titleControls={isWide && <WideQuarterButtons workspace={workspace} />}
+        isFullWidth
+        hasOwnScroll
+        trailing={
+          <>
+            {isSingleRow && <Toolbar workspace={workspace} />}
+            {isWide && <WideGridActions workspace={workspace} />}
+          </>
+        }
+        toolbar={
+          <>
+            <SaveFailureBanner onRetry={saveEdits} />
+            {!isSingleRow && <Toolbar workspace={workspace} />}
+          </>
+        }
+      >
+        <GridContent workspace={workspace} />
+        <GridSheets workspace={workspace} sheetNames={workspace.sheetNames} />
+      </RosterScreen>
+    </PendingEditContext>
   );
 }

@@ -6,12 +6,18 @@ import {
   ScrollView,
   View,
 } from 'react-native';
-import { type ComposedGesture, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import {
+  type ComposedGesture,
+  Gesture,
+  GestureDetector,
+  type PanGesture,
+} from 'react-native-gesture-handler';
 
 import {
   type GridScrollerProps,
   LONG_PRESS_DURATION_MS,
 } from '@/components/grid/gridScrollerProps';
+import { type DateSwipeHandlers, useDateSwipe } from '@/hooks/grid/useDateSwipe';
 import type { GridGestureHandlers } from '@/hooks/grid/useGridGestures';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { invalidateSiteQueries } from '@/services/api/queryClient';
@@ -36,6 +42,16 @@ function createCellGesture(handlers: GridGestureHandlers): ComposedGesture {
   return Gesture.Race(drag, tap);
 }
 
+function createDateGesture(handlers: DateSwipeHandlers): PanGesture {
+  return Gesture.Pan()
+    .withTestId('grid-date-swipe')
+    .runOnJS(true)
+    .activeOffsetX([-MAX_TAP_DISTANCE, MAX_TAP_DISTANCE])
+    .onStart(handlers.onStart)
+    .onUpdate(handlers.onMove)
+    .onEnd(handlers.onEnd);
+}
+
 /**
  * Scrolls the cells on both axes. The names share the cells' vertical scroll view and the native
  * driver translates the dates, so both follow the scroll on the UI thread.
@@ -47,6 +63,7 @@ export function GridScroller({
   initialScrollX,
   layers,
   gestureHandlers,
+  getOffset,
   onResize,
   onScroll,
 }: GridScrollerProps): ReactNode {
@@ -54,6 +71,7 @@ export function GridScroller({
   const horizontalRef = useRef<ScrollView>(null);
   const [scrollX] = useState(() => new Animated.Value(0));
   const [translateX] = useState(() => Animated.multiply(scrollX, -1));
+  const dateSwipeHandlers = useDateSwipe(horizontalRef, getOffset);
   const refreshControl = usePullToRefresh(invalidateSiteQueries);
 
   // Android runs a scroll command before the layout changes of the same frame, such as new rows.
@@ -86,14 +104,16 @@ export function GridScroller({
         <>
           <View className="flex-row">
             {layers.corner}
-            <View className="flex-1 overflow-hidden">
-              <Animated.View
-                style={{ width: cellsSize.width, transform: [{ translateX }] }}
-                onLayout={() => scrollTo({ x: initialScrollX })}
-              >
-                {layers.frozenHeader}
-              </Animated.View>
-            </View>
+            <GestureDetector gesture={createDateGesture(dateSwipeHandlers)}>
+              <View collapsable={false} className="flex-1 overflow-hidden">
+                <Animated.View
+                  style={{ width: cellsSize.width, transform: [{ translateX }] }}
+                  onLayout={() => scrollTo({ x: initialScrollX })}
+                >
+                  {layers.frozenHeader}
+                </Animated.View>
+              </View>
+            </GestureDetector>
           </View>
           <ScrollView
             ref={verticalRef}

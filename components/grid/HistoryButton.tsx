@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import type { HistoryDirection } from '@/domain/grid/history';
 import type { GridCommands } from '@/hooks/grid/gridCommands';
+import { useCanRevert } from '@/hooks/grid/usePendingEdits';
 
 interface HistoryButtonProps {
   direction: HistoryDirection;
@@ -11,13 +12,13 @@ interface HistoryButtonProps {
 
 /** Undo or Redo, for a hero panel. */
 export function HistoryButton({ direction, commands }: HistoryButtonProps): ReactNode {
-  const isUndo = direction === 'undo';
+  const canRevert = useCanRevert(direction);
   return (
     <IconButton
       icon={direction}
-      label={isUndo ? 'Undo' : 'Redo'}
+      label={direction === 'undo' ? 'Undo' : 'Redo'}
       color="on-hero"
-      disabled={isUndo ? !commands.canUndo : !commands.canRedo}
+      disabled={!canRevert}
       onPress={() => commands.revertEdits(direction)}
     />
   );

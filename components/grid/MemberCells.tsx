@@ -1,10 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 
+import { BAR_MARGIN, DayCodeBar } from '@/components/grid/DayCodeBar';
 import { Icon } from '@/components/ui/Icon';
-import { DAY_CODE_STYLES } from '@/constants/dayCodes';
-import { FONT_FAMILIES } from '@/constants/theme';
-import { type DayCodeRun, getDayCodeRuns } from '@/domain/dayCodeRuns';
+import { getDayCodeRuns } from '@/domain/dayCodeRuns';
 import {
   createChangeMask,
   createSpanMask,
@@ -14,16 +13,17 @@ import {
   limitMaskToOnDays,
   splitRun,
 } from '@/domain/grid/days';
-import { getRunBounds, type GridMetrics, MIN_LEGIBLE_CELL_WIDTH } from '@/domain/grid/metrics';
-import type { DayCode } from '@/types/calendar';
+import { getRunBounds, type GridMetrics } from '@/domain/grid/metrics';
+import { useEditedRow } from '@/hooks/grid/usePendingEdits';
 import type { DayWindow, GridDay } from '@/types/grid';
 import type { RosterRow } from '@/types/rosters';
 
-// Leaves room for the change mark above a bar and the warning mark below it.
-const BAR_MARGIN = 5;
+const LOCK_SIZE = 9;
+// Half the height of a bar's letter, which is centred on the row.
+const LETTER_HALF_HEIGHT = 5;
 
 interface MemberCellsProps {
-  row: RosterRow;
+  savedRow: RosterRow;
   top: number;
   warningMask: DayMask;
   days: GridDay[];
@@ -31,33 +31,23 @@ interface MemberCellsProps {
   metrics: GridMetrics;
 }
 
-/** Draws a run as one view. Days off are blank, and days that are not rostered are a line. */
-function renderRun(run: DayCodeRun, metrics: GridMetrics): ReactNode {
-  if (run.dayCode === 'O') return null;
-  const bounds = getRunBounds(run, metrics);
-  if (run.dayCode === '-') {
+/** Sits in a notch above the letters, because a narrow cell has no room beside its letter. */
+function renderLocks(mask: DayMask, metrics: GridMetrics): ReactNode {
+  const letterTop = Math.floor(metrics.rowHeight / 2) - LETTER_HALF_HEIGHT;
+  const top = Math.min(BAR_MARGIN, letterTop - LOCK_SIZE);
+  return getMaskRuns(mask).map((run) => {
+    const { left, width } = getRunBounds(run, metrics);
     return (
-      <View key={run.startIndex} className="absolute top-[47%] h-0.5 bg-border" style={bounds} />
+      <View
+        key={run.startIndex}
+        testID="override-mark"
+        className="absolute items-center justify-center overflow-hidden bg-surface"
+        style={{ top, left, width: Math.min(width, LOCK_SIZE), height: LOCK_SIZE }}
+      >
+        <Icon name="lock" size={LOCK_SIZE} />
+      </View>
     );
-  }
-  const { background, foreground } = DAY_CODE_STYLES[run.dayCode];
-  const height = metrics.rowHeight - 2 * BAR_MARGIN - 1;
-  return (
-    <Text
-      key={run.startIndex}
-      allowFontScaling={false}
-      className={`absolute text-center text-[11px] bg-${background} text-${foreground}`}
-      style={{
-        ...bounds,
-        top: BAR_MARGIN,
-        height,
-        lineHeight: height,
-        fontFamily: FONT_FAMILIES.bold,
-      }}
-    >
-      {bounds.width >= MIN_LEGIBLE_CELL_WIDTH && run.dayCode}
-    </Text>
-  );
+  });
 }
 
 function renderMarks(
@@ -77,13 +67,14 @@ function renderMarks(
 }
 
 export const MemberCells = memo(function MemberCells({
-  row,
+  savedRow,
   top,
   warningMask,
   days,
   dayWindow,
   metrics,
 }: MemberCellsProps): ReactNode {
+  const row = useEditedRow(savedRow);
   const runs = getDayCodeRuns(row.dayCodes);
   // A run longer than a week and than the viewport is split, so that a letter stays in view.
   const maxBarLength = Math.max(7, Math.floor(metrics.viewportWidth / metrics.cellWidth));
@@ -101,20 +92,8 @@ export const MemberCells = memo(function MemberCells({
       className="absolute left-0 right-0 border-b border-border bg-surface"
       style={{ top, height: metrics.rowHeight }}
     >
-      {bars.map((bar) => renderRun(bar, metrics))}
-      {getMaskRuns(createSpanMask(days, row.overrides)).map((run) => (
-        <View
-          key={run.startIndex}
-          testID="override-mark"
-          className="absolute top-[6px] overflow-hidden pl-px"
-          style={getRunBounds(run, metrics)}
-        >
-          <Icon
-            name="lock"
-            size={9}
-            color={DAY_CODE_STYLES[row.dayCodes[run.startIndex] as DayCode].foreground}
-          />
-        </View>
+      {bars.map((bar) => (
+        <DayCodeBar key={bar.startIndex} {...bar} metrics={metrics} />
       ))}
       {renderMarks(
         createChangeMask(row),
@@ -122,6 +101,7 @@ export const MemberCells = memo(function MemberCells({
         'absolute top-px h-[3px] bg-foreground',
         metrics,
       )}
+      {renderLocks(createSpanMask(days, row.overrides), metrics)}
       {renderMarks(
         limitMaskToOnDays(warningMask, row.dayCodes),
         'warning-mark',

@@ -8,13 +8,28 @@ import { WarningsButton } from '@/components/grid/WarningsButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { countActiveFilters, EMPTY_ROW_FILTER } from '@/domain/grid/rows';
 import { getRosterStatus } from '@/domain/grid/summaries';
+import { useSaveStatus } from '@/hooks/grid/usePendingEdits';
 import type { RosterWorkspace } from '@/hooks/grid/useRosterWorkspace';
+import type { Roster } from '@/types/rosters';
+
+function StatusText({ roster }: { roster: Roster }): ReactNode {
+  const { title, caption } = getRosterStatus(roster, useSaveStatus());
+  return (
+    <>
+      <GridText variant="body" weight="bold">
+        {title}
+      </GridText>
+      <GridText color="secondary" numberOfLines={2}>
+        {caption}
+      </GridText>
+    </>
+  );
+}
 
 export function PhoneGridToolbar({ workspace }: { workspace: RosterWorkspace }): ReactNode {
-  const { rosterQuery, editor, view, openSheet } = workspace;
+  const { rosterQuery, view, openSheet } = workspace;
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const roster = rosterQuery.data;
-  const status = roster && getRosterStatus(roster, editor.saveStatus);
   const isFiltered = view.filter.searchText !== '' || countActiveFilters(view.filter) > 0;
 
   function closeSearch(): void {
@@ -38,19 +53,14 @@ export function PhoneGridToolbar({ workspace }: { workspace: RosterWorkspace }):
   return (
     <View className="min-h-[46px] flex-row items-center gap-1.5">
       <View aria-live="polite" className="flex-1">
-        <GridText variant="body" weight="bold">
-          {status?.title}
-        </GridText>
-        <GridText color="secondary" numberOfLines={2}>
-          {status?.caption}
-        </GridText>
+        {roster && <StatusText roster={roster} />}
       </View>
       <WarningsButton count={roster?.warnings.length ?? 0} onPress={() => openSheet('warnings')} />
       <IconButton
         icon="magnify"
         label="Search and filter"
         isOutlined
-        disabled={editor.rows.length === 0}
+        disabled={view.allRows.length === 0}
         onPress={() => setIsSearchOpen(true)}
       />
       <IconButton

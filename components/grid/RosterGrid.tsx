@@ -29,7 +29,7 @@ export interface RosterGridProps {
   headcountLabel?: HeadcountLabel;
 }
 
-/** Mounts only the rows near the viewport. Rows are memoized, so an edit renders one of them. */
+/** Mounts only the rows near the viewport. An edit renders its row, and not this component. */
 export function RosterGrid({
   view,
   commands,
@@ -114,7 +114,7 @@ export function RosterGrid({
       {mounted.rows.map(({ row, top }) => (
         <MemberCells
           key={row.memberId}
-          row={row}
+          savedRow={row}
           top={top}
           warningMask={getWarningMask(row.memberId)}
           days={days}
@@ -136,6 +136,7 @@ export function RosterGrid({
         initialScrollX={scroll.initialScrollX}
         layers={isMeasured ? { corner, frozenHeader, frozenColumn, cells } : null}
         gestureHandlers={gestureHandlers}
+        getOffset={scroll.getOffset}
         onResize={setGridSize}
         onScroll={scroll.handleScroll}
       />

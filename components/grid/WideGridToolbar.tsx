@@ -3,15 +3,17 @@ import { View } from 'react-native';
 
 import { GridSearch } from '@/components/grid/GridSearch';
 import { PublishButton } from '@/components/grid/PublishButton';
-import { QuarterButton } from '@/components/grid/QuarterButton';
 import { WarningsButton } from '@/components/grid/WarningsButton';
 import { ZoomControl } from '@/components/grid/ZoomControl';
 import { SiteSwitcher } from '@/components/sites/SiteSwitcher';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { QuarterButton } from '@/components/versions/QuarterStepper';
 import { getRosterStatus } from '@/domain/grid/summaries';
+import { useSaveStatus } from '@/hooks/grid/usePendingEdits';
 import type { RosterWorkspace } from '@/hooks/grid/useRosterWorkspace';
+import { setQuarterParam } from '@/hooks/versions/useQuarterParam';
 
 interface WorkspaceProps {
   workspace: RosterWorkspace;
@@ -19,8 +21,9 @@ interface WorkspaceProps {
 
 function StatusBadge({ workspace }: WorkspaceProps): ReactNode {
   const roster = workspace.rosterQuery.data;
+  const saveStatus = useSaveStatus();
   if (!roster) return null;
-  const { title, caption, isDraft } = getRosterStatus(roster, workspace.editor.saveStatus);
+  const { title, caption, isDraft } = getRosterStatus(roster, saveStatus);
   const settledTone = roster.publishedVersion ? 'success' : 'neutral';
   return <Badge label={`${title} · ${caption}`} tone={isDraft ? 'warning' : settledTone} />;
 }
@@ -41,8 +44,8 @@ export function WideQuarterButtons({ workspace }: WorkspaceProps): ReactNode {
   const { quarterStart } = workspace.rosterKey;
   return (
     <View className="-my-2 flex-row">
-      <QuarterButton quarterStart={quarterStart} offset={-1} isOutlined={false} />
-      <QuarterButton quarterStart={quarterStart} offset={1} isOutlined={false} />
+      <QuarterButton quarterStart={quarterStart} offset={-1} onChange={setQuarterParam} />
+      <QuarterButton quarterStart={quarterStart} offset={1} onChange={setQuarterParam} />
     </View>
   );
 }
@@ -72,7 +75,7 @@ export function WideGridToolbar({ workspace }: WorkspaceProps): ReactNode {
         label="Apply preset"
         variant="secondary"
         isCompact
-        disabled={!editor.canEdit || editor.rows.length === 0}
+        disabled={!editor.canEdit || view.allRows.length === 0}
         onPress={() => openSheet('preset')}
       />
       <IconButton

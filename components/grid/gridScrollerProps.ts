@@ -22,6 +22,8 @@ export interface GridScrollerProps {
     cells: ReactNode;
   } | null;
   gestureHandlers: GridGestureHandlers;
+  /** Returns the offset that onScroll has reported. */
+  getOffset: () => Point;
   onResize: (size: Size) => void;
   onScroll: (offset: Partial<Point>) => void;
 }

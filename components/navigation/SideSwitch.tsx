@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { type Side, SIDE_HOME_PATHS, SIDE_OPTIONS } from '@/constants/navigation';
@@ -24,6 +24,10 @@ export function SideSwitch({ side, isCompact }: { side: Side; isCompact?: boolea
 }
 
 /** The switch in a tab screen's header. On a wide screen the sidebar has it instead. */
-export function HeaderSideSwitch({ side }: { side: Side }): ReactNode {
+export const HeaderSideSwitch = memo(function HeaderSideSwitch({
+  side,
+}: {
+  side: Side;
+}): ReactNode {
   return useIsWideLayout() ? null : <SideSwitch side={side} isCompact />;
-}
+});

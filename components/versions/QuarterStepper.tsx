@@ -12,26 +12,30 @@ interface QuarterStepperProps {
   onChange: (quarterStart: CalendarDate) => void;
 }
 
-export function QuarterStepper({ quarterStart, onChange }: QuarterStepperProps): ReactNode {
-  const previousStart = addQuarters(quarterStart, -1);
-  const nextStart = addQuarters(quarterStart, 1);
+export function QuarterButton({
+  quarterStart,
+  offset,
+  onChange,
+}: QuarterStepperProps & { offset: -1 | 1 }): ReactNode {
+  const targetStart = addQuarters(quarterStart, offset);
+  return (
+    <IconButton
+      icon={offset < 0 ? 'chevron-left' : 'chevron-right'}
+      label={offset < 0 ? 'Previous quarter' : 'Next quarter'}
+      disabled={targetStart < MIN_DATE || targetStart > MAX_DATE}
+      onPress={() => onChange(targetStart)}
+    />
+  );
+}
+
+export function QuarterStepper(props: QuarterStepperProps): ReactNode {
   return (
     <View className="flex-row items-center border border-border bg-surface">
-      <IconButton
-        icon="chevron-left"
-        label="Previous quarter"
-        disabled={previousStart < MIN_DATE}
-        onPress={() => onChange(previousStart)}
-      />
+      <QuarterButton {...props} offset={-1} />
       <AppText aria-live="polite" weight="bold" className="flex-1 text-center">
-        {formatQuarter(quarterStart)}
+        {formatQuarter(props.quarterStart)}
       </AppText>
-      <IconButton
-        icon="chevron-right"
-        label="Next quarter"
-        disabled={nextStart > MAX_DATE}
-        onPress={() => onChange(nextStart)}
-      />
+      <QuarterButton {...props} offset={1} />
     </View>
   );
 }

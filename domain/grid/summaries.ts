@@ -14,20 +14,27 @@ const OVERRIDE_NOTES = {
   sick: 'A sick report is locked. Cancel the report to change it.',
 };
 
+export interface SelectedCell {
+  row: RosterRow;
+  day: GridDay;
+  dayIndex: number;
+}
+
 export interface SelectionSummary {
   title: string;
   caption: string;
   warningMessage: string | undefined;
   overrideNote: string | undefined;
-  /** The holiday and the published code of a single cell. */
-  cellNote: string | undefined;
+  /** Set when exactly one cell is selected. */
+  cell: SelectedCell | undefined;
 }
 
 function getDayCodeLabel(dayCode: string): string {
   return DAY_CODE_STYLES[dayCode as DayCode].label;
 }
 
-function describeCell(row: RosterRow, day: GridDay, dayIndex: number): string | undefined {
+/** Names the cell's holiday and, if the cell has changed, its published day type. */
+export function describeCell({ row, day, dayIndex }: SelectedCell): string | undefined {
   const publishedDayCode = row.publishedDayCodes?.[dayIndex] ?? row.dayCodes[dayIndex];
   const isChanged = publishedDayCode !== row.dayCodes[dayIndex];
   const notes = [day.holidayName, isChanged && `Published as ${getDayCodeLabel(publishedDayCode)}`];
@@ -64,9 +71,9 @@ export function summarizeSelection(
         : `${formatDateRange(firstDay.date, lastDay.date)} · ${dayCount} days`,
     warningMessage: (exactWarning ?? warnings.at(0))?.message,
     overrideNote: override && OVERRIDE_NOTES[override.kind],
-    cellNote:
+    cell:
       isOneRow && dayCount === 1
-        ? describeCell(selectedRows[0], firstDay, range.firstDayIndex)
+        ? { row: selectedRows[0], day: firstDay, dayIndex: range.firstDayIndex }
         : undefined,
   };
 }

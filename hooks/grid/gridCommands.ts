@@ -3,17 +3,17 @@ import { createFillEdits, type Fill, getPasteRange, readBlock } from '@/domain/g
 import type { HistoryDirection } from '@/domain/grid/history';
 import { createRangeSelection } from '@/domain/grid/selection';
 import type { GridView } from '@/hooks/grid/useGridView';
+import { applyPendingEdits } from '@/hooks/grid/usePendingEdits';
 import type { RosterEditor } from '@/hooks/grid/useRosterEditor';
 import { showToast } from '@/store/useOverlayStore';
 import type { DayCode } from '@/types/calendar';
 import type { CellRange } from '@/types/grid';
+import type { RosterRow } from '@/types/rosters';
 
 const MAX_QUOTED_TEXT_LENGTH = 30;
 
 /** The edits that buttons, keys and gestures make to the selection. */
 export interface GridCommands {
-  canUndo: boolean;
-  canRedo: boolean;
   fillSelection: (dayCode: DayCode) => void;
   /** Repeats the cells of sourceRange across range, as a spreadsheet's fill handle does. */
   repeatRange: (sourceRange: CellRange, range: CellRange) => void;
@@ -25,8 +25,12 @@ export interface GridCommands {
 export function createGridCommands(view: GridView, editor: RosterEditor): GridCommands | null {
   const { visibleRows, days, selectedRange } = view;
 
+  function readRows(): RosterRow[] {
+    return applyPendingEdits(visibleRows, editor.editSource);
+  }
+
   function submitFill(fill: Fill): void {
-    editor.submitEdits(createFillEdits(visibleRows, days, fill));
+    editor.submitEdits(createFillEdits(readRows(), days, fill));
   }
 
   function fillSelection(dayCode: DayCode): void {
@@ -35,7 +39,7 @@ export function createGridCommands(view: GridView, editor: RosterEditor): GridCo
   }
 
   function repeatRange(sourceRange: CellRange, range: CellRange): void {
-    submitFill({ block: readBlock(visibleRows, sourceRange), range, sourceRange });
+    submitFill({ block: readBlock(readRows(), sourceRange), range, sourceRange });
   }
 
   function pasteText(text: string): void {
@@ -63,6 +67,5 @@ export function createGridCommands(view: GridView, editor: RosterEditor): GridCo
   }
 
   if (!editor.canEdit) return null;
-  const { canUndo, canRedo } = editor;
-  return { canUndo, canRedo, fillSelection, repeatRange, pasteText, revertEdits };
+  return { fillSelection, repeatRange, pasteText, revertEdits };
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import { formatClipboardText } from '@/domain/grid/clipboard';
@@ -9,6 +9,7 @@ import { getKeyCommand, type KeyCommand } from '@/domain/grid/keyboard';
 import { moveSelection, type SelectionMove } from '@/domain/grid/selection';
 import type { GridCommands } from '@/hooks/grid/gridCommands';
 import type { GridView } from '@/hooks/grid/useGridView';
+import { applyPendingEdits, PendingEditContext } from '@/hooks/grid/usePendingEdits';
 
 /** A field or an open sheet keeps its own keys and clipboard. */
 function isGridEvent({ target }: Event): boolean {
@@ -19,6 +20,7 @@ function isGridEvent({ target }: Event): boolean {
 /** Gives the grid a spreadsheet's keys and clipboard in a browser. */
 export function useGridKeyboard(view: GridView, commands: GridCommands | null): void {
   const { visibleRows, days, selection, selectedRange } = view;
+  const editSource = use(PendingEditContext);
   const isActive = useIsFocused() && Platform.OS === 'web' && visibleRows.length > 0;
 
   function moveFocus(move: SelectionMove): void {
@@ -56,7 +58,8 @@ export function useGridKeyboard(view: GridView, commands: GridCommands | null): 
   const handleCopy = useEffectEvent((event: ClipboardEvent) => {
     if (!selectedRange || !isGridEvent(event)) return;
     event.preventDefault();
-    const text = formatClipboardText(readBlock(visibleRows, selectedRange));
+    const rows = applyPendingEdits(visibleRows, editSource);
+    const text = formatClipboardText(readBlock(rows, selectedRange));
     event.clipboardData?.setData('text/plain', text);
     if (event.type === 'cut') commands?.fillSelection('-');
   });

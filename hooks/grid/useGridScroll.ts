@@ -1,4 +1,12 @@
-import { type RefObject, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  type RefObject,
+  startTransition,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 
 import { getMonthStartDate } from '@/domain/calendarMonth';
 import { findTodayIndex } from '@/domain/grid/days';
@@ -46,8 +54,11 @@ export function useGridScroll(
   const handleScroll = useCallback(
     (offset: Partial<Point>) => {
       offsetRef.current = { ...offsetRef.current, ...offset };
-      if (offset.x !== undefined) setScrolledMonthStart(getMonthStartAtX(offset.x, days, metrics));
-      if (offset.y !== undefined) setWindowTop(getWindowTop(offset.y, metrics));
+      const { x, y } = offset;
+      if (y !== undefined) setWindowTop(getWindowTop(y, metrics));
+      if (x === undefined) return;
+      // The scroll to initialScrollX would otherwise render the grid again before its first paint.
+      startTransition(() => setScrolledMonthStart(getMonthStartAtX(x, days, metrics)));
     },
     [days, metrics],
   );

@@ -18,7 +18,10 @@ import type { CrewGroup, GridDay, GridZoom } from '@/types/grid';
 import type { RosterRow, RosterWarning } from '@/types/rosters';
 import { toggleItem } from '@/utils/toggleItem';
 
-/** What a grid shows of its rows: the zoom, the filter, the collapsed crews and the selection. */
+/**
+ * What a grid shows of its rows: the zoom, the filter, the collapsed crews and the selection.
+ * The rows are the server's; usePendingEdits.ts adds the unsaved edits.
+ */
 export interface GridView extends GridSelectionState {
   days: GridDay[];
   allRows: RosterRow[];

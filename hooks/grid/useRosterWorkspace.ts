@@ -33,7 +33,7 @@ export function useRosterWorkspace(quarterStart: CalendarDate): RosterWorkspace 
   const rosterKey = { siteId: site.id, quarterStart };
   const rosterQuery = useRosterQuery(rosterKey);
   const editor = useRosterEditor(rosterKey, rosterQuery.data);
-  const view = useGridView(quarterStart, editor.rows, rosterQuery.data?.warnings);
+  const view = useGridView(quarterStart, editor.savedRows, rosterQuery.data?.warnings);
   const [sheetNames, setSheetNames] = useState<GridSheetName[]>([]);
   return {
     rosterKey,

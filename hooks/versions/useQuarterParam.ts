@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 
 import { getQuarterStart, isQuarterStart } from '@/domain/quarter';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
@@ -9,4 +9,8 @@ export function useQuarterParam(): CalendarDate {
   const { quarter } = useLocalSearchParams<{ quarter?: string }>();
   const { today } = useCurrentSite();
   return isQuarterStart(quarter) ? quarter : getQuarterStart(today);
+}
+
+export function setQuarterParam(quarterStart: CalendarDate): void {
+  router.setParams({ quarter: quarterStart });
 }

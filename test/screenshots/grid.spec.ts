@@ -106,7 +106,7 @@ test('grid without crew or data', async ({ page }) => {
 
   await page.unrouteAll();
   await page.reload();
-  await expect(page.getByText('Add your crew to start')).toBeVisible();
+  await expect(page.getByText('No crew yet')).toBeVisible();
   await captureScreen(page, 'grid-no-crew');
 });
 

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GridLegend } from '@/components/grid/GridLegend';
-import { QuarterButton } from '@/components/grid/QuarterButton';
 import { ZoomControl } from '@/components/grid/ZoomControl';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -11,11 +10,14 @@ import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { formatQuarter, getQuarterStart } from '@/domain/quarter';
+import { QuarterStepper } from '@/components/versions/QuarterStepper';
+import { getQuarterStart } from '@/domain/quarter';
 import { useDiscardDraft } from '@/hooks/grid/useDiscardDraft';
+import { useCanRevert, useSaveStatus } from '@/hooks/grid/usePendingEdits';
 import type { RosterWorkspace } from '@/hooks/grid/useRosterWorkspace';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
+import { setQuarterParam } from '@/hooks/versions/useQuarterParam';
 
 const TOUCH_HELP =
   'Tap a day, or press and drag across several, then pick a day type. Press and drag the corner of a selection to repeat it.';
@@ -42,10 +44,12 @@ export function OptionsSheet({ workspace, children }: OptionsSheetProps): ReactN
   const { today } = useCurrentSite();
   const isWide = useIsWideLayout();
   const discardDraft = useDiscardDraft(rosterKey, editor);
-  const canDiscard = rosterQuery.data?.draft?.canDiscard || editor.saveStatus !== 'saved';
+  const canDiscard = useSaveStatus() !== 'saved' || rosterQuery.data?.draft?.canDiscard;
+  const canUndo = useCanRevert('undo') && editor.canEdit;
+  const canRedo = useCanRevert('redo') && editor.canEdit;
 
   function showToday(): void {
-    router.setParams({ quarter: getQuarterStart(today) });
+    setQuarterParam(getQuarterStart(today));
     view.revealAddress({ date: today });
     closeSheets();
   }
@@ -57,13 +61,7 @@ export function OptionsSheet({ workspace, children }: OptionsSheetProps): ReactN
 
   return (
     <Sheet title="Roster options" onClose={closeSheets}>
-      <View className="flex-row items-center gap-2">
-        <QuarterButton quarterStart={quarterStart} offset={-1} />
-        <AppText aria-live="polite" variant="heading" className="flex-1 text-center">
-          {formatQuarter(quarterStart)}
-        </AppText>
-        <QuarterButton quarterStart={quarterStart} offset={1} />
-      </View>
+      <QuarterStepper quarterStart={quarterStart} onChange={setQuarterParam} />
       <View className="flex-row flex-wrap gap-2">
         <ZoomControl view={view} className="grow basis-36" />
         <Button
@@ -71,7 +69,7 @@ export function OptionsSheet({ workspace, children }: OptionsSheetProps): ReactN
           icon="undo"
           variant="secondary"
           isCompact
-          disabled={!editor.canUndo}
+          disabled={!canUndo}
           onPress={() => commands?.revertEdits('undo')}
         />
         <Button
@@ -79,7 +77,7 @@ export function OptionsSheet({ workspace, children }: OptionsSheetProps): ReactN
           icon="redo"
           variant="secondary"
           isCompact
-          disabled={!editor.canRedo}
+          disabled={!canRedo}
           onPress={() => commands?.revertEdits('redo')}
         />
       </View>
@@ -91,7 +89,7 @@ export function OptionsSheet({ workspace, children }: OptionsSheetProps): ReactN
         <ListRow
           title="Apply a preset"
           icon="calendar-sync-outline"
-          disabled={!editor.canEdit || editor.rows.length === 0}
+          disabled={!editor.canEdit || view.allRows.length === 0}
           onPress={() => openSheet('preset')}
         />
         {isSuperintendent && (

@@ -18,6 +18,7 @@ import {
   type PatternDefinition,
 } from '@/domain/pattern';
 import type { GridView } from '@/hooks/grid/useGridView';
+import { useEditedRows } from '@/hooks/grid/usePendingEdits';
 import { useApplyPresetMutation } from '@/hooks/grid/useRosterQuery';
 import type { RosterWorkspace } from '@/hooks/grid/useRosterWorkspace';
 import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
@@ -43,7 +44,9 @@ function getDefaultAnchorDate({ days, selectedRange }: GridView): CalendarDate {
 
 export function PresetSheet({ workspace }: { workspace: RosterWorkspace }): ReactNode {
   const { rosterKey, editor, view, closeSheets } = workspace;
-  const { days, allRows, visibleRows, selectedRange } = view;
+  const { days, selectedRange } = view;
+  const allRows = useEditedRows(view.allRows);
+  const visibleRows = useEditedRows(view.visibleRows);
   const presetMutation = useApplyPresetMutation(rosterKey);
   const [targets] = useState(() =>
     listPresetTargets(allRows, selectedRange ? getRangeRows(visibleRows, selectedRange) : []),

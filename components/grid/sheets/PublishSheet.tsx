@@ -13,6 +13,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { DraftChanges } from '@/components/versions/DraftChanges';
 import { isRowEmpty } from '@/domain/grid/rows';
 import { formatQuarter } from '@/domain/quarter';
+import { useSaveStatus } from '@/hooks/grid/usePendingEdits';
 import { usePublishRosterMutation } from '@/hooks/grid/useRosterQuery';
 import type { RosterWorkspace } from '@/hooks/grid/useRosterWorkspace';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
@@ -48,7 +49,7 @@ function OpenWarnings({ workspace, roster: { warnings } }: PublishSheetProps): R
 }
 
 function DraftReview({ workspace, roster }: PublishSheetProps): ReactNode {
-  const { saveStatus, saveEdits } = workspace.editor;
+  const saveStatus = useSaveStatus();
   if (saveStatus === 'saving') return <Skeleton rowCount={3} />;
   if (saveStatus === 'failed') {
     return (
@@ -56,7 +57,7 @@ function DraftReview({ workspace, roster }: PublishSheetProps): ReactNode {
         tone="danger"
         icon="cloud-alert-outline"
         message="Your last edits have to save before you can publish."
-        action={{ label: 'Retry', onPress: saveEdits }}
+        action={{ label: 'Retry', onPress: workspace.editor.saveEdits }}
       />
     );
   }
@@ -85,6 +86,7 @@ function DraftReview({ workspace, roster }: PublishSheetProps): ReactNode {
 export function PublishSheet({ workspace, roster, children }: PublishSheetProps): ReactNode {
   const { rosterKey, editor, closeSheets } = workspace;
   const { draft } = roster;
+  const saveStatus = useSaveStatus();
   const site = useCurrentSite();
   const siteMutation = useUpdateSiteMutation();
   const publishMutation = usePublishRosterMutation(rosterKey);
@@ -119,7 +121,7 @@ export function PublishSheet({ workspace, roster, children }: PublishSheetProps)
         label={draft ? `Publish version ${draft.number}` : 'Publish this draft'}
         variant="accent"
         isLoading={siteMutation.isPending || publishMutation.isPending}
-        disabled={!draft || !editor.canEdit || editor.saveStatus !== 'saved'}
+        disabled={!draft || !editor.canEdit || saveStatus !== 'saved'}
         onPress={publishDraft}
       />
     </>

@@ -1,5 +1,5 @@
 import { groupWarningsByMemberId } from '@/domain/grid/rows';
-import { getRosterStatus, summarizeSelection } from '@/domain/grid/summaries';
+import { describeCell, getRosterStatus, summarizeSelection } from '@/domain/grid/summaries';
 import {
   createRange,
   createRoster,
@@ -26,7 +26,7 @@ test('a single cell names its holiday and its published day type', () => {
 
   const summary = summarizeSelection(range, [row], GRID_DAYS, new Map());
 
-  expect(summary.cellNote).toBe("New Year's Day · Published as Nights");
+  expect(describeCell(summary.cell!)).toBe("New Year's Day · Published as Nights");
 });
 
 test('the first unsaved edit after publishing already shows the next draft number', () => {

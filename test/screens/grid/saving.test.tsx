@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { queryClient } from '@/services/api/queryClient';
 import { useAuthStore } from '@/store/useAuthStore';
@@ -17,6 +17,7 @@ import { createRoster, createRow } from '@/test/support/gridFactories';
 import { pressButton, pressControl } from '@/test/support/interactions';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { acceptSocket, emitSiteEvent } from '@/test/support/socketMock';
+import type { Roster } from '@/types/rosters';
 
 const ALL_OFF = 'Off 1 Jan to 31 Mar';
 const FIRST_DAY_ON_LEAVE = 'Leave 1 Jan, Off 2 Jan to 31 Mar';
@@ -55,6 +56,50 @@ describe('history', () => {
 
     await pressButton('Redo');
 
+    expect(describeRow('Bree')).toBe(FIRST_DAY_ON_LEAVE);
+  });
+});
+
+describe('unsaved edits', () => {
+  test('Undo of a second edit restores the first', async () => {
+    await renderGrid();
+    await setFirstDayToLeave();
+    await pressButton('Set to Days');
+
+    await pressButton('Undo');
+
+    expect(describeRow('Bree')).toBe(FIRST_DAY_ON_LEAVE);
+  });
+
+  test('an edited cell names its published day type', async () => {
+    await renderGrid();
+
+    await setFirstDayToLeave();
+
+    expect(screen.getByText(/Published as Off/)).toBeOnTheScreen();
+  });
+
+  test('an edit does not render the screen around its row again', async () => {
+    await renderGrid();
+    await tapCell(['Bree', 0]);
+    // An element keeps its props object until its component renders again.
+    const expectedProps = screen.getByTestId('roster-grid').props;
+
+    await pressButton('Set to Leave');
+
+    expect(screen.getByTestId('roster-grid').props === expectedProps).toBe(true);
+  });
+
+  test('a row keeps its edit between the response and the next task', async () => {
+    await renderGrid();
+    let sendResponse = (_roster: Roster) => {};
+    mockApi(`POST ${ROSTER_URL}/edits`, () => new Promise((resolve) => (sendResponse = resolve)));
+    await setFirstDayToLeave();
+    await advanceTime(SAVE_DELAY_MS);
+
+    await act(async () => sendResponse(createRoster({ rows: [createRow('Bree', 'L')] })));
+
+    expect(screen.queryByText('Saving…')).not.toBeOnTheScreen();
     expect(describeRow('Bree')).toBe(FIRST_DAY_ON_LEAVE);
   });
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { createErrorResponse, mockApi } from '@/test/support/apiMock';
 import { createSite } from '@/test/support/factories';
@@ -12,6 +13,7 @@ import {
   renderGrid,
   ROSTER_URL,
   scrollGrid,
+  swipeDates,
   tapCell,
 } from '@/test/support/grid';
 import {
@@ -45,6 +47,15 @@ describe('navigation', () => {
     await scrollGrid('grid-days', { x: 31 * 32 });
 
     expect(screen.getByText('February')).toBeOnTheScreen();
+  });
+
+  test('a swipe on the dates scrolls the days', async () => {
+    await renderGrid();
+    await scrollGrid('grid-days', { x: 320 });
+
+    await swipeDates(-100);
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ x: 420, animated: true });
   });
 
   test('the quarter zoom marks today with a line', async () => {
@@ -183,7 +194,7 @@ describe('2,000 members', () => {
 
 describe('without a grid', () => {
   test.each([
-    ['Add a member', '/roster/crew'],
+    ['Add a crew member', '/roster/crew'],
     ['Import from Excel or CSV', '/roster/import-export'],
   ])('a site without crew offers "%s"', async (label, expectedPathname) => {
     mockRosterApi(createRoster({ rows: [] }));

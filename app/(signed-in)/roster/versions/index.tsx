@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { RosterScreen } from '@/components/navigation/RosterScreen';
 import { QuarterStepper } from '@/components/versions/QuarterStepper';
 import { VersionList } from '@/components/versions/VersionList';
-import { useQuarterParam } from '@/hooks/versions/useQuarterParam';
+import { setQuarterParam, useQuarterParam } from '@/hooks/versions/useQuarterParam';
 
 export default function VersionsRoute(): ReactNode {
   const quarterStart = useQuarterParam();
@@ -13,12 +12,7 @@ export default function VersionsRoute(): ReactNode {
       title="Versions"
       backPath="/roster/more"
       hasOwnScroll
-      toolbar={
-        <QuarterStepper
-          quarterStart={quarterStart}
-          onChange={(quarter) => router.setParams({ quarter })}
-        />
-      }
+      toolbar={<QuarterStepper quarterStart={quarterStart} onChange={setQuarterParam} />}
     >
       <VersionList key={quarterStart} quarterStart={quarterStart} />
     </RosterScreen>
