@@ -1,23 +1,19 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GridText } from '@/components/grid/GridText';
 import { Icon } from '@/components/ui/Icon';
-import type { ColorToken } from '@/constants/theme';
-import { describeCell, type SelectedCell, type SelectionSummary } from '@/domain/grid/summaries';
-import { useEditedRow } from '@/hooks/grid/usePendingEdits';
-import type { IconName } from '@/types/icons';
+import type { SelectionSummary } from '@/domain/grid/summaries';
 
-interface NoteProps {
-  text: string | undefined;
-  icon: IconName;
-  color?: ColorToken;
-}
+const NOTE_STYLES = [
+  { field: 'warningMessage', icon: 'alert', color: 'danger' },
+  { field: 'overrideNote', icon: 'lock', color: 'secondary' },
+  { field: 'holidayName', icon: 'information-outline', color: 'secondary' },
+] as const;
 
-const Note = memo(function Note({ text, icon, color = 'secondary' }: NoteProps): ReactNode {
-  if (!text) return null;
-  return (
-    <View className="flex-row items-center gap-2">
+export function SelectionNotes({ notes }: { notes: Partial<SelectionSummary> }): ReactNode {
+  return NOTE_STYLES.filter(({ field }) => notes[field]).map(({ field, icon, color }) => (
+    <View key={field} className="flex-row items-center gap-2">
       <Icon name={icon} size={16} color={color} />
       <GridText
         variant="caption"
@@ -26,23 +22,8 @@ const Note = memo(function Note({ text, icon, color = 'secondary' }: NoteProps):
         numberOfLines={2}
         className="shrink"
       >
-        {text}
+        {notes[field]}
       </GridText>
     </View>
-  );
-});
-
-function CellNote({ cell }: { cell: SelectedCell }): ReactNode {
-  const row = useEditedRow(cell.row);
-  return <Note text={describeCell({ ...cell, row })} icon="information-outline" />;
-}
-
-export function SelectionNotes({ notes }: { notes: Partial<SelectionSummary> }): ReactNode {
-  return (
-    <>
-      <Note text={notes.warningMessage} icon="alert" color="danger" />
-      <Note text={notes.overrideNote} icon="lock" />
-      {notes.cell && <CellNote cell={notes.cell} />}
-    </>
-  );
+  ));
 }

@@ -16,7 +16,6 @@ const OVERRIDE_NOTES = {
 
 export interface SelectedCell {
   row: RosterRow;
-  day: GridDay;
   dayIndex: number;
 }
 
@@ -25,20 +24,16 @@ export interface SelectionSummary {
   caption: string;
   warningMessage: string | undefined;
   overrideNote: string | undefined;
-  /** Set when exactly one cell is selected. */
+  /** holidayName and cell are set only when exactly one cell is selected. */
+  holidayName: string | undefined;
   cell: SelectedCell | undefined;
 }
 
-function getDayCodeLabel(dayCode: string): string {
-  return DAY_CODE_STYLES[dayCode as DayCode].label;
-}
-
-/** Names the cell's holiday and, if the cell has changed, its published day type. */
-export function describeCell({ row, day, dayIndex }: SelectedCell): string | undefined {
+/** Returns "was Nights" for a cell that differs from the published version. */
+export function describeCellChange({ row, dayIndex }: SelectedCell): string | undefined {
   const publishedDayCode = row.publishedDayCodes?.[dayIndex] ?? row.dayCodes[dayIndex];
-  const isChanged = publishedDayCode !== row.dayCodes[dayIndex];
-  const notes = [day.holidayName, isChanged && `Published as ${getDayCodeLabel(publishedDayCode)}`];
-  return notes.filter(Boolean).join(' · ') || undefined;
+  if (publishedDayCode === row.dayCodes[dayIndex]) return undefined;
+  return `was ${DAY_CODE_STYLES[publishedDayCode as DayCode].label}`;
 }
 
 export function summarizeSelection(
@@ -63,6 +58,7 @@ export function summarizeSelection(
     ({ startDate, endDate }) => startDate === firstDay.date && endDate === lastDay.date,
   );
   const isOneRow = selectedRows.length === 1;
+  const isOneCell = isOneRow && dayCount === 1;
   return {
     title: isOneRow ? selectedRows[0].name : formatPeopleCount(selectedRows.length),
     caption:
@@ -71,10 +67,8 @@ export function summarizeSelection(
         : `${formatDateRange(firstDay.date, lastDay.date)} · ${dayCount} days`,
     warningMessage: (exactWarning ?? warnings.at(0))?.message,
     overrideNote: override && OVERRIDE_NOTES[override.kind],
-    cell:
-      isOneRow && dayCount === 1
-        ? { row: selectedRows[0], day: firstDay, dayIndex: range.firstDayIndex }
-        : undefined,
+    holidayName: isOneCell ? firstDay.holidayName : undefined,
+    cell: isOneCell ? { row: selectedRows[0], dayIndex: range.firstDayIndex } : undefined,
   };
 }
 

@@ -6,7 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { applyEdits } from '@/domain/grid/edits';
 import type { HistoryDirection } from '@/domain/grid/history';
-import type { SaveStatus } from '@/domain/grid/summaries';
+import { describeCellChange, type SaveStatus, type SelectedCell } from '@/domain/grid/summaries';
 import { INITIAL_EDIT_STATE, type RosterEditState } from '@/store/rosterEditStore';
 import type { RosterRow } from '@/types/rosters';
 
@@ -42,6 +42,15 @@ export function useEditedRow(savedRow: RosterRow): RosterRow {
     useShallow((state) => state.pendingEdits.filter((edit) => edit.memberId === savedRow.memberId)),
   );
   return applyEdits([savedRow], edits, isPublished)[0];
+}
+
+export function useCellChangeText(cell: SelectedCell | undefined): string | undefined {
+  const { store, isPublished } = use(PendingEditContext);
+  return useStore(store, ({ pendingEdits }) => {
+    if (!cell) return undefined;
+    const [row] = applyEdits([cell.row], pendingEdits, isPublished);
+    return describeCellChange({ ...cell, row });
+  });
 }
 
 export function useSaveStatus(): SaveStatus {

@@ -1,5 +1,5 @@
 import { groupWarningsByMemberId } from '@/domain/grid/rows';
-import { describeCell, getRosterStatus, summarizeSelection } from '@/domain/grid/summaries';
+import { describeCellChange, getRosterStatus, summarizeSelection } from '@/domain/grid/summaries';
 import {
   createRange,
   createRoster,
@@ -26,7 +26,8 @@ test('a single cell names its holiday and its published day type', () => {
 
   const summary = summarizeSelection(range, [row], GRID_DAYS, new Map());
 
-  expect(describeCell(summary.cell!)).toBe("New Year's Day · Published as Nights");
+  expect(summary.holidayName).toBe("New Year's Day");
+  expect(describeCellChange(summary.cell!)).toBe('was Nights');
 });
 
 test('the first unsaved edit after publishing already shows the next draft number', () => {

@@ -76,7 +76,7 @@ describe('unsaved edits', () => {
 
     await setFirstDayToLeave();
 
-    expect(screen.getByText(/Published as Off/)).toBeOnTheScreen();
+    expect(screen.getByText('Fri 1 Jan · was Off')).toBeOnTheScreen();
   });
 
   test('an edit does not render the screen around its row again', async () => {
