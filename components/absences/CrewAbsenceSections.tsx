@@ -24,14 +24,20 @@ const PHASES: { phase: AbsencePhase; label: string }[] = [
   { phase: 'closed', label: 'History' },
 ];
 
+const RECOMMENDATION_BADGES = {
+  approve: { label: 'Recommended', tone: 'neutral' },
+  decline: { label: 'Advised against', tone: 'neutral' },
+} as const;
+
 function getRowBadge(absence: CrewAbsence, impact: LeaveImpact | undefined): AbsenceBadge {
-  return impact?.shortfallMessages.length
-    ? { label: 'Short crew', tone: 'danger' }
-    : getAbsenceBadge(absence);
+  if (impact?.shortfallMessages.length) return { label: 'Short crew', tone: 'danger' };
+  if (absence.status === 'pending' && absence.recommendation)
+    return RECOMMENDATION_BADGES[absence.recommendation];
+  return getAbsenceBadge(absence);
 }
 
 export function CrewAbsenceSections({ list }: { list: CrewAbsenceList }): ReactNode {
-  const { today } = useCurrentSite();
+  const { today, accessLevel } = useCurrentSite();
   const isOnline = useIsOnline();
   const [selectedPhase, setSelectedPhase] = useState<AbsencePhase | null>(null);
   const [isRecording, setIsRecording] = useState(false);
@@ -44,7 +50,10 @@ export function CrewAbsenceSections({ list }: { list: CrewAbsenceList }): ReactN
     return list.absences.filter((absence) => getAbsencePhase(absence, today) === phase);
   }
 
-  const pendingLeave = listAbsences('pending');
+  const reviewableLeave = listAbsences('pending').filter(
+    ({ member, recommendation }) =>
+      accessLevel === 'superintendent' || (!recommendation && member.id !== list.ownMemberId),
+  );
   const sections = PHASES.filter(({ phase }) => !selectedPhase || phase === selectedPhase).map(
     ({ phase, label }) => ({
       title: label,
@@ -85,18 +94,18 @@ export function CrewAbsenceSections({ list }: { list: CrewAbsenceList }): ReactN
           onPress: () => setSelectedPhase(phase === selectedPhase ? null : phase),
         }))}
       />
-      {pendingLeave.length > 0 && !selectedPhase && (
+      {reviewableLeave.length > 0 && !selectedPhase && (
         <HeroPanel
-          overline={`${formatCount(pendingLeave.length, 'request')} waiting`}
-          title={`Next: ${pendingLeave[0].member.name}`}
+          overline={`${formatCount(reviewableLeave.length, 'request')} waiting`}
+          title={`Next: ${reviewableLeave[0].member.name}`}
           titleVariant="heading"
-          caption={formatAbsenceDates(pendingLeave[0])}
+          caption={formatAbsenceDates(reviewableLeave[0])}
           trailing={
             <Button
               label="Review"
               variant="accent"
               isCompact
-              onPress={() => setPressedAbsence(pendingLeave[0])}
+              onPress={() => setPressedAbsence(reviewableLeave[0])}
             />
           }
         />

@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
 
 import { AbsenceHistory } from '@/components/absences/AbsenceHistory';
+import { openBackfill } from '@/components/backfill/openBackfill';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCancelAbsenceMutation } from '@/hooks/absences/useAbsences';
+import { useUnofferedGaps } from '@/hooks/backfill/useBackfill';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { requestConfirmation, showErrorToast, showToast } from '@/store/useOverlayStore';
 import type { AbsenceCancellationRequest, CrewAbsence } from '@/types/absences';
 import { formatAbsenceDates } from '@/utils/describeAbsence';
+import { formatCount } from '@/utils/formatCount';
 
 interface CrewAbsenceSheetProps {
   absence: CrewAbsence;
@@ -21,6 +24,9 @@ export function CrewAbsenceSheet({ absence, onClose }: CrewAbsenceSheetProps): R
   const { accessLevel, timezone, today } = useCurrentSite();
   const isOnline = useIsOnline();
   const mutation = useCancelAbsenceMutation(absence.id);
+  const gaps = useUnofferedGaps(absence.member.id).filter(
+    ({ date }) => absence.startDate <= date && date <= absence.endDate,
+  );
   const { name } = absence.member;
   const kindText = absence.kind === 'leave' ? 'leave' : 'sick report';
   const isApproved = absence.status === 'approved';
@@ -44,8 +50,18 @@ export function CrewAbsenceSheet({ absence, onClose }: CrewAbsenceSheetProps): R
     onClose();
   }
 
-  const cancelButtons = (
+  const actionButtons = (
     <>
+      {gaps.length > 0 && (
+        <Button
+          label={`Find cover for ${formatCount(gaps.length, 'shift')}`}
+          variant="accent"
+          onPress={() => {
+            onClose();
+            openBackfill(gaps[0].id);
+          }}
+        />
+      )}
       {absence.startDate < today && today <= absence.endDate && (
         <Button
           label="Back at work from today"
@@ -66,7 +82,7 @@ export function CrewAbsenceSheet({ absence, onClose }: CrewAbsenceSheetProps): R
     <Sheet
       overline={`${kindText} · ${formatAbsenceDates(absence)}`}
       title={name}
-      footer={isApproved && isSuperintendent && cancelButtons}
+      footer={isApproved && isSuperintendent && actionButtons}
       onClose={onClose}
     >
       <AbsenceHistory absence={absence} timeZone={timezone} />

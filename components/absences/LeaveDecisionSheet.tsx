@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AbsenceHistory } from '@/components/absences/AbsenceHistory';
 import { LeaveImpactDetails } from '@/components/absences/LeaveImpactDetails';
+import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
@@ -77,6 +78,7 @@ export function LeaveDecisionSheet({
       footer={canGiveVerdict && verdictButtons}
       onClose={onClose}
     >
+      <AppText color="secondary">{`${absence.member.role} · ${absence.member.crewName}`}</AppText>
       <AbsenceHistory absence={absence} timeZone={timezone} />
       {impact && <LeaveImpactDetails impact={impact} startDate={absence.startDate} />}
       {canGiveVerdict ? (

@@ -47,10 +47,10 @@ function HeadcountStrip({ impact, startDate }: LeaveImpactDetailsProps): ReactNo
       horizontal
       tabIndex={0}
       className="border border-border"
-      contentContainerClassName="px-1 py-2"
+      contentContainerClassName="grow px-1 py-2"
     >
       {impact.headcounts.map((headcount, dayIndex) => (
-        <View key={dayIndex} accessible className="min-w-12 items-center gap-1 px-1">
+        <View key={dayIndex} accessible className="min-w-12 grow items-center gap-1 px-1">
           <AppText variant="micro" color="secondary">
             {formatDate(addDays(startDate, dayIndex), 'dayMonth')}
           </AppText>
@@ -67,11 +67,6 @@ export function LeaveImpactDetails({ impact, startDate }: LeaveImpactDetailsProp
   const unlistedCount = impact.othersAwayCount - impact.othersAway.length;
   return (
     <>
-      <SectionHeader title="On site if approved" />
-      <AppText variant="caption" color="secondary">
-        {describeHeadcount(impact, scopeText)}
-      </AppText>
-      <HeadcountStrip impact={impact} startDate={startDate} />
       {impact.shortfallMessages.map((message) => (
         <Banner key={message} tone="danger" icon="alert" message={message} />
       ))}
@@ -82,6 +77,11 @@ export function LeaveImpactDetails({ impact, startDate }: LeaveImpactDetailsProp
           message={describeOtherPendingLeave(impact, scopeText)}
         />
       )}
+      <SectionHeader title="On site if approved" />
+      <AppText variant="caption" color="secondary">
+        {describeHeadcount(impact, scopeText)}
+      </AppText>
+      <HeadcountStrip impact={impact} startDate={startDate} />
       <SectionHeader title="Also away" />
       <ListCard>
         {impact.othersAwayCount === 0 && <ListRow icon="check" title="Nobody else is away" />}

@@ -51,21 +51,25 @@ export function CoverCard({ gap, cover }: { gap: Gap; cover: CoverMember }): Rea
         />
         <View className="gap-2 px-3.5 pb-3.5 pt-1">
           <CallButton phone={cover.phone} />
-          {needsDecision && (
+          <View className="flex-row gap-2">
+            {needsDecision && (
+              <Button
+                label="Keep both"
+                className="flex-1"
+                disabled={!isOnline}
+                isLoading={dismissMutation.isPending}
+                onPress={() => dismissMutation.mutate(undefined, { onError: showErrorToast })}
+              />
+            )}
             <Button
-              label="Keep both"
+              label="Cancel cover"
+              variant="danger"
+              className="flex-1"
               disabled={!isOnline}
-              isLoading={dismissMutation.isPending}
-              onPress={() => dismissMutation.mutate(undefined, { onError: showErrorToast })}
+              isLoading={cancelMutation.isPending}
+              onPress={cancelCover}
             />
-          )}
-          <Button
-            label="Cancel cover"
-            variant="danger"
-            disabled={!isOnline}
-            isLoading={cancelMutation.isPending}
-            onPress={cancelCover}
-          />
+          </View>
         </View>
       </Card>
     </>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { CoverCard } from '@/components/backfill/CoverCard';
+import { NextGapBanner } from '@/components/backfill/NextGapBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -63,6 +64,7 @@ function GapOutcome({ backfill, hasQueuedCandidates }: GapSummaryProps): ReactNo
 export function GapSummary({ backfill, hasQueuedCandidates }: GapSummaryProps): ReactNode {
   const { gap, requiredTickets } = backfill;
   const isOpen = gap.status === 'open';
+  const isAwaitingAction = isOpen && !gap.isOffering && !gap.isDismissed;
   return (
     <>
       <HeroPanel
@@ -83,6 +85,7 @@ export function GapSummary({ backfill, hasQueuedCandidates }: GapSummaryProps): 
           message="WhatsApp isn't set up, so offers reach only crew who use the app. Tap a name to call or assign them."
         />
       )}
+      {!isAwaitingAction && <NextGapBanner gap={gap} />}
       <GapOutcome backfill={backfill} hasQueuedCandidates={hasQueuedCandidates} />
     </>
   );

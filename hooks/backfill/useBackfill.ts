@@ -1,7 +1,7 @@
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useSiteMutation } from '@/hooks/sites/useSiteMutation';
 import { apiClient, apiQueries } from '@/services/api/client';
-import type { Backfill, GapList } from '@/types/backfill';
+import type { Backfill, Gap, GapList } from '@/types/backfill';
 import type { ApiMutation, ApiQuery } from '@/types/schemas';
 
 export function useGapsQuery(): ApiQuery<GapList> {
@@ -9,6 +9,14 @@ export function useGapsQuery(): ApiQuery<GapList> {
   return apiQueries.useQuery('get', '/sites/{siteId}/backfill/gaps', {
     params: { path: { siteId } },
   });
+}
+
+/** Returns the member's open gaps that have no offers out, soonest first. */
+export function useUnofferedGaps(memberId: string): Gap[] {
+  const gaps = useGapsQuery().data?.gaps ?? [];
+  return gaps.filter(
+    (gap) => gap.memberId === memberId && gap.status === 'open' && !gap.isOffering,
+  );
 }
 
 export function useBackfillQuery(gapId: string): ApiQuery<Backfill> {

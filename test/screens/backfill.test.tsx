@@ -43,6 +43,17 @@ test('a candidate shows why they fit', async () => {
   expect(screen.getByText('Inside the fatigue limit')).toBeOnTheScreen();
 });
 
+test("once offers are out, Next shift opens the member's next gap", async () => {
+  const nextGap = createGap({ id: 'gap-2', date: '2027-03-10' });
+  mockApi('GET /sites/site-1/backfill/gaps', { gaps: [OFFERS_OUT.gap, nextGap] });
+  mockApi('GET /sites/site-1/backfill/gaps/gap-2', createBackfill({ gap: nextGap }));
+  await openBackfill(OFFERS_OUT);
+
+  await pressButton('Next shift');
+
+  expect(await screen.findByText('Wed 10 March · Nights')).toBeOnTheScreen();
+});
+
 test('an excluded member shows the reason', async () => {
   const reason = 'Would be 22 days straight';
   await openBackfill(

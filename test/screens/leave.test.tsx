@@ -1,13 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
 import { createErrorResponse, mockApi, setOnline } from '@/test/support/apiMock';
-import { createAttendance, createAttendanceEntry } from '@/test/support/attendanceFactories';
+import {
+  createAttendance,
+  createAttendanceEntry,
+  createBackfill,
+  createGap,
+} from '@/test/support/attendanceFactories';
 import { createSite } from '@/test/support/factories';
 import { fillField, pressButton, pressControl } from '@/test/support/interactions';
 import { createAbsence } from '@/test/support/membershipFactories';
 import { renderApp } from '@/test/support/renderApp';
 import { createMember } from '@/test/support/siteFactories';
-import type { Absence, CrewAbsenceList, LeaveImpact } from '@/types/absences';
+import type { CrewAbsence, CrewAbsenceList, LeaveImpact } from '@/types/absences';
 import type { AccessLevel } from '@/types/sites';
 
 const ABSENCE_PATH = '/sites/site-1/absences/absence-1';
@@ -22,19 +27,22 @@ const IMPACT: LeaveImpact = {
 };
 
 async function openLeave(
-  fields: Partial<Absence> = {},
+  fields: Partial<CrewAbsence> = {},
   accessLevel: AccessLevel = 'superintendent',
 ) {
   const absence = {
-    ...createAbsence(fields),
+    ...createAbsence(),
     member: createMember('Bree Walsh'),
     recommendation: null,
     recommendedByName: null,
     recommendationNote: '',
+    ...fields,
   };
+  // The server reports no shortfall to a supervisor.
+  const impact = accessLevel === 'supervisor' ? { ...IMPACT, shortfallMessages: [] } : IMPACT;
   const list: CrewAbsenceList = {
     absences: [absence],
-    impacts: absence.status === 'pending' ? { [absence.id]: IMPACT } : {},
+    impacts: absence.status === 'pending' ? { [absence.id]: impact } : {},
     ownMemberId: null,
   };
   mockApi('GET /sites', { sites: [createSite({ accessLevel })] });
@@ -97,6 +105,25 @@ test('lets a supervisor recommend', async () => {
   await pressButton('Recommend');
 
   expect(await screen.findByText('Leave recommended for Bree Walsh')).toBeOnTheScreen();
+});
+
+test('does not ask a supervisor to review a request again', async () => {
+  await openLeave({ recommendation: 'approve', recommendedByName: 'Alex Tan' }, 'supervisor');
+
+  expect(await screen.findByText('Recommended')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Review' })).not.toBeOnTheScreen();
+});
+
+test('leads from a sick report to cover for its first shift', async () => {
+  const gap = createGap({ memberId: createMember('Bree Walsh').id, date: '2027-03-10' });
+  mockApi('GET /sites/site-1/backfill/gaps', { gaps: [gap] });
+  mockApi('GET /sites/site-1/backfill/gaps/gap-1', createBackfill({ gap }));
+  await openLeave({ kind: 'sick', status: 'approved' });
+
+  await pressButton(/Bree Walsh/);
+  await pressButton('Find cover for 1 shift');
+
+  expect(await screen.findByText('Cover for Bree Walsh')).toBeOnTheScreen();
 });
 
 test('disables decisions offline', async () => {
