@@ -6,6 +6,7 @@ import type { CalendarDate } from '@/types/calendar';
 const DATE_PATTERNS = {
   dayMonth: 'd MMM',
   dayMonthYear: 'd MMM yyyy',
+  weekday: 'EEE',
   weekdayDayMonth: 'EEE d MMM',
   weekdayDayFullMonth: 'EEE d MMMM',
   weekdayDayMonthYear: 'EEE d MMM yyyy',

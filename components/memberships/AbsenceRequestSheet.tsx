@@ -73,7 +73,7 @@ export function AbsenceRequestSheet({
       footer={
         <FooterSummary
           title={formatCount(dayCodes.length, 'day')}
-          caption={`Covers ${formatCount(countDayCodes(dayCodes, 'DN'), 'shift')}`}
+          caption={`Includes ${formatCount(countDayCodes(dayCodes, 'DN'), 'shift')}`}
         >
           <Button
             label={text.sendLabel}

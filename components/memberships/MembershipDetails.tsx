@@ -5,6 +5,7 @@ import { OwnAbsenceList } from '@/components/memberships/OwnAbsenceList';
 import { RosterChangesBanner } from '@/components/memberships/RosterChangesBanner';
 import { ShiftQuestionCard } from '@/components/memberships/ShiftQuestionCard';
 import { TicketSharingList } from '@/components/memberships/TicketSharingList';
+import { UpcomingDays } from '@/components/memberships/UpcomingDays';
 import { HeroPanel } from '@/components/ui/HeroPanel';
 import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
@@ -17,6 +18,7 @@ import { useSchedule } from '@/hooks/calendar/useSchedule';
 import { useLeaveSiteMutation } from '@/hooks/memberships/useMembershipMutations';
 import { useFollowedMembership } from '@/hooks/memberships/useMemberships';
 import { useToday } from '@/hooks/useToday';
+import { navigateToTab } from '@/services/navigation';
 import { savePlannerRecords, updatePreferences } from '@/store/plannerWrites';
 import { requestConfirmation, showErrorToast } from '@/store/useOverlayStore';
 import type { Membership } from '@/types/memberships';
@@ -79,8 +81,12 @@ function LeaveSiteRow({ membership }: MembershipProps): ReactNode {
 
 export function MembershipDetails({ membership }: MembershipProps): ReactNode {
   const { siteName, role, crewName, roster, questions } = membership;
+  const isFollowed = useFollowedMembership() === membership;
   return (
     <>
+      {questions.map((question) => (
+        <ShiftQuestionCard key={question.id} membership={membership} question={question} />
+      ))}
       <HeroPanel
         overline={`${role} · ${crewName}`}
         title={siteName}
@@ -91,12 +97,17 @@ export function MembershipDetails({ membership }: MembershipProps): ReactNode {
         }
         trailing={<Icon name="hard-hat" size={44} color="accent" />}
       />
-      {questions.map((question) => (
-        <ShiftQuestionCard key={question.id} membership={membership} question={question} />
-      ))}
       <RosterChangesBanner membership={membership} />
       <ListCard>
+        {roster && <UpcomingDays roster={roster} />}
         <FollowRosterRow membership={membership} />
+        {isFollowed && (
+          <ListRow
+            icon="calendar-month-outline"
+            title="Open my calendar"
+            onPress={() => navigateToTab('/planner/calendar')}
+          />
+        )}
       </ListCard>
       <OwnAbsenceList membership={membership} />
       <TicketSharingList membership={membership} />

@@ -38,6 +38,22 @@ test('opens the invitation form for another site', async () => {
   expect(await screen.findByLabelText('Invitation link')).toBeOnTheScreen();
 });
 
+test("shows the site's coming days to a worker who does not follow it", async () => {
+  await openMyCrew();
+
+  expect(screen.getByLabelText('Thu 11 Mar, Nights')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Fri 12 Mar, Off')).toBeOnTheScreen();
+});
+
+test('leads to the calendar once the roster is followed', async () => {
+  await seedPlannerRecords([FOLLOW_SITE_WRITE]);
+  await openMyCrew();
+
+  await pressButton('Open my calendar');
+
+  expect(await screen.findByRole('heading', { name: 'Calendar' })).toBeOnTheScreen();
+});
+
 test('retries a failed first load', async () => {
   mockApi('GET /memberships', createErrorResponse(500, 'Server fault.'));
   await renderApp('/planner/my-crew');
