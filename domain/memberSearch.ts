@@ -1,5 +1,8 @@
 import type { Member } from '@/types/sites';
 
+/** A shorter list of members shows no search field. */
+export const MIN_SEARCHABLE_MEMBER_COUNT = 30;
+
 const PHONE_QUERY_PATTERN = /^[\d\s()+-]+$/;
 
 /** Matches name, role and crew by text, and phone by digits, with or without a leading 0. */

@@ -12,14 +12,12 @@ import { type CardSection, CardSectionList } from '@/components/ui/CardSectionLi
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { filterByStatus, groupAttendance } from '@/domain/attendance';
-import { matchesMemberSearch } from '@/domain/memberSearch';
+import { matchesMemberSearch, MIN_SEARCHABLE_MEMBER_COUNT } from '@/domain/memberSearch';
 import { getGridPath } from '@/domain/quarter';
 import { useAttendanceActions } from '@/hooks/attendance/useAttendanceActions';
 import { invalidateSiteQueries } from '@/services/api/queryClient';
 import type { Attendance, AttendanceEntry, AttendanceStatus } from '@/types/attendance';
 import { formatDate } from '@/utils/formatDate';
-
-const MIN_SEARCHABLE_ENTRY_COUNT = 30;
 
 function EmptyAttendance({ attendance }: { attendance: Attendance }): ReactNode {
   const dateText = formatDate(attendance.date);
@@ -124,7 +122,7 @@ export function AttendanceList({ attendance }: { attendance: Attendance }): Reac
             {unaskedCount > 0 && actions.canSendRequests && (
               <SendRequestsCard unaskedCount={unaskedCount} actions={actions} />
             )}
-            {(entries.length >= MIN_SEARCHABLE_ENTRY_COUNT || searchText !== '') && (
+            {(entries.length >= MIN_SEARCHABLE_MEMBER_COUNT || searchText !== '') && (
               <SearchField
                 placeholder="Name, role or crew"
                 value={searchText}

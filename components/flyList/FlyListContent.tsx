@@ -11,7 +11,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCardItem } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryFallback } from '@/components/ui/QueryContent';
+import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { matchesMemberSearch, MIN_SEARCHABLE_MEMBER_COUNT } from '@/domain/memberSearch';
 import { formatQuarterMonths, getGridPath } from '@/domain/quarter';
 import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
@@ -31,10 +33,21 @@ type Section = (typeof SECTIONS)[number];
 function EmptyFlyList({
   flyList,
   section,
+  isSearching,
 }: {
   flyList: FlyList;
   section: Section | null;
+  isSearching: boolean;
 }): ReactNode {
+  if (isSearching) {
+    return (
+      <EmptyState
+        icon="magnify"
+        title="Nobody matches"
+        message="Clear the search to see everyone, or pick another day."
+      />
+    );
+  }
   if (flyList.isPublished) {
     return (
       <EmptyState
@@ -68,11 +81,13 @@ interface FlyListContentProps {
 export function FlyListContent({ query, date, onDateChange }: FlyListContentProps): ReactNode {
   const contentStyle = useContentStyle();
   const [selectedSection, setSelectedSection] = useState<Section | null>(null);
+  const [searchText, setSearchText] = useState('');
   const refreshControl = usePullToRefresh(query.refetch);
   const flyList = query.isPlaceholderData ? undefined : query.data;
-  const rows = (selectedSection ? [selectedSection] : SECTIONS).flatMap((section) =>
+  const sectionRows = (selectedSection ? [selectedSection] : SECTIONS).flatMap((section) =>
     (flyList?.[section.key] ?? []).map((member) => ({ section, member })),
   );
+  const rows = sectionRows.filter(({ member }) => matchesMemberSearch(member, searchText));
   return (
     <FlashList
       tabIndex={0}
@@ -80,6 +95,8 @@ export function FlyListContent({ query, date, onDateChange }: FlyListContentProp
       keyExtractor={({ section, member }) => section.key + member.memberId}
       contentContainerStyle={{ ...contentStyle, paddingBottom: 16 }}
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
       ListHeaderComponent={
         <View className="gap-3">
@@ -92,6 +109,13 @@ export function FlyListContent({ query, date, onDateChange }: FlyListContentProp
                 isSelected: section === selectedSection,
                 onPress: () => setSelectedSection(section === selectedSection ? null : section),
               }))}
+            />
+          )}
+          {(sectionRows.length >= MIN_SEARCHABLE_MEMBER_COUNT || searchText !== '') && (
+            <SearchField
+              placeholder="Name, role or crew"
+              value={searchText}
+              onChangeText={setSearchText}
             />
           )}
           {!flyList && <QueryFallback query={query} />}
@@ -114,7 +138,15 @@ export function FlyListContent({ query, date, onDateChange }: FlyListContentProp
           </ListCardItem>
         </>
       )}
-      ListEmptyComponent={flyList && <EmptyFlyList flyList={flyList} section={selectedSection} />}
+      ListEmptyComponent={
+        flyList && (
+          <EmptyFlyList
+            flyList={flyList}
+            section={selectedSection}
+            isSearching={sectionRows.length > 0}
+          />
+        )
+      }
     />
   );
 }

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { saveFile } from '@/services/files/saveFile';
 import { mockApi, setOnline } from '@/test/support/apiMock';
 import { createSite, TODAY } from '@/test/support/factories';
-import { pressButton, pressControl } from '@/test/support/interactions';
+import { fillField, pressButton, pressControl } from '@/test/support/interactions';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 import type { FlyList, FlyListMember } from '@/types/reports';
 
@@ -42,6 +42,16 @@ test('a counter filters the list', async () => {
   await openFlyList();
 
   await pressControl('checkbox', '1 Flying out');
+
+  expect(screen.getByText('Cody Ngata')).toBeOnTheScreen();
+  expect(screen.queryByText('Bree Walsh')).toBeNull();
+});
+
+test('search finds a member of a large list', async () => {
+  const onSite = Array.from({ length: 30 }, (_, index) => createPassenger(`Member ${index}`));
+  await openFlyList({ ...FLY_LIST, onSite });
+
+  await fillField('Search', 'cody');
 
   expect(screen.getByText('Cody Ngata')).toBeOnTheScreen();
   expect(screen.queryByText('Bree Walsh')).toBeNull();
