@@ -39,23 +39,30 @@ export function AbsenceReportContent({ report }: { report: AbsenceReport }): Rea
   const missedCount = countShifts(total, MISSED_SHIFT_SERIES);
   return (
     <>
-      <HeroPanel
-        overline="Shifts missed"
-        title={formatAbsenceRate(calculatePercent(missedCount, total.shiftCount))}
-        titleVariant="display"
-        caption={`${missedCount.toLocaleString('en-AU')} of ${formatCount(total.shiftCount, 'shift')} since ${formatDate(report.startDate, 'dayMonthYear')}`}
-      />
-      <CounterRow
-        counters={ABSENCE_SERIES.map((series) => ({
-          label: series.label,
-          value: formatAbsenceRate(calculateRate(total, [series])),
-          isSelected: series === selectedSeries,
-          onPress: () => setSelectedSeries(series === selectedSeries ? null : series),
-        }))}
-      />
-      <AppText variant="caption" color="secondary">
-        The charts show missed shifts. Tap a rate to chart it alone.
-      </AppText>
+      <Columns>
+        <Column>
+          <HeroPanel
+            overline="Shifts missed"
+            title={formatAbsenceRate(calculatePercent(missedCount, total.shiftCount))}
+            titleVariant="display"
+            caption={`${missedCount.toLocaleString('en-AU')} of ${formatCount(total.shiftCount, 'shift')} since ${formatDate(report.startDate, 'dayMonthYear')}`}
+          />
+        </Column>
+        <Column>
+          {' '}
+          <CounterRow
+            counters={ABSENCE_SERIES.map((series) => ({
+              label: series.label,
+              value: formatAbsenceRate(calculateRate(total, [series])),
+              isSelected: series === selectedSeries,
+              onPress: () => setSelectedSeries(series === selectedSeries ? null : series),
+            }))}
+          />
+          <AppText variant="caption" color="secondary">
+            Tap a rate to chart it alone.
+          </AppText>
+        </Column>
+      </Columns>
       <Columns>
         <Column>
           <RateCharts

@@ -53,11 +53,12 @@ function RateCard({
   );
   return (
     <ChartCard title={title} caption={caption} table={table}>
-      {children}
+      {highestRate > 0 && children}
       <View className="flex-row flex-wrap gap-x-3 px-3.5 pb-3">
-        {series.map(({ key, label, color }) => (
-          <LegendItem key={key} label={label} color={color} />
-        ))}
+        {highestRate > 0 &&
+          series.map(({ key, label, color }) => (
+            <LegendItem key={key} label={label} color={color} />
+          ))}
       </View>
     </ChartCard>
   );

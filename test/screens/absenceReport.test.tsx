@@ -49,6 +49,17 @@ test('leaves no-replies out of the missed shifts', async () => {
   expect(screen.getByText('3.5%')).toBeOnTheScreen();
 });
 
+test('draws no chart when no shift was missed', async () => {
+  await openReport({
+    byMonth: [createCounts('2027-03-01', {})],
+    bySwingDay: [createCounts('1', {})],
+    gapTotal: { key: 'total', gapCount: 0, filledCount: 0, medianFillMinutes: null },
+  });
+
+  expect(await screen.findAllByText('None in this period')).toHaveLength(2);
+  expect(screen.queryByTestId('bar-chart')).not.toBeOnTheScreen();
+});
+
 test('ranks crews by the selected rate', async () => {
   await openReport();
   expect(await screen.findByText('Highest: A crew, 5.0%')).toBeOnTheScreen();

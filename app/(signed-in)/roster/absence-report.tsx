@@ -19,6 +19,7 @@ export default function AbsenceReportRoute(): ReactNode {
       toolbar={
         <SegmentedControl
           label="Period"
+          className="max-w-md"
           options={PERIOD_OPTIONS}
           value={monthCount}
           onChange={setMonthCount}
