@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { Banner } from '@/components/ui/Banner';
+import { PreviewRow } from '@/components/imports/PreviewRow';
 import { Button } from '@/components/ui/Button';
 import { CounterRow } from '@/components/ui/CounterRow';
 import { HeroPanel } from '@/components/ui/HeroPanel';
 import { Icon } from '@/components/ui/Icon';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { FinishedImport } from '@/hooks/imports/useImportCommit';
 import { navigateToTab } from '@/services/navigation';
 import type { ImportRow } from '@/types/imports';
@@ -16,38 +19,48 @@ interface ImportSummaryProps extends FinishedImport {
   onClose: () => void;
 }
 
-function describeSkippedRows(rows: ImportRow[]): string {
-  const rowNumbers = rows.slice(0, MAX_LISTED_ROW_COUNT).map(({ rowNumber }) => rowNumber);
-  const unlistedCount = rows.length - rowNumbers.length;
-  const suffix = unlistedCount > 0 ? ` and ${formatCount(unlistedCount, 'other')}` : '';
-  return `Rows to fix and import again: ${rowNumbers.join(', ')}${suffix}.`;
+function describeNextStep(importedCount: number, rosteredCount: number): string {
+  if (rosteredCount === 0) return 'Next, set their swings on the roster grid.';
+  if (rosteredCount < importedCount) return 'Next, check the roster grid and set the other swings.';
+  return 'Their swings are in the draft roster. Check it, then publish.';
+}
+
+function SkippedRowList({ rows }: { rows: ImportRow[] }): ReactNode {
+  const unlistedCount = rows.length - MAX_LISTED_ROW_COUNT;
+  return (
+    <>
+      <SectionHeader title="Fix these and import again" />
+      <ListCard>
+        {rows.slice(0, MAX_LISTED_ROW_COUNT).map((row) => (
+          <PreviewRow key={row.rowNumber} row={row} />
+        ))}
+        {unlistedCount > 0 && (
+          <ListRow icon="dots-horizontal" title={formatCount(unlistedCount, 'more row')} />
+        )}
+      </ListCard>
+    </>
+  );
 }
 
 export function ImportSummary({ result, skippedRows, onClose }: ImportSummaryProps): ReactNode {
   const { addedCount, updatedCount, rosteredCount, skippedCount } = result;
+  const importedCount = addedCount + updatedCount;
   return (
     <>
       <HeroPanel
         overline="Import finished"
-        title={`${formatCount(addedCount + updatedCount, 'person', 'people')} imported`}
-        caption={
-          rosteredCount > 0
-            ? 'Their swings are in the draft roster. Check it, then publish.'
-            : 'Next, set their swings on the roster grid.'
-        }
+        title={`${formatCount(importedCount, 'person', 'people')} imported`}
+        caption={describeNextStep(importedCount, rosteredCount)}
         trailing={<Icon name="check-circle" size={40} color="accent" />}
       />
       <CounterRow
         counters={[
           { label: 'Added', value: addedCount },
           { label: 'Updated', value: updatedCount },
-          { label: 'Given a swing', value: rosteredCount },
+          { label: 'Rostered', value: rosteredCount },
           { label: 'Skipped', value: skippedCount, color: skippedCount > 0 ? 'danger' : undefined },
         ]}
       />
-      {skippedRows.length > 0 && (
-        <Banner tone="warning" icon="alert-outline" message={describeSkippedRows(skippedRows)} />
-      )}
       <Button
         label="Open the roster grid"
         variant="accent"
@@ -59,6 +72,7 @@ export function ImportSummary({ result, skippedRows, onClose }: ImportSummaryPro
         onPress={() => navigateToTab('/roster/crew')}
       />
       <Button label="Import another file" variant="plain" onPress={onClose} />
+      {skippedRows.length > 0 && <SkippedRowList rows={skippedRows} />}
     </>
   );
 }

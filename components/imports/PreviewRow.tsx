@@ -4,8 +4,10 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
+import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import type { ImportRow } from '@/types/imports';
 import { formatDate } from '@/utils/formatDate';
+import { formatPhone } from '@/utils/formatPhone';
 
 const STATUS_BADGES = {
   new: { label: 'New', tone: 'success' },
@@ -20,12 +22,12 @@ export function getRowStatus(row: ImportRow): RowStatus {
   return row.isUpdate ? 'update' : 'new';
 }
 
-function listDetailLines(row: ImportRow): string[] {
+function listDetailLines(row: ImportRow, siteCountry: string): string[] {
   const heldTickets = Object.entries(row.heldTickets).map(([name, expiryDate]) =>
     expiryDate ? `${name} to ${formatDate(expiryDate, 'dayMonthYear')}` : name,
   );
   const lines = [
-    [row.phone, row.role, row.crewName],
+    [formatPhone(row.phone, siteCountry), row.role, row.crewName],
     [
       row.parentName && `Reports to ${row.parentName}`,
       row.firstDay && `${row.swingLabel} from ${formatDate(row.firstDay, 'dayMonthYear')}`,
@@ -39,6 +41,7 @@ function listDetailLines(row: ImportRow): string[] {
 }
 
 export function PreviewRow({ row }: { row: ImportRow }): ReactNode {
+  const { country } = useCurrentSite();
   const status = getRowStatus(row);
   return (
     <View
@@ -63,7 +66,7 @@ export function PreviewRow({ row }: { row: ImportRow }): ReactNode {
           <Badge {...STATUS_BADGES[status]} />
         </View>
         <AppText variant="caption" color="secondary">
-          {listDetailLines(row).join('\n')}
+          {listDetailLines(row, country).join('\n')}
         </AppText>
         {status === 'error' && (
           <AppText variant="caption" weight="semibold" color="danger" className="pt-1">

@@ -43,6 +43,18 @@ test('acceptance 11: a bad phone is flagged and the other rows import after conf
   expect(members.map(({ name }) => name)).toEqual(['Amy', 'Cam']);
 });
 
+test("a finished import still shows each skipped row's error", async ({ page }) => {
+  await openImportScreen(page, []);
+  await uploadCsv(page, [HEADER, createLine('Amy'), createLine('Bob', '0412')]);
+  await clickButton(page, 'Preview rows');
+
+  await clickButton(page, 'Commit import');
+  await clickButton(page, 'Skip and import');
+
+  await expect(page.getByText('1 person imported')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Row 3' })).toContainText("“0412” isn't valid");
+});
+
 test('the preview outlasts the Paywall, and a purchase resumes the commit', async ({ page }) => {
   await openImportScreen(page, [], 'free');
   const lines = Array.from({ length: 11 }, (_, index) => createLine(`Member ${index}`));
