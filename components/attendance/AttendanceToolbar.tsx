@@ -55,7 +55,7 @@ export function AttendanceToolbar({ date, onDateChange }: AttendanceToolbarProps
         </View>
       </View>
       {isOnline && (
-        <Badge label={isLive ? '• Live' : 'Not live'} tone={isLive ? 'success' : 'neutral'} />
+        <Badge label={isLive ? 'Live' : 'Not live'} tone={isLive ? 'success' : 'neutral'} />
       )}
     </View>
   );

@@ -13,7 +13,7 @@ test('acceptance 8: a No reply changes the status live and opens a gap', async (
   await openApp(page, session, '/roster/attendance');
   await page.getByRole('button', { name: 'Send requests' }).click();
   await expect(page.getByRole('button', { name: /Bree Walsh.*Pending/i })).toBeVisible();
-  await expect(page.getByText('• Live')).toBeVisible();
+  await expect(page.getByText('Live', { exact: true })).toBeVisible();
 
   await replyInConsole(await openDevice(), rosteredMember, 'No');
 

@@ -98,7 +98,7 @@ test('the badge says Live only once the socket has connected', async () => {
 
   await acceptSocket();
 
-  expect(await screen.findByText('• Live')).toBeOnTheScreen();
+  expect(await screen.findByText('Live')).toBeOnTheScreen();
 });
 
 test('a realtime event shows the new status and its gap', async () => {
