@@ -31,12 +31,12 @@ export const STACK_SCREEN_OPTIONS = {
 
 export const NOTIFICATIONS_PATH = '/notifications';
 
-const ACCOUNT_DESTINATIONS: Destination[] = [
+export const ACCOUNT_DESTINATIONS: Destination[] = [
   {
     path: NOTIFICATIONS_PATH,
     label: 'Notifications',
     icon: 'bell-outline',
-    description: 'Roster changes, leave and gaps',
+    description: 'Roster, leave and gaps',
   },
   {
     path: '/settings',
@@ -103,9 +103,8 @@ export const DESTINATIONS: Record<Side, Destination[]> = {
       path: '/planner/home-together',
       label: 'Home together',
       icon: 'home-heart',
-      description: 'Days you and someone else are both home',
+      description: 'Days you are both home',
     },
-    ...ACCOUNT_DESTINATIONS,
   ],
   roster: [
     { path: '/roster/grid', label: 'Roster grid', tabLabel: 'Grid', icon: 'grid' },
@@ -145,7 +144,7 @@ export const DESTINATIONS: Record<Side, Destination[]> = {
       path: '/roster/versions',
       label: 'Versions',
       icon: 'history',
-      description: 'Open and compare published rosters',
+      description: 'Compare published rosters',
     },
     {
       path: '/roster/audit',
@@ -165,6 +164,5 @@ export const DESTINATIONS: Record<Side, Destination[]> = {
       icon: 'office-building-cog-outline',
       description: 'Limits, messages and plan',
     },
-    ...ACCOUNT_DESTINATIONS,
   ],
 };

@@ -1,5 +1,6 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,6 +9,8 @@ import { ThemeScope } from '@/components/ui/ThemeScope';
 import { DAY_CODE_STYLES } from '@/constants/dayCodes';
 import { getDayCodeRuns } from '@/domain/dayCodeRuns';
 
+// Under this height, a stacked mark and name would push Create an account out of view.
+const MIN_STACKED_HEIGHT = 740;
 const ILLUSTRATION_ROWS = [
   'DDDDDDDNNNNNNNTOOOOOODDDDDDD',
   'NNNNNNNTOOOOOODDDDDDDNNNNNNN',
@@ -16,16 +19,19 @@ const ILLUSTRATION_ROWS = [
 
 export function SignInHero(): ReactNode {
   const insets = useSafeAreaInsets();
+  const isShortWindow = useWindowDimensions().height < MIN_STACKED_HEIGHT;
   return (
     <View
       className="grow items-center justify-end border-b-4 border-accent bg-hero lg:flex-1 lg:justify-center lg:border-b-0 lg:border-r-4"
       style={{ paddingTop: insets.top }}
     >
       <View className="w-full max-w-[440px] p-6">
-        <BrandMark size={56} />
-        <AppText role="heading" variant="display" color="on-hero" className="pt-4">
-          Flyday
-        </AppText>
+        <View className={clsx('gap-4', isShortWindow && 'flex-row items-center pb-2')}>
+          <BrandMark size={isShortWindow ? 44 : 56} />
+          <AppText role="heading" variant="display" color="on-hero">
+            Flyday
+          </AppText>
+        </View>
         <AppText variant="heading" weight="regular" color="hero-secondary">
           {"Know when you're home.\nKnow who's on site."}
         </AppText>

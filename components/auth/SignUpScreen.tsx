@@ -15,8 +15,10 @@ export function SignUpScreen(screenProps: ScreenProps): ReactNode {
           <SignInHero />
         </View>
       )}
-      <View className="flex-1 lg:pt-40">
-        <Screen {...screenProps} />
+      <View className="flex-1 items-center">
+        <View className="w-full flex-1 lg:max-w-[480px] lg:pt-40">
+          <Screen {...screenProps} />
+        </View>
       </View>
     </View>
   );

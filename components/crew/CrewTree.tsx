@@ -9,11 +9,13 @@ import { RenameCrewSheet } from '@/components/crew/RenameCrewSheet';
 import { SiteSummary } from '@/components/crew/SiteSummary';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCardItem } from '@/components/ui/ListCard';
+import { SidePanelLayout } from '@/components/ui/SidePanelLayout';
 import { buildCrewTree, type CrewTreeRow, getLinkStatus, type LinkStatus } from '@/domain/crewTree';
 import { matchesMemberSearch } from '@/domain/memberSearch';
 import { useCanManageSite } from '@/hooks/sites/useCanManageSite';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useContentStyle } from '@/hooks/ui/useContentStyle';
+import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 import { useListScrollReset } from '@/hooks/ui/useListScrollReset';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { invalidateSiteQueries } from '@/services/api/queryClient';
@@ -28,6 +30,7 @@ interface CrewTreeProps {
 export function CrewTree({ memberList, searchText }: CrewTreeProps): ReactNode {
   const contentStyle = useContentStyle();
   const { members } = memberList;
+  const isWide = useIsWideLayout();
   const site = useCurrentSite();
   const canManageSite = useCanManageSite();
   const listRef = useListScrollReset<CrewTreeRow>(searchText);
@@ -63,44 +66,50 @@ export function CrewTree({ memberList, searchText }: CrewTreeProps): ReactNode {
     );
   }
 
-  const header = (
-    <View style={contentStyle}>
+  const summary = (
+    <>
       <SiteSummary members={members} statusFilter={statusFilter} onFilterChange={setStatusFilter} />
       {site.accessLevel === 'superintendent' && <BulkCrewActions />}
-    </View>
+    </>
+  );
+
+  const list = (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.kind}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      contentContainerStyle={{ paddingBottom: 16 }}
+      ListHeaderComponent={
+        isSearching || isWide ? null : <View style={contentStyle}>{summary}</View>
+      }
+      ListEmptyComponent={
+        <View style={contentStyle}>
+          <EmptyState
+            icon="account-search-outline"
+            title="Nobody found"
+            message={
+              isSearching
+                ? 'Try another name, role, crew or mobile.'
+                : 'Tap the counter again to see everyone.'
+            }
+          />
+        </View>
+      }
+      renderItem={({ item, index }) => (
+        <View style={contentStyle}>
+          <ListCardItem isLast={index === rows.length - 1}>{renderRow(item)}</ListCardItem>
+        </View>
+      )}
+    />
   );
 
   return (
     <>
-      <FlashList
-        ref={listRef}
-        data={rows}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.kind}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={refreshControl}
-        contentContainerStyle={{ paddingBottom: 16 }}
-        ListHeaderComponent={isSearching ? null : header}
-        ListEmptyComponent={
-          <View style={contentStyle}>
-            <EmptyState
-              icon="account-search-outline"
-              title="Nobody found"
-              message={
-                isSearching
-                  ? 'Try another name, role, crew or mobile.'
-                  : 'Tap the counter again to see everyone.'
-              }
-            />
-          </View>
-        }
-        renderItem={({ item, index }) => (
-          <View style={contentStyle}>
-            <ListCardItem isLast={index === rows.length - 1}>{renderRow(item)}</ListCardItem>
-          </View>
-        )}
-      />
+      {isWide ? <SidePanelLayout panel={summary}>{list}</SidePanelLayout> : list}
       {renamedCrewName !== null && (
         <RenameCrewSheet crewName={renamedCrewName} onClose={() => setRenamedCrewName(null)} />
       )}

@@ -36,7 +36,7 @@ export function CrewRow({
         onPress={onPress}
       >
         <Icon name={isCollapsed ? 'chevron-right' : 'chevron-down'} size={20} color="secondary" />
-        <AppText variant="overline" numberOfLines={1} className="shrink">
+        <AppText variant="overline" numberOfLines={2} className="shrink">
           {crewName}
         </AppText>
         <AppText variant="overline" color="secondary" className="shrink-0">
@@ -75,7 +75,7 @@ export function MemberRow({ member, depth, onPress }: MemberRowProps): ReactNode
       ))}
       <Avatar name={member.name} />
       <View className="flex-1 py-2.5">
-        <AppText weight="semibold" numberOfLines={2}>
+        <AppText weight="semibold" numberOfLines={3}>
           {member.name}
         </AppText>
         <AppText variant="caption" color="secondary" numberOfLines={2}>

@@ -15,7 +15,8 @@ import type { CrewTicketMatrix, CrewTicketRow, TicketType } from '@/types/sites'
 
 const PHONE_WIDTHS = { nameColumnWidth: 120, minColumnWidth: 76 };
 const WIDE_WIDTHS = { nameColumnWidth: 220, minColumnWidth: 104 };
-const HEADING_CLASS_NAME = 'flex-1 items-center justify-center border-l border-border px-1 py-1.5';
+const HEADING_CLASS_NAME =
+  'flex-1 items-center justify-center border-l border-border px-1.5 py-1.5';
 
 function ColumnHeading({ name, onPress }: { name: string; onPress?: () => void }): ReactNode {
   const text = (

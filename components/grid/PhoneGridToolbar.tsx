@@ -16,7 +16,7 @@ function StatusText({ roster }: { roster: Roster }): ReactNode {
   const { title, caption } = getRosterStatus(roster, useSaveStatus());
   return (
     <>
-      <GridText variant="body" weight="bold">
+      <GridText variant="body" weight="bold" adjustsFontSizeToFit>
         {title}
       </GridText>
       <GridText color="secondary" numberOfLines={2}>

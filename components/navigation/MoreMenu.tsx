@@ -5,10 +5,15 @@ import { UnreadBadge } from '@/components/navigation/UnreadBadge';
 import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { DESTINATIONS, NOTIFICATIONS_PATH, type Side } from '@/constants/navigation';
+import {
+  ACCOUNT_DESTINATIONS,
+  type Destination,
+  DESTINATIONS,
+  NOTIFICATIONS_PATH,
+  type Side,
+} from '@/constants/navigation';
 
-export function MoreMenu({ side }: { side: Side }): ReactNode {
-  const destinations = DESTINATIONS[side].filter((destination) => !destination.tabLabel);
+function DestinationList({ destinations }: { destinations: Destination[] }): ReactNode {
   return (
     <ListCard>
       {destinations.map(({ path, label, description, icon }) => (
@@ -27,5 +32,15 @@ export function MoreMenu({ side }: { side: Side }): ReactNode {
         />
       ))}
     </ListCard>
+  );
+}
+
+/** The account's list is first, so that the tab's unread count leads to a visible row. */
+export function MoreMenu({ side }: { side: Side }): ReactNode {
+  return (
+    <>
+      <DestinationList destinations={ACCOUNT_DESTINATIONS} />
+      <DestinationList destinations={DESTINATIONS[side].filter(({ tabLabel }) => !tabLabel)} />
+    </>
   );
 }

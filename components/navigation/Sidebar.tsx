@@ -11,7 +11,8 @@ import { BrandMark } from '@/components/ui/BrandMark';
 import { Icon } from '@/components/ui/Icon';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { Touchable } from '@/components/ui/Touchable';
-import { DESTINATIONS, NOTIFICATIONS_PATH } from '@/constants/navigation';
+import { ACCOUNT_DESTINATIONS, DESTINATIONS, NOTIFICATIONS_PATH } from '@/constants/navigation';
+import { useSitesQuery } from '@/hooks/sites/useSitesQuery';
 import { useCurrentSide } from '@/hooks/ui/useCurrentSide';
 import { confirmLeave } from '@/store/leaveGuard';
 
@@ -23,6 +24,9 @@ export function Sidebar(): ReactNode {
   const side = useCurrentSide();
   const pathname = usePathname();
   const insets = useSafeAreaInsets();
+  const sites = useSitesQuery(side === 'roster').data?.sites;
+  // Without a site, every roster destination redirects to Create site.
+  const sideDestinations = side === 'roster' && sites?.length === 0 ? [] : DESTINATIONS[side];
   return (
     <View
       role="navigation"
@@ -39,29 +43,35 @@ export function Sidebar(): ReactNode {
         <SideSwitch side={side} />
       </ThemeScope>
       <ScrollView>
-        {DESTINATIONS[side].map(({ path, childPath = path, label, icon }) => {
-          const isActive = [path, childPath].some((prefix) =>
-            `${pathname}/`.startsWith(`${prefix}/`),
-          );
-          const color = isActive ? 'on-hero' : 'hero-secondary';
-          return (
-            <Touchable
-              key={path}
-              aria-current={isActive ? 'page' : undefined}
-              className={clsx(
-                'min-h-11 flex-row items-center gap-2.5 border-l-4 px-4',
-                isActive ? 'border-accent bg-hero-muted' : 'border-transparent',
-              )}
-              onPress={() => openDestination(path)}
-            >
-              <Icon name={icon} size={20} color={color} />
-              <AppText weight={isActive ? 'semibold' : 'regular'} color={color} className="flex-1">
-                {label}
-              </AppText>
-              {path === NOTIFICATIONS_PATH && <UnreadBadge />}
-            </Touchable>
-          );
-        })}
+        {[...sideDestinations, ...ACCOUNT_DESTINATIONS].map(
+          ({ path, childPath = path, label, icon }) => {
+            const isActive = [path, childPath].some((prefix) =>
+              `${pathname}/`.startsWith(`${prefix}/`),
+            );
+            const color = isActive ? 'on-hero' : 'hero-secondary';
+            return (
+              <Touchable
+                key={path}
+                aria-current={isActive ? 'page' : undefined}
+                className={clsx(
+                  'min-h-11 flex-row items-center gap-2.5 border-l-4 px-4',
+                  isActive ? 'border-accent bg-hero-muted' : 'border-transparent',
+                )}
+                onPress={() => openDestination(path)}
+              >
+                <Icon name={icon} size={20} color={color} />
+                <AppText
+                  weight={isActive ? 'semibold' : 'regular'}
+                  color={color}
+                  className="flex-1"
+                >
+                  {label}
+                </AppText>
+                {path === NOTIFICATIONS_PATH && <UnreadBadge />}
+              </Touchable>
+            );
+          },
+        )}
       </ScrollView>
     </View>
   );

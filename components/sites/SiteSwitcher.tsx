@@ -65,7 +65,7 @@ export const SiteSwitcher = memo(function SiteSwitcher(): ReactNode {
       <Touchable
         aria-label={`${site.name}, switch site`}
         hitSlop={10}
-        className="z-10 -mx-1.5 -my-1 max-w-full flex-row items-center self-start py-1 pl-1.5 web:after:absolute web:after:-inset-2.5"
+        className="-left-1.5 z-10 -my-1 max-w-full flex-row items-center self-start py-1 pl-1.5 web:after:absolute web:after:-inset-2.5"
         onPress={() => setIsOpen(true)}
       >
         <AppText variant="overline" color="secondary" numberOfLines={1} className="shrink">

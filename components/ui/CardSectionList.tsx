@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ListCardItem } from '@/components/ui/ListCard';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SidePanelLayout } from '@/components/ui/SidePanelLayout';
 import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
@@ -92,19 +93,13 @@ export function CardSectionList({
     />
   );
   if (!isSplit) return list;
-  return (
-    <View className="flex-1 flex-row" style={contentStyle}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        className="w-5/12 flex-none"
-        contentContainerClassName="pb-4"
-      >
-        <View className="min-h-12 justify-center">
-          <SectionHeader title="At a glance" />
-        </View>
-        <View className="gap-3">{header}</View>
-      </ScrollView>
-      <View className="-mr-4 flex-1">{list}</View>
-    </View>
+  const panel = (
+    <>
+      <View className="min-h-12 justify-center">
+        <SectionHeader title="At a glance" />
+      </View>
+      <View className="gap-3">{header}</View>
+    </>
   );
+  return <SidePanelLayout panel={panel}>{list}</SidePanelLayout>;
 }

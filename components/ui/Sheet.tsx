@@ -79,7 +79,7 @@ export function Sheet({
                   {overline}
                 </AppText>
               ) : null}
-              <AppText role="heading" variant="title" numberOfLines={2}>
+              <AppText role="heading" variant="title" numberOfLines={3}>
                 {title}
               </AppText>
             </View>

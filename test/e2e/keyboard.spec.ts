@@ -61,6 +61,16 @@ test('Tab shows a focus ring', async ({ page }) => {
   await expect(page.locator(':focus')).toHaveCSS('outline', 'rgb(27, 110, 243) solid 2px');
 });
 
+test("the site switcher's focus ring ends above the title's letters", async ({ page }) => {
+  await openApp(page, await signInSeedUser('superintendent'), '/roster/crew');
+  const titleBox = await page.getByRole('heading', { name: 'Crew', exact: true }).boundingBox();
+
+  const switcherBox = await page.getByRole('button', { name: /switch site/ }).boundingBox();
+
+  const expectedLeading = 5;
+  expect(switcherBox!.y + switcherBox!.height).toBeLessThan(titleBox!.y + expectedLeading);
+});
+
 test('Escape closes a sheet and returns the focus to its button', async ({ page }) => {
   await openCalendar(page);
   const button = page.getByRole('button', { name: /Am I home on/ });

@@ -1,4 +1,4 @@
-import { openApp, signInSeedUser } from '@/test/e2e/support/accounts';
+import { createAccount, openApp, signInSeedUser } from '@/test/e2e/support/accounts';
 import { expect, test } from '@/test/e2e/support/fixtures';
 
 test.use({ viewport: { width: 1440, height: 900 } });
@@ -40,4 +40,13 @@ test('the sidebar keeps Pay current while Simulate is open', async ({ page }) =>
 
   const payButton = page.getByRole('navigation').getByRole('button', { name: 'Pay' });
   await expect(payButton).toHaveAttribute('aria-current', 'page');
+});
+
+test('the sidebar lists no roster screen for a user with no site', async ({ page }) => {
+  await openApp(page, await createAccount(), '/create-site');
+
+  await expect(page.getByRole('navigation').getByRole('button')).toHaveText([
+    /Notifications/,
+    /Settings/,
+  ]);
 });

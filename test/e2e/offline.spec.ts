@@ -1,6 +1,6 @@
 import type { BrowserContext } from '@playwright/test';
 
-import { DESTINATIONS } from '@/constants/navigation';
+import { ACCOUNT_DESTINATIONS, DESTINATIONS } from '@/constants/navigation';
 import { openApp } from '@/test/e2e/support/accounts';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { waitForServiceWorker } from '@/test/e2e/support/serviceWorker';
@@ -10,6 +10,7 @@ import { createPayProfileWrite } from '@/test/support/payRecords';
 const SIGNED_IN_CHUNK_PATTERN = /FullRouter/;
 const PLANNER_ROUTES = [
   ...DESTINATIONS.planner,
+  ...ACCOUNT_DESTINATIONS,
   { path: '/planner/more', label: 'More' },
   { path: '/planner/simulate', label: 'Simulate' },
   { path: '/planner/check-ins', label: 'Check-ins' },

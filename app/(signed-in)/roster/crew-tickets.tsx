@@ -53,6 +53,7 @@ export default function CrewTicketsRoute(): ReactNode {
         title="Crew tickets"
         backPath="/roster/more"
         trailing={hasCells && addButton}
+        hasColumns
         isFullWidth={hasCells}
         hasOwnScroll={hasCells}
       >

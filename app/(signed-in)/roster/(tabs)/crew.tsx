@@ -46,7 +46,7 @@ export default function CrewRoute(): ReactNode {
 
   return (
     <>
-      <RosterScreen title="Crew" toolbar={toolbar} hasOwnScroll={hasMembers}>
+      <RosterScreen title="Crew" toolbar={toolbar} hasColumns hasOwnScroll={hasMembers}>
         <QueryContent query={membersQuery}>
           {(memberList) =>
             hasMembers ? (
