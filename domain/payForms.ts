@@ -108,7 +108,10 @@ export function toPercentageText(fraction: number): string {
 }
 
 export function toTaxBracketValues(brackets: TaxBracket[]): PayFormValues['taxBrackets'] {
-  return brackets.map(({ from, rate }) => ({ from: String(from), rate: toPercentageText(rate) }));
+  return brackets.map(({ from, rate }) => ({
+    from: from.toLocaleString('en-AU'),
+    rate: toPercentageText(rate),
+  }));
 }
 
 export function toPayFormValues(profile: PayProfile): PayFormValues {

@@ -25,7 +25,7 @@ interface PayChartProps {
 export function PayChart({ months, monthIndex, onSelectMonth }: PayChartProps): ReactNode {
   const isWide = useIsWideLayout();
   const bars = months.map((month) => ({
-    label: formatDate(month.startDate, 'month')[0],
+    label: formatDate(month.startDate, 'month').slice(0, isWide ? 3 : 1),
     values: SERIES.map(({ key }) => month[key] / 100),
   }));
   return (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { NoWorkDaysBanner } from '@/components/pay/NoWorkDaysBanner';
 import { PayBreakdown } from '@/components/pay/PayBreakdown';
 import { PayChart } from '@/components/pay/PayChart';
 import { PayRatesSheet } from '@/components/pay/PayRatesSheet';
@@ -39,6 +40,7 @@ export function PayOverview({ profile }: { profile: PayProfile }): ReactNode {
     <>
       <TaxYearBanner profile={profile} />
       <UncountedLeaveBanner profile={profile} />
+      {forecast.onDayCount === 0 && <NoWorkDaysBanner taxYear={profile.taxYear} />}
       <HeroPanel
         overline="Estimated take-home"
         title={formatWholeDollars(forecast.year.net)}
@@ -47,19 +49,6 @@ export function PayOverview({ profile }: { profile: PayProfile }): ReactNode {
       />
       <Columns>
         <Column>
-          {forecast.year.gross > 0 && (
-            <PayChart
-              months={forecast.months}
-              monthIndex={monthIndex}
-              onSelectMonth={setMonthIndex}
-            />
-          )}
-          <PayBreakdown
-            profile={profile}
-            forecast={forecast}
-            month={monthIndex === null ? null : forecast.months[monthIndex]}
-            onShowYear={() => setMonthIndex(null)}
-          />
           <View className="flex-row gap-2.5">
             <Button
               label="Edit rates"
@@ -74,6 +63,19 @@ export function PayOverview({ profile }: { profile: PayProfile }): ReactNode {
               onPress={() => router.push('/planner/simulate')}
             />
           </View>
+          {forecast.year.gross > 0 && (
+            <PayChart
+              months={forecast.months}
+              monthIndex={monthIndex}
+              onSelectMonth={setMonthIndex}
+            />
+          )}
+          <PayBreakdown
+            profile={profile}
+            forecast={forecast}
+            month={monthIndex === null ? null : forecast.months[monthIndex]}
+            onShowYear={() => setMonthIndex(null)}
+          />
         </Column>
         <Column>
           <PayTable forecast={forecast} />

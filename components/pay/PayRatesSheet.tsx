@@ -81,7 +81,12 @@ export function PayRatesSheet({ profile, onClose }: PayRatesSheetProps): ReactNo
       )}
       <View className="flex-row gap-3">
         {basis === 'dayRate' && (
-          <FormTextField {...numberProps} name="dayRate" label="Day rate ($)" />
+          <FormTextField
+            {...numberProps}
+            name="dayRate"
+            label="Day rate ($)"
+            autoFocus={!profile}
+          />
         )}
         {basis !== 'salary' && (
           <FormTextField

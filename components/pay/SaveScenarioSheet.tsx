@@ -26,7 +26,8 @@ interface SaveScenarioSheetProps {
 
 export function SaveScenarioSheet({ changes, basis, onClose }: SaveScenarioSheetProps): ReactNode {
   const scenarios = usePlannerRecords('scenario');
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { name: '' } });
+  const changesText = formatScenarioChanges(changes, basis);
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { name: changesText } });
   const typedName = useWatch({ control: form.control, name: 'name' }).trim();
   const replacedId = Array.from(scenarios).find(([, { name }]) => name === typedName)?.[0];
   const { submitForm, isSubmitting } = useFormSubmit(form, async ({ name }) => {
@@ -37,7 +38,7 @@ export function SaveScenarioSheet({ changes, basis, onClose }: SaveScenarioSheet
 
   return (
     <Sheet
-      overline={formatScenarioChanges(changes, basis)}
+      overline={changesText}
       title="Name this scenario"
       onClose={onClose}
       hasUnsavedChanges={form.formState.isDirty}
@@ -55,6 +56,7 @@ export function SaveScenarioSheet({ changes, basis, onClose }: SaveScenarioSheet
         label="Name"
         placeholder="New contract"
         autoFocus
+        selectTextOnFocus
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />

@@ -35,12 +35,13 @@ export function SavedScenarioList({
       <ListCard>
         {sortedScenarios.map(([scenarioId, scenario]) => {
           const netDifference = calculateNetDifference(scenario);
+          const changesText = formatScenarioChanges(scenario, basis);
           return (
             <View key={scenarioId} className="flex-row items-center pr-1">
               <View className="flex-1">
                 <ListRow
                   title={scenario.name}
-                  subtitle={formatScenarioChanges(scenario, basis)}
+                  subtitle={changesText === scenario.name ? undefined : changesText}
                   trailing={
                     <AppText weight="bold" color={netDifference < 0 ? 'danger' : 'success'}>
                       {formatDollarDifference(netDifference)}

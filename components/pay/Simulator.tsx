@@ -9,6 +9,7 @@ import { ScenarioComparison } from '@/components/pay/ScenarioComparison';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FooterSummary } from '@/components/ui/FooterSummary';
+import { HeroPanel } from '@/components/ui/HeroPanel';
 import { Stepper } from '@/components/ui/Stepper';
 import { TextField } from '@/components/ui/TextField';
 import { PAY_BASIS_TEXT } from '@/constants/pay';
@@ -19,11 +20,12 @@ import {
   type ScenarioFormValues,
   toScenarioFormValues,
 } from '@/domain/payForms';
+import { roundForecast } from '@/domain/payRounding';
 import { usePayForecast } from '@/hooks/pay/usePayForecast';
 import { useSwingDayCount } from '@/hooks/pay/useSwingDayCount';
 import type { PayProfile } from '@/types/planner';
 import { formatCount } from '@/utils/formatCount';
-import { formatDollarDifference } from '@/utils/formatMoney';
+import { formatDollarDifference, formatWholeDollars } from '@/utils/formatMoney';
 import { formatPayRate, formatTaxYear } from '@/utils/formatPay';
 
 const EMPTY_VALUES: ScenarioFormValues = { rateDelta: '', extraSwings: 0, unpaidDays: '' };
@@ -41,13 +43,19 @@ export function Simulator({ profile }: { profile: PayProfile }): ReactNode {
   const schema = useMemo(() => createScenarioSchema(profile), [profile]);
 
   function forecastChanges(changes: ScenarioChanges): PayForecast {
-    return forecastScenario(profile, base.months, changes, swingDayCount);
+    return roundForecast(forecastScenario(profile, base.months, changes, swingDayCount));
   }
 
   const { data: changes, error } = schema.safeParse(values);
   const fieldErrors = error && z.flattenError(error).fieldErrors;
   const hasChanges = changes !== undefined && Object.values(changes).some((value) => value !== 0);
   const scenario = changes ? forecastChanges(changes) : base;
+
+  function describeResult(): string {
+    if (!changes) return 'Check your numbers';
+    if (!hasChanges) return 'No change yet';
+    return `${formatDollarDifference(scenario.year.net - base.year.net)} take-home`;
+  }
 
   return (
     <PlannerScreen
@@ -64,18 +72,20 @@ export function Simulator({ profile }: { profile: PayProfile }): ReactNode {
         />
       }
       footer={
-        <FooterSummary
-          title={
-            changes
-              ? `${formatDollarDifference(scenario.year.net - base.year.net)} take-home`
-              : 'Check your numbers'
-          }
-          caption="Your saved rates don't change"
-        >
+        <FooterSummary title={describeResult()} caption="Your saved rates don't change">
           <Button label="Save" disabled={!hasChanges} onPress={() => setIsSaveOpen(true)} />
         </FooterSummary>
       }
     >
+      <HeroPanel
+        overline="Take-home in this scenario"
+        title={formatWholeDollars(scenario.year.net)}
+        caption={
+          hasChanges
+            ? `${formatWholeDollars(base.year.net)} now`
+            : 'Change a number below to compare'
+        }
+      />
       <TextField
         label={`${PAY_BASIS_TEXT[profile.basis].rateLabel} change ($)`}
         hint={`Now ${formatPayRate(profile)}. Use a minus for a cut.`}

@@ -28,7 +28,7 @@ export function UncountedLeaveBanner({ profile }: { profile: PayProfile }): Reac
   return (
     <Banner
       tone="warning"
-      message={`This leaves out ${formatCount(dayCount, 'day')} of leave. Your swing shows which days are paid.`}
+      message={`${formatCount(dayCount, 'day')} of leave can't be counted without your swing.`}
       action={{ label: 'Add swing', onPress: () => router.push('/planner/swing') }}
     />
   );

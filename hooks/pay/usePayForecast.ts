@@ -2,11 +2,13 @@ import { useMemo } from 'react';
 
 import { replacesOnDay } from '@/domain/paidLeave';
 import { countWorkByMonth, forecastPay, type PayForecast } from '@/domain/payForecast';
+import { roundForecast } from '@/domain/payRounding';
 import { getTaxYearRange } from '@/domain/tax';
 import { useDayCodes, useSchedule } from '@/hooks/calendar/useSchedule';
 import { useFollowedMembership } from '@/hooks/memberships/useMemberships';
 import type { PayProfile } from '@/types/planner';
 
+/** Returns the forecast rounded to whole dollars. */
 export function usePayForecast(profile: PayProfile): PayForecast {
   const { startDate, endDate } = getTaxYearRange(profile.taxYear);
   const dayCodes = useDayCodes(startDate, endDate);
@@ -18,6 +20,6 @@ export function usePayForecast(profile: PayProfile): PayForecast {
       dayEntries: schedule.dayEntries,
       replacesOnDay: (date) => replacesOnDay(schedule, followedMembership, date) ?? false,
     });
-    return forecastPay(profile, workMonths);
+    return roundForecast(forecastPay(profile, workMonths));
   }, [profile, dayCodes, schedule, followedMembership]);
 }

@@ -41,7 +41,7 @@ describe('a week of leave in the site roster', () => {
 
     await renderApp('/planner/pay');
 
-    expect(await screen.findByText(/leaves out 7 days of leave/)).toBeOnTheScreen();
+    expect(await screen.findByText(/7 days of leave can't be counted/)).toBeOnTheScreen();
     expect(screen.queryByText(/of paid leave/)).toBeNull();
   });
 

@@ -65,6 +65,24 @@ describe('Pay', () => {
     ]);
   });
 
+  test('the rounded lines add up when tax ends in 50 cents', async () => {
+    await openPay({ dayRate: 950 });
+
+    expect(await screen.findByLabelText('Gross $173,850')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Income tax −$45,394')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Medicare levy −$3,477')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Take-home $124,979')).toBeOnTheScreen();
+  });
+
+  test('a rate without a swing leads to setting one', async () => {
+    await seedPlannerRecords([createPayProfileWrite()]);
+    const app = await renderApp('/planner/pay');
+
+    await pressButton('Set my swing');
+
+    expect(app.getPathname()).toBe('/planner/swing');
+  });
+
   test('the summary names the paid days that are not on site', async () => {
     await seedPlannerRecords([
       createDayEntryWrite('2026-07-01', { type: 'leave' }),
@@ -184,6 +202,16 @@ describe('Simulate', () => {
 
     expect([...getPlannerRecords('scenario').values()]).toEqual([SCENARIO]);
     expect(getSavedProfile()).toEqual(createPayProfile());
+  });
+
+  test('a scenario is named after its changes unless the user types a name', async () => {
+    await openPay({}, '/planner/simulate');
+
+    await fillField('Day rate change ($)', '100');
+    await pressButton('Save');
+    await pressButton('Save scenario');
+
+    expect(await screen.findByText('+$100 a day saved')).toBeOnTheScreen();
   });
 
   test('tapping a saved scenario loads it', async () => {

@@ -1,7 +1,12 @@
-import { openApp, signInSeedUser } from '@/test/e2e/support/accounts';
+import { getTaxYear } from '@/domain/tax';
+import { createAccount, openApp, signInSeedUser } from '@/test/e2e/support/accounts';
 import { expect, test } from '@/test/e2e/support/fixtures';
+import { createFollowingWorker } from '@/test/e2e/support/memberships';
+import { writePlannerRecords } from '@/test/e2e/support/plannerRecords';
+import { publishRoster } from '@/test/e2e/support/rosters';
 import { createWorker } from '@/test/e2e/support/worker';
 import { captureScreen } from '@/test/screenshots/support/captureScreen';
+import { createPayProfileWrite } from '@/test/support/payRecords';
 
 test('pay', async ({ page }) => {
   await openApp(page, await signInSeedUser('worker'), '/planner/pay');
@@ -17,6 +22,7 @@ test('pay', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Simulate' }).click();
   await page.getByRole('button', { name: /^Leading hand offer/ }).click();
+  await page.getByText('Take-home in this scenario').scrollIntoViewIfNeeded();
   await captureScreen(page, 'pay-simulate');
 
   await page.getByRole('button', { name: 'Save', exact: true }).click();
@@ -36,4 +42,23 @@ test('pay without a rate', async ({ page }) => {
   await page.getByRole('switch', { name: 'Use my own tax brackets' }).click();
   await page.getByRole('button', { name: 'Add a bracket' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'pay-rates-brackets');
+});
+
+test('pay without a swing', async ({ page }) => {
+  const session = await createAccount();
+  await writePlannerRecords(session, [createPayProfileWrite()]);
+  await openApp(page, session, '/planner/pay');
+  await expect(page.getByRole('button', { name: 'Set my swing' })).toBeVisible();
+  await captureScreen(page, 'pay-no-swing');
+});
+
+test('pay with site leave and no swing', async ({ page }) => {
+  const { ownerSession, workerSession, site, todayCell } = await createFollowingWorker();
+  await publishRoster(ownerSession, site.id, [{ ...todayCell, dayCodes: 'L' }]);
+  await writePlannerRecords(workerSession, [
+    createPayProfileWrite({ isLeavePaid: true, taxYear: getTaxYear(site.today) }),
+  ]);
+  await openApp(page, workerSession, '/planner/pay');
+  await expect(page.getByRole('button', { name: 'Add swing' })).toBeVisible();
+  await captureScreen(page, 'pay-uncounted-leave');
 });
