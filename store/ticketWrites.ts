@@ -26,3 +26,11 @@ export async function saveTicket(
     sharedWithSiteId: previous?.sharedWithSiteId ?? null,
   });
 }
+
+/** A null siteId makes the ticket private. */
+export function setTicketSite(
+  { ticketId, ticket }: WalletEntry,
+  siteId: string | null,
+): Promise<void> {
+  return savePlannerRecord('ticket', ticketId, { ...ticket, sharedWithSiteId: siteId });
+}

@@ -5,11 +5,11 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { listWalletEntries, type WalletEntry } from '@/domain/ticketWallet';
+import { listWalletEntries } from '@/domain/ticketWallet';
 import { usePlannerRecords } from '@/hooks/planner/usePlannerRecords';
 import { useToday } from '@/hooks/useToday';
 import { navigateToTab } from '@/services/navigation';
-import { savePlannerRecord } from '@/store/plannerWrites';
+import { setTicketSite } from '@/store/ticketWrites';
 import { showErrorToast } from '@/store/useOverlayStore';
 import type { Membership } from '@/types/memberships';
 import type { Ticket } from '@/types/planner';
@@ -25,11 +25,6 @@ export function TicketSharingList({ membership }: { membership: Membership }): R
     return isSharedElsewhere
       ? 'Shared with another site. Switching on moves it here.'
       : formatExpiry(expiryDate, today);
-  }
-
-  function setTicketShared({ ticketId, ticket }: WalletEntry, isShared: boolean): void {
-    const sharedWithSiteId = isShared ? siteId : null;
-    savePlannerRecord('ticket', ticketId, { ...ticket, sharedWithSiteId }).catch(showErrorToast);
   }
 
   return (
@@ -53,7 +48,9 @@ export function TicketSharingList({ membership }: { membership: Membership }): R
             title={entry.ticket.name}
             subtitle={describeTicket(entry.ticket)}
             value={entry.ticket.sharedWithSiteId === siteId}
-            onChange={(isShared) => setTicketShared(entry, isShared)}
+            onChange={(isShared) =>
+              setTicketSite(entry, isShared ? siteId : null).catch(showErrorToast)
+            }
           />
         ))}
       </ListCard>

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { RenewalAdvice } from '@/components/tickets/RenewalAdvice';
 import { StoredTicketPhoto } from '@/components/tickets/StoredTicketPhoto';
 import { TicketReminderList } from '@/components/tickets/TicketReminderList';
+import { TicketSharingCard } from '@/components/tickets/TicketSharingCard';
 import { TicketStatusBadge } from '@/components/tickets/TicketStatusBadge';
 import { copyText } from '@/components/ui/copyText';
 import { HeroPanel } from '@/components/ui/HeroPanel';
@@ -34,7 +34,7 @@ export function TicketDetails({
   today: CalendarDate;
 }): ReactNode {
   const { ticket, status } = entry;
-  const { name, number, issuer, issueDate, expiryDate, photoId, sharedWithSiteId } = ticket;
+  const { name, number, issuer, issueDate, expiryDate, photoId } = ticket;
   return (
     <>
       <HeroPanel
@@ -47,37 +47,34 @@ export function TicketDetails({
         <RenewalAdvice expiryDate={expiryDate} today={today} />
       ) : null}
       {photoId ? <StoredTicketPhoto photoId={photoId} ticketName={name} /> : null}
-      <ListCard>
-        {number ? (
-          <ListRow
-            icon="pound"
-            title={number}
-            subtitle="Number"
-            trailing={
-              <IconButton
-                icon="content-copy"
-                label="Copy number"
-                className="-my-1"
-                onPress={() => copyText(number, 'Number copied')}
-              />
-            }
-          />
-        ) : null}
-        {issuer ? <ListRow icon="domain" title={issuer} subtitle="Issuer" /> : null}
-        {issueDate ? (
-          <ListRow
-            icon="calendar-check-outline"
-            title={formatDate(issueDate, 'dayMonthYear')}
-            subtitle="Issued"
-          />
-        ) : null}
-        <ListRow
-          icon={sharedWithSiteId ? 'account-group-outline' : 'lock-outline'}
-          title={sharedWithSiteId ? 'Shared with your site' : 'Only you see this ticket'}
-          subtitle="Change this in My crew"
-          onPress={() => router.push('/planner/my-crew')}
-        />
-      </ListCard>
+      {number || issuer || issueDate ? (
+        <ListCard>
+          {number ? (
+            <ListRow
+              icon="pound"
+              title={number}
+              subtitle="Number"
+              trailing={
+                <IconButton
+                  icon="content-copy"
+                  label="Copy number"
+                  className="-my-1"
+                  onPress={() => copyText(number, 'Number copied')}
+                />
+              }
+            />
+          ) : null}
+          {issuer ? <ListRow icon="domain" title={issuer} subtitle="Issuer" /> : null}
+          {issueDate ? (
+            <ListRow
+              icon="calendar-check-outline"
+              title={formatDate(issueDate, 'dayMonthYear')}
+              subtitle="Issued"
+            />
+          ) : null}
+        </ListCard>
+      ) : null}
+      <TicketSharingCard entry={entry} />
       <TicketReminderList ticket={ticket} />
     </>
   );

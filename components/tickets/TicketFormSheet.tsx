@@ -24,6 +24,7 @@ import { useToday } from '@/hooks/useToday';
 import { saveTicket } from '@/store/ticketWrites';
 import { requestNotificationPermission } from '@/store/useNotificationPermissionStore';
 import { showToast } from '@/store/useOverlayStore';
+import type { CalendarDate } from '@/types/calendar';
 import { formatCount } from '@/utils/formatCount';
 import { formatDate } from '@/utils/formatDate';
 
@@ -47,15 +48,26 @@ export function TicketFormSheet({ entry, onClose }: TicketFormSheetProps): React
     control,
     name: ['name', 'issueDate', 'expiryDate', 'photoId', 'pickedPhotoUri'],
   });
-  const expirySuggestions = suggestExpiryDates(name, issueDate ?? today).filter(
-    (suggestion) => suggestion.expiryDate !== expiryDate,
-  );
+  const isRenewable =
+    entry !== undefined &&
+    entry.status !== 'valid' &&
+    issueDate === entry.ticket.issueDate &&
+    expiryDate === entry.ticket.expiryDate;
+  const expirySuggestions = suggestExpiryDates(
+    name,
+    isRenewable ? today : (issueDate ?? today),
+  ).filter((suggestion) => suggestion.expiryDate !== expiryDate);
   const { submitForm, isSubmitting } = useFormSubmit(form, async (values) => {
     await saveTicket(userId, values, entry);
     onClose();
     showToast({ message: `${values.name} saved` });
     if (values.expiryDate) await requestNotificationPermission();
   });
+
+  function applyExpirySuggestion(suggestedDate: CalendarDate): void {
+    setValue('expiryDate', suggestedDate, USER_EDIT);
+    if (isRenewable) setValue('issueDate', today, USER_EDIT);
+  }
 
   return (
     <Sheet
@@ -92,8 +104,8 @@ export function TicketFormSheet({ entry, onClose }: TicketFormSheetProps): React
           {expirySuggestions.map((suggestion) => (
             <Chip
               key={suggestion.yearCount}
-              label={`Usually ${formatCount(suggestion.yearCount, 'year')}: ${formatDate(suggestion.expiryDate, 'dayMonthYear')}`}
-              onPress={() => setValue('expiryDate', suggestion.expiryDate, USER_EDIT)}
+              label={`${isRenewable ? 'Renewed today,' : 'Usually'} ${formatCount(suggestion.yearCount, 'year')}: ${formatDate(suggestion.expiryDate, 'dayMonthYear')}`}
+              onPress={() => applyExpirySuggestion(suggestion.expiryDate)}
             />
           ))}
         </View>

@@ -19,7 +19,13 @@ const SECTIONS: { title: string; statuses: TicketStatus[] }[] = [
   { title: 'Valid', statuses: ['valid'] },
 ];
 
-export function TicketWallet({ tickets }: { tickets: ReadonlyMap<string, Ticket> }): ReactNode {
+interface TicketWalletProps {
+  tickets: ReadonlyMap<string, Ticket>;
+  /** Shown above the list, where neither a long wallet nor a toast can hide it. */
+  addButton: ReactNode;
+}
+
+export function TicketWallet({ tickets, addButton }: TicketWalletProps): ReactNode {
   const today = useToday();
   const areRemindersOn = usePreferences().notifications.ticket;
   const [statusFilter, setStatusFilter] = useState<TicketStatus | null>(null);
@@ -38,6 +44,7 @@ export function TicketWallet({ tickets }: { tickets: ReadonlyMap<string, Ticket>
   return (
     <>
       <CounterRow counters={counters} />
+      {addButton}
       {areRemindersOn && hasExpiringTicket && <NotificationPermissionBanner />}
       {visibleEntries.length === 0 && (
         <Banner

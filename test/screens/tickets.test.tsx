@@ -1,6 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { fillField, pickDate, pressButton, pressControl } from '@/test/support/interactions';
+import { mockMembership } from '@/test/support/membershipFactories';
 import { createPatternWrite } from '@/test/support/patterns';
 import { getPlannerRecords, seedPlannerRecords } from '@/test/support/plannerRecords';
 import { renderApp } from '@/test/support/renderApp';
@@ -77,6 +78,36 @@ test('suggestions fill the name and the usual expiry date', async () => {
   await pressButton('Save ticket');
 
   expect(await screen.findByText('Expires 4 May 2029')).toBeOnTheScreen();
+});
+
+test('one tap gives an expired common ticket its renewed dates', async () => {
+  await seedPlannerRecords([
+    createTicketWrite('cpr', { name: 'CPR', issueDate: '2026-02-01', expiryDate: '2027-02-01' }),
+  ]);
+  await renderApp('/planner/tickets/cpr');
+
+  await pressButton('Edit ticket');
+  await pressButton('Renewed today, 1 year: 9 Mar 2028');
+  await pressButton('Save ticket');
+  await screen.findByText('CPR saved');
+
+  expect(getPlannerRecords('ticket').get('cpr')).toMatchObject({
+    issueDate: '2027-03-09',
+    expiryDate: '2028-03-09',
+  });
+});
+
+test("a ticket is shared with the worker's site from its own screen", async () => {
+  mockMembership();
+  await openWallet('/planner/tickets/medical');
+
+  await fireEventAsync(
+    await screen.findByLabelText('Share with Red Hill Mine'),
+    'valueChange',
+    true,
+  );
+
+  expect(getPlannerRecords('ticket').get('medical')?.sharedWithSiteId).toBe('site-1');
 });
 
 test('a ticket needs a name', async () => {

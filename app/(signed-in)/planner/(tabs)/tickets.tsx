@@ -7,16 +7,12 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { usePlannerRecords } from '@/hooks/planner/usePlannerRecords';
 
-// A longer wallet would push the Add button off the screen, so it moves to the footer.
-const MAX_TICKET_COUNT_WITHOUT_FOOTER = 5;
-
 export default function TicketsRoute(): ReactNode {
   const tickets = usePlannerRecords('ticket');
   const [isFormOpen, setIsFormOpen] = useState(false);
-  const hasFooter = tickets.size > MAX_TICKET_COUNT_WITHOUT_FOOTER;
   const addButton = <Button label="Add ticket" icon="plus" onPress={() => setIsFormOpen(true)} />;
   return (
-    <PlannerScreen overline="Wallet" title="Tickets" footer={hasFooter && addButton}>
+    <PlannerScreen overline="Wallet" title="Tickets">
       {tickets.size === 0 ? (
         <EmptyState
           icon="card-account-details-outline"
@@ -26,10 +22,7 @@ export default function TicketsRoute(): ReactNode {
           {addButton}
         </EmptyState>
       ) : (
-        <>
-          <TicketWallet tickets={tickets} />
-          {!hasFooter && addButton}
-        </>
+        <TicketWallet tickets={tickets} addButton={addButton} />
       )}
       {isFormOpen && <TicketFormSheet onClose={() => setIsFormOpen(false)} />}
     </PlannerScreen>
