@@ -63,7 +63,7 @@ export function DayCell({
         </View>
       )}
       {holidayName ? (
-        <View className="absolute right-0 top-0">
+        <View className="absolute right-[3px] top-[3px]">
           <HolidayMarker color={foreground} />
         </View>
       ) : null}

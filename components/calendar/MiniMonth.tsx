@@ -8,9 +8,11 @@ import { useThemeColors } from '@/hooks/ui/useTheme';
 const COLUMN_COUNT = 7;
 const CELL_SIZE = 14;
 const CELL_OUTLINE = 'h13.5v12h-13.5z';
-const HOLIDAY_OUTLINE = 'm7.5 0h6v6z';
+const HOLIDAY_OUTLINE = 'm7.5 1h5v5z';
 const TODAY_OUTLINE = 'm3.75 6a3 3 0 1 0 6 0a3 3 0 1 0 -6 0z';
-const TICKET_OUTLINE = 'm1 8.5a2.5 2.5 0 1 0 5 0a2.5 2.5 0 1 0 -5 0z';
+const TICKET_OUTLINE = 'm1.5 8a2.5 2.5 0 1 0 5 0a2.5 2.5 0 1 0 -5 0z';
+// Keeps the ticket dot visible on a night shift's dark cell.
+const TICKET_RING_OUTLINE = 'm0.5 8a3.5 3.5 0 1 0 7 0a3.5 3.5 0 1 0 -7 0z';
 
 interface MiniMonthProps {
   days: CalendarDay[];
@@ -40,7 +42,10 @@ function buildPaths({
     appendPath(cellPaths, style.background, origin + CELL_OUTLINE);
     if (holidayName) appendPath(markerPaths, style.foreground, origin + HOLIDAY_OUTLINE);
     if (dayIndex === todayIndex) appendPath(markerPaths, style.foreground, origin + TODAY_OUTLINE);
-    if (hasTicketExpiry) appendPath(markerPaths, 'danger', origin + TICKET_OUTLINE);
+    if (hasTicketExpiry) {
+      appendPath(markerPaths, 'surface', origin + TICKET_RING_OUTLINE);
+      appendPath(markerPaths, 'danger', origin + TICKET_OUTLINE);
+    }
   });
   return [...cellPaths, ...markerPaths];
 }

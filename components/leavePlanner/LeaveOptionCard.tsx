@@ -51,7 +51,6 @@ export function LeaveOptionCard({ option }: { option: LeaveOption }): ReactNode 
             <AppText
               variant="caption"
               color="success"
-              numberOfLines={2}
             >{`Home for ${holidayNames.join(', ')}`}</AppText>
           )}
         </View>

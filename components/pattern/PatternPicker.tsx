@@ -110,7 +110,7 @@ export function PatternPicker({ value, onChange, children }: PatternPickerProps)
         />
       )}
       {children}
-      {!isCustom && (
+      {!isCustom && commonShiftMode && (
         <ShiftModeControl
           value={commonShiftMode}
           onChange={(shiftMode) => updateValue({ blocks: applyShiftMode(value.blocks, shiftMode) })}

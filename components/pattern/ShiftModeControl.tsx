@@ -10,7 +10,7 @@ const SHIFT_MODE_OPTIONS = (['days', 'nights', 'daysThenNights'] as const).map((
 }));
 
 interface ShiftModeControlProps {
-  value: PatternBlock['shiftMode'] | null;
+  value: PatternBlock['shiftMode'];
   onChange: (shiftMode: PatternBlock['shiftMode']) => void;
 }
 

@@ -14,7 +14,7 @@ interface LegendItemProps {
 export function LegendItem({ label, color = 'muted', marker }: LegendItemProps): ReactNode {
   return (
     <View className="flex-row items-center gap-1">
-      {marker ?? <View className={`h-3 w-3 bg-${color}`} />}
+      {marker ?? <View className={`h-3 w-3 border border-border bg-${color}`} />}
       <AppText variant="micro" color="secondary">
         {label}
       </AppText>

@@ -25,6 +25,15 @@ test('fills the calendar from a preset and a first day on shift', async () => {
   expect(screen.getByRole('button', { name: 'Thu 25 March, Off' })).toBeOnTheScreen();
 });
 
+test('offers no shift choice for a preset that mixes days and nights', async () => {
+  await renderApp('/planner/calendar');
+
+  await pressControl('radio', /^More/);
+  await pressControl('radio', /^8\/6-7\/7/);
+
+  expect(screen.queryByRole('radio', { name: 'Days then nights' })).toBeNull();
+});
+
 test('starts a first pattern on the last 1 July', async () => {
   await renderApp('/planner/calendar');
 

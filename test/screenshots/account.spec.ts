@@ -100,6 +100,18 @@ test('first sync, then an empty notification list', async ({ page }) => {
   await captureWithText(page, "You're all caught up", 'notifications-empty');
 });
 
+test('the password form without signal', async ({ page, context }) => {
+  await openApp(page, await createAccount(), '/settings');
+  await clickButton(page, /^Password/);
+  await expect(page.getByLabel('New password')).toBeVisible();
+  await context.setOffline(true);
+  await captureWithText(
+    page,
+    'You need signal to change your password',
+    'settings-password-offline',
+  );
+});
+
 test('a rejected edit', async ({ page }) => {
   const session = await createAccount();
   await writePlannerRecords(session, [createPatternWrite()]);

@@ -18,10 +18,10 @@ export default function WellnessRoute(): ReactNode {
       <Columns>
         <Column>
           <CheckInCard key={today} date={today} title="How are you today?" />
-          <SwingTrendCard today={today} />
+          <HabitList today={today} />
         </Column>
         <Column>
-          <HabitList today={today} />
+          <SwingTrendCard today={today} />
           <ListCard>
             <HelpLinesRow />
             <ListRow
