@@ -9,14 +9,13 @@ import { getRunBounds, type GridMetrics, MIN_LEGIBLE_CELL_WIDTH } from '@/domain
 /** Leaves room for the change mark above a bar and the warning mark below it. */
 export const BAR_MARGIN = 5;
 
-/** Draws a run as one view. Days off are blank, and days that are not rostered are a line. */
+/** Draws a run as one view. Days that are not rostered are a line. */
 export const DayCodeBar = memo(function DayCodeBar({
   dayCode,
   startIndex,
   length,
   metrics,
 }: DayCodeRun & { metrics: GridMetrics }): ReactNode {
-  if (dayCode === 'O') return null;
   const bounds = getRunBounds({ startIndex, length }, metrics);
   if (dayCode === '-') {
     return <View className="absolute top-[47%] h-0.5 bg-border" style={bounds} />;

@@ -40,7 +40,7 @@ export const DayLines = memo(function DayLines({
       {zoom === 'quarter' && todayIndex >= 0 && (
         <View
           testID="today-line"
-          className="absolute bottom-0 top-0 -ml-px w-0.5 bg-placeholder"
+          className="absolute bottom-0 top-0 w-px bg-placeholder"
           style={{ left: (todayIndex + 0.5) * cellWidth }}
         />
       )}

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { QueryFallback } from '@/components/ui/QueryContent';
 import type { ApiQuery } from '@/types/schemas';
 
-const SKELETON_ROW_COUNT = 16;
+const SKELETON_ROW_COUNT = 24;
 const SKELETON_CREW_SIZE = 4;
 
 function GridSkeleton(): ReactNode {

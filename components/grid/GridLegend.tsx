@@ -22,7 +22,7 @@ export function GridLegend(): ReactNode {
         marker={<View className="h-3 w-3 border-b-[3px] border-danger bg-muted" />}
       />
       <LegendItem label="Locked" marker={<Icon name="lock" size={12} />} />
-      <LegendItem label="Today" marker={<View className="h-3 w-0.5 bg-placeholder" />} />
+      <LegendItem label="Today" marker={<View className="h-3 w-px bg-placeholder" />} />
       <LegendItem
         label="Holiday"
         marker={<View className="mx-0.5 h-1.5 w-1.5 rotate-45 bg-placeholder" />}

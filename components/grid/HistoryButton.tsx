@@ -8,16 +8,18 @@ import { useCanRevert } from '@/hooks/grid/usePendingEdits';
 interface HistoryButtonProps {
   direction: HistoryDirection;
   commands: GridCommands;
+  /** Without an outline, the button is coloured for a hero panel. */
+  isOutlined?: boolean;
 }
 
-/** Undo or Redo, for a hero panel. */
-export function HistoryButton({ direction, commands }: HistoryButtonProps): ReactNode {
+export function HistoryButton({ direction, commands, isOutlined }: HistoryButtonProps): ReactNode {
   const canRevert = useCanRevert(direction);
   return (
     <IconButton
       icon={direction}
       label={direction === 'undo' ? 'Undo' : 'Redo'}
-      color="on-hero"
+      color={isOutlined ? 'foreground' : 'on-hero'}
+      isOutlined={isOutlined}
       disabled={!canRevert}
       onPress={() => commands.revertEdits(direction)}
     />

@@ -76,9 +76,11 @@ export const MemberCells = memo(function MemberCells({
 }: MemberCellsProps): ReactNode {
   const row = useEditedRow(savedRow);
   const runs = getDayCodeRuns(row.dayCodes);
-  // A run longer than a week and than the viewport is split, so that a letter stays in view.
+  // Days off are blank. A run longer than a week and than the viewport is split, so that a letter
+  // stays in view.
   const maxBarLength = Math.max(7, Math.floor(metrics.viewportWidth / metrics.cellWidth));
   const bars = runs
+    .filter((run) => run.dayCode !== 'O')
     .flatMap((run) => splitRun(run, maxBarLength))
     .filter(
       (bar) =>

@@ -35,6 +35,8 @@ export function VersionCard({ version, isLatest }: VersionCardProps): ReactNode 
         label="Open"
         aria-label={`Open version ${number}`}
         variant={isLatest ? 'accent' : 'secondary'}
+        // An accent button's bottom edge is invisible on the hero panel, so it would look shorter.
+        style={isLatest && { borderBottomWidth: 0 }}
         isCompact
         onPress={() => router.push(`/roster/versions/${id}`)}
       />

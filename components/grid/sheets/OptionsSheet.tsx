@@ -3,17 +3,17 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GridLegend } from '@/components/grid/GridLegend';
+import { HistoryButton } from '@/components/grid/HistoryButton';
 import { ZoomControl } from '@/components/grid/ZoomControl';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { QuarterStepper } from '@/components/versions/QuarterStepper';
 import { getQuarterStart } from '@/domain/quarter';
 import { useDiscardDraft } from '@/hooks/grid/useDiscardDraft';
-import { useCanRevert, useSaveStatus } from '@/hooks/grid/usePendingEdits';
+import { useSaveStatus } from '@/hooks/grid/usePendingEdits';
 import type { RosterWorkspace } from '@/hooks/grid/useRosterWorkspace';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
@@ -45,8 +45,6 @@ export function OptionsSheet({ workspace, children }: OptionsSheetProps): ReactN
   const isWide = useIsWideLayout();
   const discardDraft = useDiscardDraft(rosterKey, editor);
   const canDiscard = useSaveStatus() !== 'saved' || rosterQuery.data?.draft?.canDiscard;
-  const canUndo = useCanRevert('undo') && editor.canEdit;
-  const canRedo = useCanRevert('redo') && editor.canEdit;
 
   function showToday(): void {
     setQuarterParam(getQuarterStart(today));
@@ -62,24 +60,10 @@ export function OptionsSheet({ workspace, children }: OptionsSheetProps): ReactN
   return (
     <Sheet title="Roster options" onClose={closeSheets}>
       <QuarterStepper quarterStart={quarterStart} onChange={setQuarterParam} />
-      <View className="flex-row flex-wrap gap-2">
-        <ZoomControl view={view} className="grow basis-36" />
-        <Button
-          label="Undo"
-          icon="undo"
-          variant="secondary"
-          isCompact
-          disabled={!canUndo}
-          onPress={() => commands?.revertEdits('undo')}
-        />
-        <Button
-          label="Redo"
-          icon="redo"
-          variant="secondary"
-          isCompact
-          disabled={!canRedo}
-          onPress={() => commands?.revertEdits('redo')}
-        />
+      <View className="flex-row items-center gap-2">
+        <ZoomControl view={view} className="flex-1" />
+        {commands && <HistoryButton direction="undo" commands={commands} isOutlined />}
+        {commands && <HistoryButton direction="redo" commands={commands} isOutlined />}
       </View>
       {!isSuperintendent && (
         <Banner message="You can edit your own crew. A superintendent publishes the draft." />

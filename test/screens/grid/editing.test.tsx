@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -120,3 +120,16 @@ if (Platform.OS === 'android') {
     expect(screen.getByRole('tab', { name: 'Grid' })).toBeOnTheScreen();
   });
 }
+
+test("a lock in a wide screen's short row ends above the letter", async () => {
+  const overrides = [{ kind: 'leave' as const, startDate: '2027-01-01', endDate: '2027-01-01' }];
+  await renderGrid({ rows: [createRow('Bree', 'L', { overrides })] });
+  const phoneWindow = Dimensions.get('window');
+
+  await act(async () => Dimensions.set({ window: { ...phoneWindow, width: 1440 } }));
+  const lockStyle = screen.getByTestId('override-mark').props.style;
+  await act(async () => Dimensions.set({ window: phoneWindow }));
+
+  // The letter starts 10 px below the top of a 30 px row.
+  expect(lockStyle).toMatchObject({ top: 1, height: 9 });
+});
