@@ -10,7 +10,7 @@ from flyday.database import db
 from flyday.dependencies import get_dependencies, get_settings
 from flyday.exception_log import log_exception
 from flyday.interfaces import Email, PushNotification, PushSender
-from flyday.notifications.devices import list_devices
+from flyday.notifications.devices import has_scheduled_reminders, list_devices
 from flyday.notifications.models import Notification, PushDevice
 from flyday.planner.reading import get_preferences
 
@@ -58,7 +58,7 @@ def should_send(notification: Notification) -> bool:
 
 
 def is_scheduled_locally(notification: Notification, device: PushDevice) -> bool:
-    return notification.kind == "ticket" and device.schedules_local_reminders
+    return notification.kind == "ticket" and has_scheduled_reminders(device)
 
 
 def send_notification(notification: Notification) -> None:

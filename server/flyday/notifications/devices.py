@@ -1,13 +1,15 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 
 from flyday.auth.models import UserSession
+from flyday.auth.sessions import RENEWAL_INTERVAL, SESSION_LIFETIME
 from flyday.database import acquire_transaction_lock, db
 from flyday.dependencies import get_dependencies
 from flyday.errors import ApiError
 from flyday.notifications.models import PushDevice
 from flyday.notifications.schemas import PushDeviceRequest
+from flyday.planner.models import PlannerRecord
 
 
 def register_push_token(request: PushDeviceRequest) -> str | None:
@@ -46,3 +48,15 @@ def unregister_device(session_id: UUID) -> None:
 
 def list_devices(user_id: UUID) -> list[PushDevice]:
     return list(db.session.scalars(select(PushDevice).join(UserSession).filter_by(user_id=user_id)))
+
+
+def has_scheduled_reminders(device: PushDevice) -> bool:
+    """Return False if device has not been used since the user's tickets last changed."""
+    if not device.schedules_local_reminders:
+        return False
+    session = db.session.get_one(UserSession, device.session_id)
+    latest_possible_use_time = session.expires_at - SESSION_LIFETIME + RENEWAL_INTERVAL
+    last_change_time = db.session.scalar(
+        select(func.max(PlannerRecord.updated_at)).filter_by(user_id=session.user_id, kind="ticket")
+    )
+    return last_change_time is None or last_change_time <= latest_possible_use_time

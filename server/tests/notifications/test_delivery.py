@@ -204,3 +204,17 @@ def test_ticket_reminder_is_emailed_to_a_user_without_a_phone(user, fakes):
     deliver_due_notifications()
 
     assert len(fakes.email_sender.sent_emails) == 1
+
+
+@pytest.mark.usefixtures("without_push_sender")
+def test_ticket_reminder_is_emailed_if_the_phone_has_not_synced_the_ticket(
+    client, user, fakes, time_machine
+):
+    register_device(client)
+    time_machine.move_to(timedelta(hours=2))
+    create_planner_record(user, "ticket")
+    create_notification(user, "ticket")
+
+    deliver_due_notifications()
+
+    assert len(fakes.email_sender.sent_emails) == 1
