@@ -71,7 +71,12 @@ def close_revoked_sockets() -> None:
     close_sockets reaches another process through Redis, which loses the message during an outage.
     """
     manager = current_app.extensions["socketio"].server.manager
-    local_socket_ids = {socket_id for socket_id, _ in manager.get_participants("/", room=None)}
+    local_socket_ids = {
+        socket_id
+        for socket_id, _ in manager.get_participants("/", room=None)
+        # A socket that is still connecting has no row yet, and is only in its own room.
+        if len(manager.get_rooms(socket_id, "/")) > 1
+    }
     stored_socket_ids = db.session.scalars(
         select(SocketConnection.socket_id).where(SocketConnection.socket_id.in_(local_socket_ids))
     )

@@ -2,6 +2,7 @@ from unittest.mock import patch
 
 import pytest
 
+from flyday.auth.sessions import authenticate_token
 from flyday.clock import get_current_time
 from flyday.realtime import socketio
 from flyday.sites.sockets import close_revoked_sockets
@@ -115,6 +116,17 @@ def test_job_closes_socket_whose_disconnect_was_lost(client, connect_socket, cre
     close_revoked_sockets()
 
     assert not socket.is_connected()
+
+
+def test_job_keeps_socket_that_is_still_connecting(client, connect_socket, site):
+    def authenticate_after_job(token):
+        close_revoked_sockets()
+        return authenticate_token(token)
+
+    with patch("flyday.sites.sockets.authenticate_token", authenticate_after_job):
+        socket = connect_socket(client, site)
+
+    assert socket.is_connected()
 
 
 def test_job_keeps_socket_with_access(client, connect_socket, site):
