@@ -1,5 +1,5 @@
 import { createSpanMask } from '@/domain/grid/days';
-import { getRangeRows, type GridExtent } from '@/domain/grid/selection';
+import type { GridExtent } from '@/domain/grid/selection';
 import type { CellRange, DayCodeBlock, GridDay, RowEdit } from '@/types/grid';
 import type { RosterRow } from '@/types/rosters';
 import { groupItems } from '@/utils/groupItems';
@@ -32,23 +32,31 @@ function spliceEdit(rowDayCodes: string, { startIndex, dayCodes }: RowEdit): str
   return rowDayCodes.slice(0, startIndex) + dayCodes + rowDayCodes.slice(endIndex);
 }
 
-/** A row without an edit keeps its identity, so that the grid does not render it again. */
+/** Ignores the edits to other members. */
+export function getEditedDayCodes(row: RosterRow, edits: RowEdit[]): string {
+  return edits.filter((edit) => edit.memberId === row.memberId).reduce(spliceEdit, row.dayCodes);
+}
+
+/** If isPublished, keeps the codes against which the new ones are marked as changed. */
+export function replaceDayCodes(row: RosterRow, dayCodes: string, isPublished: boolean): RosterRow {
+  if (dayCodes === row.dayCodes) return row;
+  const publishedDayCodes = isPublished ? (row.publishedDayCodes ?? row.dayCodes) : null;
+  return { ...row, dayCodes, publishedDayCodes };
+}
+
+/** A row without an edit keeps its identity. */
 export function applyEdits(rows: RosterRow[], edits: RowEdit[], isPublished: boolean): RosterRow[] {
   if (edits.length === 0) return rows;
   const editsByMemberId = groupItems(edits, ({ memberId }) => memberId);
   return rows.map((row) => {
     const rowEdits = editsByMemberId.get(row.memberId);
-    if (!rowEdits) return row;
-    return {
-      ...row,
-      dayCodes: rowEdits.reduce(spliceEdit, row.dayCodes),
-      publishedDayCodes: isPublished ? (row.publishedDayCodes ?? row.dayCodes) : null,
-    };
+    return rowEdits ? replaceDayCodes(row, getEditedDayCodes(row, rowEdits), isPublished) : row;
   });
 }
 
-export function readBlock(rows: RosterRow[], range: CellRange): DayCodeBlock {
-  return getRangeRows(rows, range).map(({ dayCodes }) =>
+/** rangeRows are the rows of range only. */
+export function readBlock(rangeRows: RosterRow[], range: CellRange): DayCodeBlock {
+  return rangeRows.map(({ dayCodes }) =>
     dayCodes.slice(range.firstDayIndex, range.lastDayIndex + 1),
   );
 }
@@ -60,10 +68,13 @@ export interface Fill {
   sourceRange?: CellRange;
 }
 
-/** Returns the edits that repeat block across range. Cells under an override are skipped. */
-export function createFillEdits(rows: RosterRow[], days: GridDay[], fill: Fill): RowEdit[] {
+/**
+ * Returns the edits that repeat block across range. rangeRows are the rows of range only. Cells
+ * under an override are skipped.
+ */
+export function createFillEdits(rangeRows: RosterRow[], days: GridDay[], fill: Fill): RowEdit[] {
   const { block, range, sourceRange = range } = fill;
-  return getRangeRows(rows, range).flatMap((row, rowOffset) => {
+  return rangeRows.flatMap((row, rowOffset) => {
     // Before sourceRange a remainder is negative, and at() counts it from the end.
     const blockRowIndex = range.firstRowIndex + rowOffset - sourceRange.firstRowIndex;
     const blockRow = block.at(blockRowIndex % block.length)!;

@@ -1,7 +1,7 @@
 import { parseClipboardText } from '@/domain/grid/clipboard';
 import { createFillEdits, type Fill, getPasteRange, readBlock } from '@/domain/grid/edits';
 import type { HistoryDirection } from '@/domain/grid/history';
-import { createRangeSelection } from '@/domain/grid/selection';
+import { createRangeSelection, getRangeRows } from '@/domain/grid/selection';
 import type { GridView } from '@/hooks/grid/useGridView';
 import { applyPendingEdits } from '@/hooks/grid/usePendingEdits';
 import type { RosterEditor } from '@/hooks/grid/useRosterEditor';
@@ -25,12 +25,12 @@ export interface GridCommands {
 export function createGridCommands(view: GridView, editor: RosterEditor): GridCommands | null {
   const { visibleRows, days, selectedRange } = view;
 
-  function readRows(): RosterRow[] {
-    return applyPendingEdits(visibleRows, editor.editSource);
+  function readRows(range: CellRange): RosterRow[] {
+    return applyPendingEdits(getRangeRows(visibleRows, range), editor.editSource);
   }
 
   function submitFill(fill: Fill): void {
-    editor.submitEdits(createFillEdits(readRows(), days, fill));
+    editor.submitEdits(createFillEdits(readRows(fill.range), days, fill));
   }
 
   function fillSelection(dayCode: DayCode): void {
@@ -39,7 +39,7 @@ export function createGridCommands(view: GridView, editor: RosterEditor): GridCo
   }
 
   function repeatRange(sourceRange: CellRange, range: CellRange): void {
-    submitFill({ block: readBlock(readRows(), sourceRange), range, sourceRange });
+    submitFill({ block: readBlock(readRows(sourceRange), sourceRange), range, sourceRange });
   }
 
   function pasteText(text: string): void {

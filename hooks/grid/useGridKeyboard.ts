@@ -6,7 +6,7 @@ import { formatClipboardText } from '@/domain/grid/clipboard';
 import { findTodayIndex } from '@/domain/grid/days';
 import { readBlock } from '@/domain/grid/edits';
 import { getKeyCommand, type KeyCommand } from '@/domain/grid/keyboard';
-import { moveSelection, type SelectionMove } from '@/domain/grid/selection';
+import { getRangeRows, moveSelection, type SelectionMove } from '@/domain/grid/selection';
 import type { GridCommands } from '@/hooks/grid/gridCommands';
 import type { GridView } from '@/hooks/grid/useGridView';
 import { applyPendingEdits, PendingEditContext } from '@/hooks/grid/usePendingEdits';
@@ -58,7 +58,7 @@ export function useGridKeyboard(view: GridView, commands: GridCommands | null): 
   const handleCopy = useEffectEvent((event: ClipboardEvent) => {
     if (!selectedRange || !isGridEvent(event)) return;
     event.preventDefault();
-    const rows = applyPendingEdits(visibleRows, editSource);
+    const rows = applyPendingEdits(getRangeRows(visibleRows, selectedRange), editSource);
     const text = formatClipboardText(readBlock(rows, selectedRange));
     event.clipboardData?.setData('text/plain', text);
     if (event.type === 'cut') commands?.fillSelection('-');

@@ -2,9 +2,8 @@
 // through one of these hooks, so an edit renders that component and not the screen.
 import { createContext, use, useMemo } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
-import { applyEdits } from '@/domain/grid/edits';
+import { applyEdits, getEditedDayCodes, replaceDayCodes } from '@/domain/grid/edits';
 import type { HistoryDirection } from '@/domain/grid/history';
 import { describeCellChange, type SaveStatus, type SelectedCell } from '@/domain/grid/summaries';
 import { INITIAL_EDIT_STATE, type RosterEditState } from '@/store/rosterEditStore';
@@ -37,18 +36,15 @@ export function useEditedRows(savedRows: RosterRow[]): RosterRow[] {
 /** Renders the caller again only on an edit to savedRow. */
 export function useEditedRow(savedRow: RosterRow): RosterRow {
   const { store, isPublished } = use(PendingEditContext);
-  const edits = useStore(
-    store,
-    useShallow((state) => state.pendingEdits.filter((edit) => edit.memberId === savedRow.memberId)),
-  );
-  return applyEdits([savedRow], edits, isPublished)[0];
+  const dayCodes = useStore(store, (state) => getEditedDayCodes(savedRow, state.pendingEdits));
+  return replaceDayCodes(savedRow, dayCodes, isPublished);
 }
 
 export function useCellChangeText(cell: SelectedCell | undefined): string | undefined {
   const { store, isPublished } = use(PendingEditContext);
   return useStore(store, ({ pendingEdits }) => {
     if (!cell) return undefined;
-    const [row] = applyEdits([cell.row], pendingEdits, isPublished);
+    const row = replaceDayCodes(cell.row, getEditedDayCodes(cell.row, pendingEdits), isPublished);
     return describeCellChange({ ...cell, row });
   });
 }

@@ -16,7 +16,7 @@ test('a fill makes one edit for each row', () => {
 test('a fill that changes nothing makes no edit', () => {
   const range = createRange({ rows: [0, 0], days: [0, 1] });
 
-  expect(createFillEdits(rows, GRID_DAYS, { block: ['D'], range })).toEqual([]);
+  expect(createFillEdits([rows[0]], GRID_DAYS, { block: ['D'], range })).toEqual([]);
 });
 
 test('a fill skips the cells under an override', () => {
@@ -37,7 +37,7 @@ test('a block repeats in phase on both sides of its source', () => {
     sourceRange: createRange({ rows: [1, 1], days: [4, 6] }),
   };
 
-  expect(createFillEdits(rows, GRID_DAYS, fill)).toMatchObject([{ dayCodes: 'TDNTDNTD' }]);
+  expect(createFillEdits([rows[1]], GRID_DAYS, fill)).toMatchObject([{ dayCodes: 'TDNTDNTD' }]);
 });
 
 test('a later edit wins a cell', () => {
