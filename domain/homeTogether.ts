@@ -1,6 +1,5 @@
 import { addDays } from '@/domain/calendarDate';
-import { type DayCodeRange, getRangeDayCode, isHomeDay } from '@/domain/dayCodeRange';
-import { getDayCodeRuns } from '@/domain/dayCodeRuns';
+import { type DayCodeRange, getDayCodeRuns, getRangeDayCode, isHomeDay } from '@/domain/dayCodes';
 import type { CalendarDate } from '@/types/calendar';
 
 export interface SharedBreak {

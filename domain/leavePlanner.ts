@@ -1,6 +1,5 @@
 import { addDays, listDates } from '@/domain/calendarDate';
-import { countDayCodes, type DayCodeRange } from '@/domain/dayCodeRange';
-import { isOnDay } from '@/domain/dayCodeRuns';
+import { countDayCodes, type DayCodeRange, isOnDay } from '@/domain/dayCodes';
 import { buildDayEntryWrite, type EditableSchedule } from '@/domain/dayEdit';
 import { resolveDayCode } from '@/domain/schedule';
 import type { CalendarDate } from '@/types/calendar';

@@ -1,4 +1,4 @@
-import { isAbsenceDay, isOnDay } from '@/domain/dayCodeRuns';
+import { isAbsenceDay, isOnDay } from '@/domain/dayCodes';
 import { getPatternDayCode } from '@/domain/pattern';
 import { findActivePattern, resolveBaseDayCode, type Schedule } from '@/domain/schedule';
 import type { CalendarDate } from '@/types/calendar';

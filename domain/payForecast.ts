@@ -1,6 +1,6 @@
 /** The pay forecast. Amounts are whole cents, so that the months add up to the year exactly. */
 import { countDaysBetween, listDates } from '@/domain/calendarDate';
-import { isAbsenceDay, isOnDay } from '@/domain/dayCodeRuns';
+import { isAbsenceDay, isOnDay } from '@/domain/dayCodes';
 import {
   calculateIncomeTax,
   calculateLowIncomeOffset,

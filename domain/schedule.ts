@@ -1,5 +1,5 @@
 import { listDates } from '@/domain/calendarDate';
-import { type DayCodeRange, getRangeDayCode } from '@/domain/dayCodeRange';
+import { type DayCodeRange, getRangeDayCode } from '@/domain/dayCodes';
 import { getPatternDayCode, type PatternCycle } from '@/domain/pattern';
 import type { CalendarDate, DayCode } from '@/types/calendar';
 import type { DayEntry } from '@/types/planner';

@@ -1,5 +1,5 @@
 import { addDays, listDates } from '@/domain/calendarDate';
-import { type DayCodeRange, getRangeDayCode } from '@/domain/dayCodeRange';
+import { type DayCodeRange, getRangeDayCode } from '@/domain/dayCodes';
 import { buildDayEntryWrite, type EditableSchedule } from '@/domain/dayEdit';
 import { getEntryDayCode, type Schedule } from '@/domain/schedule';
 import type { CalendarDate } from '@/types/calendar';

@@ -9,7 +9,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { addDays } from '@/domain/calendarDate';
-import { isOnDay } from '@/domain/dayCodeRuns';
+import { isOnDay } from '@/domain/dayCodes';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import type { LeaveImpact } from '@/types/absences';
 import type { CalendarDate, DayCode } from '@/types/calendar';

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { BrandMark } from '@/components/ui/BrandMark';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { DAY_CODE_STYLES } from '@/constants/dayCodes';
-import { getDayCodeRuns } from '@/domain/dayCodeRuns';
+import { getDayCodeRuns } from '@/domain/dayCodes';
 
 // Under this height, a stacked mark and name would push Create an account out of view.
 const MIN_STACKED_HEIGHT = 740;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DAY_CODE_STYLES } from '@/constants/dayCodes';
-import { getDayCodeRuns } from '@/domain/dayCodeRuns';
+import { getDayCodeRuns } from '@/domain/dayCodes';
 
 /** A decorative bar with one segment for each run of dayCodes. */
 export function DayCodeStrip({ dayCodes }: { dayCodes: string }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { CounterRow } from '@/components/ui/CounterRow';
-import { countDayCodes } from '@/domain/dayCodeRange';
+import { countDayCodes } from '@/domain/dayCodes';
 import { useDayCodes } from '@/hooks/calendar/useSchedule';
 
 const DAY_CODES_BY_LABEL = { 'On site': 'DN', Off: 'O', Travel: 'T', Leave: 'L', Sick: 'S' };

@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 
 import { DAY_CODE_STYLES } from '@/constants/dayCodes';
 import { FONT_FAMILIES } from '@/constants/theme';
-import type { DayCodeRun } from '@/domain/dayCodeRuns';
+import type { DayCodeRun } from '@/domain/dayCodes';
 import { getRunBounds, type GridMetrics, MIN_LEGIBLE_CELL_WIDTH } from '@/domain/grid/metrics';
 
 /** Leaves room for the change mark above a bar and the warning mark below it. */

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { BAR_MARGIN, DayCodeBar } from '@/components/grid/DayCodeBar';
 import { Icon } from '@/components/ui/Icon';
-import { getDayCodeRuns } from '@/domain/dayCodeRuns';
+import { getDayCodeRuns } from '@/domain/dayCodes';
 import {
   createChangeMask,
   createSpanMask,

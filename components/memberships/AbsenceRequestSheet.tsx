@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { FooterSummary } from '@/components/ui/FooterSummary';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Sheet } from '@/components/ui/Sheet';
-import { countDayCodes } from '@/domain/dayCodeRange';
+import { countDayCodes } from '@/domain/dayCodes';
 import { resolveBaseDayCodes } from '@/domain/schedule';
 import { usePatterns } from '@/hooks/calendar/useSchedule';
 import { useAbsenceSender } from '@/hooks/memberships/useAbsenceSender';

@@ -12,7 +12,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { getRangeEndDate } from '@/domain/dayCodeRange';
+import { getRangeEndDate } from '@/domain/dayCodes';
 import { buildPastDayWrites } from '@/domain/siteRoster';
 import { useSchedule } from '@/hooks/calendar/useSchedule';
 import { useLeaveSiteMutation } from '@/hooks/memberships/useMembershipMutations';

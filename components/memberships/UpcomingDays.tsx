@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { DayCodeTile } from '@/components/ui/DayCodeTile';
 import { DAY_CODE_STYLES } from '@/constants/dayCodes';
 import { addDays } from '@/domain/calendarDate';
-import { type DayCodeRange, getRangeDayCode } from '@/domain/dayCodeRange';
+import { type DayCodeRange, getRangeDayCode } from '@/domain/dayCodes';
 import { useToday } from '@/hooks/useToday';
 import { formatDate } from '@/utils/formatDate';
 

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getYear } from '@/domain/calendarMonth';
-import { getRangeDayCode } from '@/domain/dayCodeRange';
+import { getRangeDayCode } from '@/domain/dayCodes';
 import type { PatternDraft } from '@/hooks/calendar/usePatternDraft';
 import { useToday } from '@/hooks/useToday';
 

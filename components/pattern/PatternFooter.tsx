@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { FooterSummary } from '@/components/ui/FooterSummary';
 import { getYear } from '@/domain/calendarMonth';
-import { countDayCodes, type DayCodeRange } from '@/domain/dayCodeRange';
+import { countDayCodes, type DayCodeRange } from '@/domain/dayCodes';
 import { showErrorToast } from '@/store/useOverlayStore';
 import { formatCount } from '@/utils/formatCount';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { listDates } from '@/domain/calendarDate';
-import { isAbsenceDay } from '@/domain/dayCodeRuns';
+import { isAbsenceDay } from '@/domain/dayCodes';
 import { replacesOnDay } from '@/domain/paidLeave';
 import { resolveDayCode } from '@/domain/schedule';
 import { getTaxYearRange } from '@/domain/tax';

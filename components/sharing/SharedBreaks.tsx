@@ -9,7 +9,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { addDays, countDaysBetween } from '@/domain/calendarDate';
-import { getRangeDayCode, getRangeEndDate, isHomeDay } from '@/domain/dayCodeRange';
+import { getRangeDayCode, getRangeEndDate, isHomeDay } from '@/domain/dayCodes';
 import { getHolidayName, listHolidayNames } from '@/domain/holidays';
 import { findSharedBreaks, type SharedBreak } from '@/domain/homeTogether';
 import { resolveDayCode } from '@/domain/schedule';

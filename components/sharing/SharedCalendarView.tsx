@@ -4,7 +4,7 @@ import { CalendarCard } from '@/components/calendar/CalendarCard';
 import { DAY_STYLES } from '@/components/calendar/calendarDay';
 import { CountdownHero } from '@/components/calendar/CountdownHero';
 import { HomeCheck } from '@/components/calendar/HomeCheck';
-import { getRangeDayCode, getRangeEndDate } from '@/domain/dayCodeRange';
+import { getRangeDayCode, getRangeEndDate } from '@/domain/dayCodes';
 import { useCalendarView } from '@/hooks/calendar/useCalendarView';
 import type { CalendarDate } from '@/types/calendar';
 import type { SharedCalendar } from '@/types/sharing';

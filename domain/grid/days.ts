@@ -1,6 +1,6 @@
 import { DAY_CODE_STYLES } from '@/constants/dayCodes';
 import { listDates } from '@/domain/calendarDate';
-import { type DayCodeRun, isOnDay } from '@/domain/dayCodeRuns';
+import { type DayCodeRun, isOnDay } from '@/domain/dayCodes';
 import { getHolidayName } from '@/domain/holidays';
 import { getQuarterEnd } from '@/domain/quarter';
 import type { CalendarDate } from '@/types/calendar';

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { MAX_NOTE_LENGTH } from '@/constants/limits';
 import { listDates } from '@/domain/calendarDate';
-import { getRangeDayCode } from '@/domain/dayCodeRange';
+import { getRangeDayCode } from '@/domain/dayCodes';
 import { buildDayEntryWrite } from '@/domain/dayEdit';
 import { createNumberSchema } from '@/domain/numberInput';
 import { resolveDayCode } from '@/domain/schedule';

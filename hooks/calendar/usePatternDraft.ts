@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { getYear } from '@/domain/calendarMonth';
-import type { DayCodeRange } from '@/domain/dayCodeRange';
+import type { DayCodeRange } from '@/domain/dayCodes';
 import {
   createPattern,
   DEFAULT_PATTERN_DEFINITION,

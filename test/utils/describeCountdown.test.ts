@@ -1,4 +1,4 @@
-import { getRangeDayCode } from '@/domain/dayCodeRange';
+import { getRangeDayCode } from '@/domain/dayCodes';
 import { getSwingStatus } from '@/domain/swingStatus';
 import { describeCountdown } from '@/utils/describeCountdown';
 

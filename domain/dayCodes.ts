@@ -21,6 +21,29 @@ export function countDayCodes(dayCodes: string, countedDayCodes: string): number
   return Array.from(dayCodes).filter((dayCode) => countedDayCodes.includes(dayCode)).length;
 }
 
+export interface DayCodeRun {
+  dayCode: DayCode;
+  startIndex: number;
+  length: number;
+}
+
+/** Splits dayCodes into runs of equal codes: "DDO" has the runs "DD" and "O". */
+export function getDayCodeRuns(dayCodes: string): DayCodeRun[] {
+  return Array.from(dayCodes.matchAll(/(.)\1*/g), (match) => ({
+    dayCode: match[1] as DayCode,
+    startIndex: match.index,
+    length: match[0].length,
+  }));
+}
+
+export function isOnDay(dayCode: string): boolean {
+  return dayCode === 'D' || dayCode === 'N';
+}
+
+export function isAbsenceDay(dayCode: string): boolean {
+  return dayCode === 'L' || dayCode === 'S';
+}
+
 export function isHomeDay(dayCode: string): boolean {
   return dayCode === 'O' || dayCode === 'L';
 }
