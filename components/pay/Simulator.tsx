@@ -23,6 +23,8 @@ import {
 import { roundForecast } from '@/domain/payRounding';
 import { usePayForecast } from '@/hooks/pay/usePayForecast';
 import { useSwingDayCount } from '@/hooks/pay/useSwingDayCount';
+import { usePlannerRecords } from '@/hooks/planner/usePlannerRecords';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import type { PayProfile } from '@/types/planner';
 import { formatCount } from '@/utils/formatCount';
 import { formatDollarDifference, formatWholeDollars } from '@/utils/formatMoney';
@@ -35,9 +37,18 @@ const SIGNED_KEYBOARD_TYPE = Platform.select({
   android: 'numeric',
 } as const);
 
+function isSameScenario(first: ScenarioChanges, second: ScenarioChanges): boolean {
+  return (
+    first.rateDelta === second.rateDelta &&
+    first.extraSwings === second.extraSwings &&
+    first.unpaidDays === second.unpaidDays
+  );
+}
+
 export function Simulator({ profile }: { profile: PayProfile }): ReactNode {
   const base = usePayForecast(profile);
   const swingDayCount = useSwingDayCount();
+  const savedScenarios = [...usePlannerRecords('scenario').values()];
   const [values, setValues] = useState(EMPTY_VALUES);
   const [isSaveOpen, setIsSaveOpen] = useState(false);
   const schema = useMemo(() => createScenarioSchema(profile), [profile]);
@@ -50,6 +61,8 @@ export function Simulator({ profile }: { profile: PayProfile }): ReactNode {
   const fieldErrors = error && z.flattenError(error).fieldErrors;
   const hasChanges = changes !== undefined && Object.values(changes).some((value) => value !== 0);
   const scenario = changes ? forecastChanges(changes) : base;
+  const isSaved = hasChanges && savedScenarios.some((saved) => isSameScenario(saved, changes));
+  useDiscardGuard(error !== undefined || (hasChanges && !isSaved));
 
   function describeResult(): string {
     if (!changes) return 'Check your numbers';

@@ -21,6 +21,7 @@ test('acceptance 3: simulating +100 raises gross by 100 × on days and leaves th
     '+$18,300',
   ]);
   await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
   await expect(page.getByText('183 days on site at $1,000 a day')).toBeVisible();
   await expect(page.getByRole('group', { name: 'Gross $183,000' })).toBeVisible();
 });

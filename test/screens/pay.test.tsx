@@ -223,6 +223,25 @@ describe('Simulate', () => {
     expect(screen.getByLabelText('Day rate change ($)')).toHaveDisplayValue('+100');
   });
 
+  test('Back asks before it drops an unsaved scenario', async () => {
+    await openPay({}, '/planner/simulate');
+    await fillField('Day rate change ($)', '100');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('Back leaves a saved scenario without asking', async () => {
+    await seedPlannerRecords([{ kind: 'scenario', key: 'scenario-1', data: SCENARIO }]);
+    await openPay({}, '/planner/simulate');
+    await pressButton(/^Pay rise/);
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Edit rates' })).toBeOnTheScreen();
+  });
+
   test('deleting a saved scenario removes it', async () => {
     await seedPlannerRecords([{ kind: 'scenario', key: 'scenario-1', data: SCENARIO }]);
     await openPay({}, '/planner/simulate');
