@@ -46,6 +46,13 @@ export const ACCOUNT_DESTINATIONS: Destination[] = [
   },
 ];
 
+/** Replaces the roster's destinations, which all redirect to it, for a user with no site. */
+export const CREATE_SITE_DESTINATION: Destination = {
+  path: '/create-site',
+  label: 'Your site',
+  icon: 'office-building-marker-outline',
+};
+
 export const DESTINATIONS: Record<Side, Destination[]> = {
   planner: [
     {

@@ -63,7 +63,7 @@ export function TicketMatrixRow({
         style={{ width: nameColumnWidth }}
         onPress={() => onPress()}
       >
-        <AppText variant="caption" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        <AppText variant="caption" weight="semibold" numberOfLines={2} maxFontSizeMultiplier={1.15}>
           {row.name}
         </AppText>
         <AppText variant="micro" color="secondary" numberOfLines={1}>

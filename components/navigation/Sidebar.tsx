@@ -11,7 +11,12 @@ import { BrandMark } from '@/components/ui/BrandMark';
 import { Icon } from '@/components/ui/Icon';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { Touchable } from '@/components/ui/Touchable';
-import { ACCOUNT_DESTINATIONS, DESTINATIONS, NOTIFICATIONS_PATH } from '@/constants/navigation';
+import {
+  ACCOUNT_DESTINATIONS,
+  CREATE_SITE_DESTINATION,
+  DESTINATIONS,
+  NOTIFICATIONS_PATH,
+} from '@/constants/navigation';
 import { useSitesQuery } from '@/hooks/sites/useSitesQuery';
 import { useCurrentSide } from '@/hooks/ui/useCurrentSide';
 import { confirmLeave } from '@/store/leaveGuard';
@@ -25,8 +30,8 @@ export function Sidebar(): ReactNode {
   const pathname = usePathname();
   const insets = useSafeAreaInsets();
   const sites = useSitesQuery(side === 'roster').data?.sites;
-  // Without a site, every roster destination redirects to Create site.
-  const sideDestinations = side === 'roster' && sites?.length === 0 ? [] : DESTINATIONS[side];
+  const sideDestinations =
+    side === 'roster' && sites?.length === 0 ? [CREATE_SITE_DESTINATION] : DESTINATIONS[side];
   return (
     <View
       role="navigation"

@@ -42,10 +42,13 @@ test('the sidebar keeps Pay current while Simulate is open', async ({ page }) =>
   await expect(payButton).toHaveAttribute('aria-current', 'page');
 });
 
-test('the sidebar lists no roster screen for a user with no site', async ({ page }) => {
+test('the sidebar offers Your site instead of the roster to a user with no site', async ({
+  page,
+}) => {
   await openApp(page, await createAccount(), '/create-site');
 
   await expect(page.getByRole('navigation').getByRole('button')).toHaveText([
+    /Your site/,
     /Notifications/,
     /Settings/,
   ]);
