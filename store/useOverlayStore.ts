@@ -25,12 +25,15 @@ interface OverlayState {
   confirmation: Confirmation | null;
   /** The mounted OverlayHost components, with the topmost last. */
   hostIds: string[];
+  /** 0 while no sidebar shows. */
+  sidebarWidth: number;
 }
 
 export const useOverlayStore = create<OverlayState>()(() => ({
   toast: null,
   confirmation: null,
   hostIds: [],
+  sidebarWidth: 0,
 }));
 
 export function showToast(toast: ToastOptions): void {

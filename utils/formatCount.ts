@@ -1,8 +1,12 @@
 const countFormat = new Intl.NumberFormat('en-AU');
 
+export function formatNumber(count: number): string {
+  return countFormat.format(count);
+}
+
 /** Returns "1 day" or "2,000 days". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${countFormat.format(count)} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 export function formatPeopleCount(count: number): string {

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { clsx } from 'clsx';
-import { router, usePathname } from 'expo-router';
+import { router, useFocusEffect, usePathname } from 'expo-router';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,6 +20,9 @@ import {
 import { useSitesQuery } from '@/hooks/sites/useSitesQuery';
 import { useCurrentSide } from '@/hooks/ui/useCurrentSide';
 import { confirmLeave } from '@/store/leaveGuard';
+import { useOverlayStore } from '@/store/useOverlayStore';
+
+const SIDEBAR_WIDTH = 216;
 
 async function openDestination(path: string): Promise<void> {
   if (await confirmLeave()) router.navigate(path);
@@ -32,11 +35,19 @@ export function Sidebar(): ReactNode {
   const sites = useSitesQuery(side === 'roster').data?.sites;
   const sideDestinations =
     side === 'roster' && sites?.length === 0 ? [CREATE_SITE_DESTINATION] : DESTINATIONS[side];
+
+  useFocusEffect(
+    useCallback(() => {
+      useOverlayStore.setState({ sidebarWidth: SIDEBAR_WIDTH });
+      return () => useOverlayStore.setState({ sidebarWidth: 0 });
+    }, []),
+  );
+
   return (
     <View
       role="navigation"
-      className="w-[216px] bg-hero"
-      style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+      className="bg-hero"
+      style={{ width: SIDEBAR_WIDTH, paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
       <View className="flex-row items-center gap-3 p-5">
         <BrandMark size={32} />

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ColorToken } from '@/constants/theme';
 import { useHasLargeText } from '@/hooks/ui/useHasLargeText';
+import { formatNumber } from '@/utils/formatCount';
 
 const MAX_LARGE_TEXT_COLUMN_COUNT = 3;
 
@@ -37,7 +38,7 @@ function CounterCell({
         numberOfLines={1}
         adjustsFontSizeToFit
       >
-        {value}
+        {typeof value === 'number' ? formatNumber(value) : value}
       </AppText>
       <AppText variant="micro" color="secondary" className="text-center">
         {label}

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { hideToast, type ToastOptions } from '@/store/useOverlayStore';
+import { hideToast, type ToastOptions, useOverlayStore } from '@/store/useOverlayStore';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
@@ -25,6 +25,9 @@ export function Toast({
 }): ReactNode {
   const insets = useSafeAreaInsets();
   const width = useWindowDimensions().width - 2 * SIDE_MARGIN;
+  const sidebarWidth = useOverlayStore((state) => state.sidebarWidth);
+  // Beside the sidebar, the content column starts at the left. Dialogs stay centred.
+  const left = sidebarWidth > 0 && position === 'bottom' ? sidebarWidth + SIDE_MARGIN : undefined;
   const { message, isError, action } = toast;
 
   useEffect(() => {
@@ -45,7 +48,7 @@ export function Toast({
         !action && 'pointer-events-none',
       )}
       style={[
-        { width },
+        { width, left },
         position === 'top' ? { top: insets.top + 12 } : { bottom: insets.bottom + BOTTOM_OFFSET },
       ]}
     >

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { CrashScreen } from '@/components/navigation/CrashScreen';
+import { CounterRow } from '@/components/ui/CounterRow';
 import { DateField } from '@/components/ui/DateField';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -10,6 +11,12 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
 import { pickDate, pickOption, pressButton } from '@/test/support/interactions';
 import { renderComponent } from '@/test/support/renderComponent';
+
+test('CounterRow separates thousands', async () => {
+  await renderComponent(<CounterRow counters={[{ label: 'Added', value: 2000 }]} />);
+
+  expect(screen.getByText('2,000')).toBeOnTheScreen();
+});
 
 test('DateField reports the picked date as YYYY-MM-DD', async () => {
   const onChange = jest.fn();

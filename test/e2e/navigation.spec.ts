@@ -53,3 +53,15 @@ test('the sidebar offers Your site instead of the roster to a user with no site'
     /Settings/,
   ]);
 });
+
+test('a toast starts at the same edge as the title', async ({ page }) => {
+  await openApp(page, await createAccount(), '/planner/tickets');
+  await page.getByRole('button', { name: 'Add ticket' }).click();
+  await page.getByLabel('Name', { exact: true }).fill('White Card');
+
+  await page.getByRole('button', { name: 'Save ticket' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  const titleBox = await page.getByRole('heading', { name: 'Tickets', level: 1 }).boundingBox();
+  expect((await page.getByRole('alert').boundingBox())!.x).toBe(titleBox!.x);
+});
