@@ -46,6 +46,7 @@ export function useGridScroll(
   const { metrics, viewportHeight } = layout;
   const { days, filter, revealTarget, selection } = view;
   const offsetRef = useRef<Point>({ x: 0, y: 0 });
+  const monthStartRef = useRef<CalendarDate | null>(null);
   const [windowTop, setWindowTop] = useState(0);
   const [scrolledMonthStart, setScrolledMonthStart] = useState<CalendarDate | null>(null);
   const initialDayIndex = selection?.focus.dayIndex ?? findTodayIndex(days);
@@ -57,8 +58,12 @@ export function useGridScroll(
       const { x, y } = offset;
       if (y !== undefined) setWindowTop(getWindowTop(y, metrics));
       if (x === undefined) return;
+      const monthStart = getMonthStartAtX(x, days, metrics);
+      // React can render for a transition that changes nothing, and a browser always reports x.
+      if (monthStart === monthStartRef.current) return;
+      monthStartRef.current = monthStart;
       // The scroll to initialScrollX would otherwise render the grid again before its first paint.
-      startTransition(() => setScrolledMonthStart(getMonthStartAtX(x, days, metrics)));
+      startTransition(() => setScrolledMonthStart(monthStart));
     },
     [days, metrics],
   );
