@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, delete, func, literal, select, tuple_
 
-from flyday.bulk_writes import upsert_rows
+from flyday.bulk_writes import insert_rows, upsert_rows
 from flyday.cooperation import iterate_cooperatively
 from flyday.database import db
 from flyday.imports.rows import CrewRow
@@ -25,7 +25,7 @@ def replace_required_tickets(rows: list[CrewRow], type_ids: TypeIdsByName) -> No
         for row in rows
         for name in row.required_tickets
     ]
-    upsert_rows(RequiredTicket, values)
+    insert_rows(RequiredTicket, values)
 
 
 def delete_unheld_tickets(rows: list[CrewRow], type_ids: TypeIdsByName) -> None:
