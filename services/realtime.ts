@@ -10,7 +10,7 @@ const CONNECTED_POLL_INTERVAL_MS = 120_000;
 interface SiteSubscription {
   token: string;
   siteId: string;
-  onEvent: (eventName: SiteEvent['name']) => void;
+  onEvent: (event: SiteEvent) => void;
   onConnectionChange: (isConnected: boolean) => void;
   /** Called every POLL_INTERVAL_MS while the socket is disconnected, and less often otherwise. */
   onPoll: () => void;
@@ -30,7 +30,7 @@ export function subscribeToSite({
     transports: ['websocket'],
     forceNew: true,
   });
-  socket.onAny(onEvent);
+  socket.onAny((_eventName, event: SiteEvent) => onEvent(event));
   socket.on('connect', () => onConnectionChange(true));
   socket.on('disconnect', () => {
     onConnectionChange(false);

@@ -5,6 +5,7 @@ export type RosterRow = Schemas['RosterRowResponse'];
 export type RosterWarning = Schemas['RosterWarningResponse'];
 export type RosterHeadcounts = Schemas['RosterHeadcountsResponse'];
 export type RosterEdit = Schemas['RosterEdit'];
+export type RosterEditResponse = Schemas['RosterEditResponse'];
 export type RosterPreset = Schemas['RosterPresetRequest'];
 export type RosterMinimum = Schemas['RosterMinimum'];
 export type RosterVersion = Schemas['RosterVersionResponse'];

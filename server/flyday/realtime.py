@@ -5,6 +5,7 @@ from typing import Literal
 from uuid import UUID
 
 from flask_socketio import SocketIO
+from pydantic import Field
 
 from flyday.database import run_after_commit
 from flyday.schemas import ApiModel
@@ -27,6 +28,7 @@ class SiteEvent(ApiModel):
     site_id: UUID
     date: datetime.date | None
     quarter_start: datetime.date | None
+    revision: int | None = Field(description="The draft's new revision, if the change made one.")
 
 
 def get_site_room(site_id: UUID) -> str:
@@ -39,8 +41,11 @@ def emit_site_event(
     *,
     date: datetime.date | None = None,
     quarter_start: datetime.date | None = None,
+    revision: int | None = None,
 ) -> None:
     """Send the event to the site's room after the current transaction commits."""
-    event = SiteEvent(name=name, site_id=site_id, date=date, quarter_start=quarter_start)
+    event = SiteEvent(
+        name=name, site_id=site_id, date=date, quarter_start=quarter_start, revision=revision
+    )
     payload = event.model_dump(mode="json", by_alias=True)
     run_after_commit(lambda: socketio.emit(name, payload, to=get_site_room(site_id)))

@@ -1,6 +1,7 @@
 import type { Query } from '@tanstack/react-query';
 
 import { isSiteQuery, queryClient } from '@/services/api/queryClient';
+import { isEventCached } from '@/services/api/rosters';
 import type { SiteEvent } from '@/types/sites';
 
 type SiteQueryKey = [
@@ -42,10 +43,16 @@ async function queueInvalidation(query: Query): Promise<void> {
   await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
 }
 
-/** Refreshes the site queries that eventName can change, or all of them without an eventName. */
-export function refreshSiteQueries(eventName?: SiteEvent['name']): void {
+async function applyEvent(query: Query, event: SiteEvent): Promise<void> {
+  if (isAffectedByEvent(query, event.name) && !(await isEventCached(query, event))) {
+    await queueInvalidation(query);
+  }
+}
+
+/** Refreshes the site queries that event can change, or all of them without an event. */
+export function refreshSiteQueries(event?: SiteEvent): void {
   for (const query of queryClient.getQueryCache().findAll({ predicate: isSiteQuery })) {
-    if (!eventName || isAffectedByEvent(query, eventName)) void queueInvalidation(query);
+    void (event ? applyEvent(query, event) : queueInvalidation(query));
   }
 }
 

@@ -6,7 +6,7 @@ import { getRosterEditStore, hasPendingRosterEdits } from '@/store/rosterEditSto
 import { useAuthStore } from '@/store/useAuthStore';
 import { createErrorResponse, mockApi } from '@/test/support/apiMock';
 import { createSession } from '@/test/support/factories';
-import { createRoster, QUARTER_START } from '@/test/support/gridFactories';
+import { createEditResponse, QUARTER_START } from '@/test/support/gridFactories';
 import type { RosterEdit } from '@/types/rosters';
 
 const EDITS_ROUTE = `POST /sites/site-1/rosters/${QUARTER_START}/edits`;
@@ -47,7 +47,7 @@ beforeEach(() => {
 });
 
 test('edits are pending until the server accepts them', async () => {
-  mockApi(EDITS_ROUTE, createRoster());
+  mockApi(EDITS_ROUTE, createEditResponse());
   const { saveEdits } = await queueEdits(1);
   expect(hasPendingRosterEdits()).toBe(true);
 
@@ -57,7 +57,7 @@ test('edits are pending until the server accepts them', async () => {
 });
 
 test('more than 5,000 edits are sent in several batches', async () => {
-  const requests = mockApi(EDITS_ROUTE, createRoster());
+  const requests = mockApi(EDITS_ROUTE, createEditResponse());
   const { saveEdits } = await queueEdits(5001);
 
   await saveEdits();
@@ -68,7 +68,7 @@ test('more than 5,000 edits are sent in several batches', async () => {
 });
 
 test('two saves at once send one request', async () => {
-  const requests = mockApi(EDITS_ROUTE, createRoster());
+  const requests = mockApi(EDITS_ROUTE, createEditResponse());
   const { saveEdits } = await queueEdits(1);
 
   await Promise.all([saveEdits(), saveEdits()]);
@@ -77,7 +77,7 @@ test('two saves at once send one request', async () => {
 });
 
 test("a user's edits are never sent with another user's session", async () => {
-  const requests = mockApi(EDITS_ROUTE, createRoster());
+  const requests = mockApi(EDITS_ROUTE, createEditResponse());
   const { saveEdits } = await queueEdits(1);
   useAuthStore.setState({ session: createSession({ id: 'user-2' }) });
 
@@ -98,7 +98,7 @@ test('a save that fails after sign-out leaves no edit on the device', async () =
 });
 
 test('an edit is sent when storage is full', async () => {
-  const requests = mockApi(EDITS_ROUTE, createRoster());
+  const requests = mockApi(EDITS_ROUTE, createEditResponse());
   const tab = await openTab();
   const quotaError = new Error('QuotaExceededError');
   jest
@@ -113,7 +113,7 @@ test('an edit is sent when storage is full', async () => {
 });
 
 test('a queue that is stored as one value is sent', async () => {
-  const requests = mockApi(EDITS_ROUTE, createRoster());
+  const requests = mockApi(EDITS_ROUTE, createEditResponse());
   await AsyncStorage.setItem(
     `flyday:v1:user-1:roster-edits:site-1:${QUARTER_START}`,
     JSON.stringify({ state: { pendingEdits: [EDIT] }, version: 0 }),
@@ -126,7 +126,7 @@ test('a queue that is stored as one value is sent', async () => {
 
 describe('two browser tabs', () => {
   test('the unsent edits of both are sent in order after a restart', async () => {
-    const requests = mockApi(EDITS_ROUTE, createRoster());
+    const requests = mockApi(EDITS_ROUTE, createEditResponse());
     const firstTab = await openTab();
     const secondTab = await openTab();
     await firstTab.queueDayCode('D');
@@ -139,7 +139,7 @@ describe('two browser tabs', () => {
   });
 
   test("a tab's older edit is not sent after the other tab's newer one", async () => {
-    const requests = mockApi(EDITS_ROUTE, createRoster());
+    const requests = mockApi(EDITS_ROUTE, createEditResponse());
     const firstTab = await openTab();
     const secondTab = await openTab();
     await firstTab.queueDayCode('D');

@@ -33,7 +33,7 @@ export function mockRosterApi(initialRoster: Roster) {
       previousDayCodes: '',
     }));
     roster = { ...roster, rows: applyEdits(roster.rows, rowEdits, true) };
-    return roster;
+    return { ...roster, hasAllRows: true };
   });
 }
 

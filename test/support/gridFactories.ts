@@ -4,7 +4,13 @@ import { getGridMetrics } from '@/domain/grid/metrics';
 import { groupRowsByCrew } from '@/domain/grid/rows';
 import { TODAY } from '@/test/support/factories';
 import type { CellRange } from '@/types/grid';
-import type { Roster, RosterRow, RosterVersion, RosterWarning } from '@/types/rosters';
+import type {
+  Roster,
+  RosterEditResponse,
+  RosterRow,
+  RosterVersion,
+  RosterWarning,
+} from '@/types/rosters';
 
 export const QUARTER_START = '2027-01-01';
 export const GRID_DAYS = listGridDays(QUARTER_START, TODAY, 'AU-WA');
@@ -93,4 +99,8 @@ export function createPhoneLayout(rows: RosterRow[], collapsedCrewNames: string[
     fontScale: 1,
   });
   return buildGridLayout(groupRowsByCrew(rows, collapsedCrewNames), metrics, 440);
+}
+
+export function createEditResponse(fields: Partial<RosterEditResponse> = {}): RosterEditResponse {
+  return { ...createRoster(), hasAllRows: true, ...fields };
 }

@@ -7,7 +7,7 @@ class FakeSocket {
   active = true;
   connected = false;
   listeners = new Map<string, () => void>();
-  catchAllListener?: (eventName: string) => void;
+  catchAllListener?: (eventName: string, event: SiteEvent) => void;
 
   constructor(readonly options: object) {}
 
@@ -19,7 +19,7 @@ class FakeSocket {
     this.listeners.delete(eventName);
   }
 
-  onAny(listener: (eventName: string) => void) {
+  onAny(listener: (eventName: string, event: SiteEvent) => void) {
     this.catchAllListener = listener;
   }
 
@@ -55,6 +55,14 @@ export async function dropSocket({ isClosedByServer = false } = {}) {
   await act(async () => latestSocket.listeners.get('disconnect')?.());
 }
 
-export async function emitSiteEvent(eventName: SiteEvent['name']) {
-  await act(async () => latestSocket.catchAllListener?.(eventName));
+export async function emitSiteEvent(name: SiteEvent['name'], fields: Partial<SiteEvent> = {}) {
+  const event = {
+    name,
+    siteId: 'site-1',
+    date: null,
+    quarterStart: null,
+    revision: null,
+    ...fields,
+  };
+  await act(async () => latestSocket.catchAllListener?.(name, event));
 }

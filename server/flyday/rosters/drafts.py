@@ -34,8 +34,8 @@ def copy_rows(source: RosterVersion, draft: RosterVersion) -> None:
 
 def open_draft(site_id: UUID, quarter_start: date) -> RosterVersion:
     """Return the quarter's draft with a new revision, creating it from what the grid shows."""
-    emit_site_event("roster:update", site_id, quarter_start=quarter_start)
     revision = db.session.execute(select(revision_sequence.next_value())).scalar_one()
+    emit_site_event("roster:update", site_id, quarter_start=quarter_start, revision=revision)
     source = find_working_version(site_id, quarter_start)
     number = 1
     if source and source.quarter_start == quarter_start:

@@ -1,6 +1,7 @@
 """A user's changes to a quarter's draft, each with its audit line. The caller holds the lock."""
 
 from datetime import date
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -27,6 +28,11 @@ from flyday.sites.access import SiteAccess
 from flyday.sites.changes import record_user_action
 from flyday.sites.member_filter import match_members
 from flyday.sites.models import CrewMember
+
+
+class RevisionChange(NamedTuple):
+    from_revision: int
+    to_revision: int
 
 
 def get_editable_member_names(access: SiteAccess, member_ids: set[UUID]) -> dict[UUID, str]:
@@ -62,11 +68,12 @@ def describe_row_changes(quarter_start: date, row_changes: list[RowChange]) -> s
     return f"set {row.name} to {LABELS_BY_DAY_CODE[new_day_codes.pop()]} on {date_range}"
 
 
-def edit_draft(access: SiteAccess, quarter_start: date, edits: list[RosterEdit]) -> None:
+def edit_draft(access: SiteAccess, quarter_start: date, edits: list[RosterEdit]) -> RevisionChange:
     """Merge edits into the draft in order. A batch that changes no cell writes nothing."""
     site_id = access.site.id
     names = get_editable_member_names(access, {edit.member_id for edit in edits})
     version = find_working_version(site_id, quarter_start)
+    from_revision = version.revision if version else 0
     old_day_codes = read_planned_day_codes(version, quarter_start, names)
     overrides = read_overrides(site_id, quarter_start, get_quarter_end(quarter_start), names)
 
@@ -87,13 +94,14 @@ def edit_draft(access: SiteAccess, quarter_start: date, edits: list[RosterEdit])
         if old_day_codes[member_id] != new_day_codes[member_id]
     ]
     if not row_changes:
-        return
+        return RevisionChange(from_revision, from_revision)
     draft = open_draft(site_id, quarter_start)
     save_rows(
         draft, [{"member_id": row.member_id, "day_codes": row.to_day_codes} for row in row_changes]
     )
     action = f"{describe_row_changes(quarter_start, row_changes)} in {describe_draft(draft)}"
     record_user_action(access, "edit", action, [row.member_id for row in row_changes])
+    return RevisionChange(from_revision, draft.revision)
 
 
 def apply_preset_to_members(

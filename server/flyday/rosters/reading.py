@@ -3,6 +3,7 @@
 from datetime import date, timedelta
 
 from flyday.rosters.diff import count_changed_cells
+from flyday.rosters.editing import RevisionChange
 from flyday.rosters.headcounts import build_headcounts, build_minimums, clear_absent_days
 from flyday.rosters.models import RosterVersion
 from flyday.rosters.overrides import OverrideCell, get_active_overrides
@@ -11,6 +12,8 @@ from flyday.rosters.rows import MemberRow, QuarterRoster, load_quarter_roster, r
 from flyday.rosters.schemas import (
     OverrideKind,
     RosterDraftResponse,
+    RosterEditRequest,
+    RosterEditResponse,
     RosterOverrideResponse,
     RosterResponse,
     RosterRowResponse,
@@ -54,11 +57,11 @@ def build_row(
     )
 
 
-def build_grid_rows(roster: QuarterRoster) -> list[RosterRowResponse]:
+def build_grid_rows(roster: QuarterRoster, rows: list[MemberRow]) -> list[RosterRowResponse]:
     changed_rows = roster.row_changes if roster.published_version else []
     published_day_codes = {row.member_id: row.from_day_codes for row in changed_rows}
     responses = []
-    for row in roster.rows:
+    for row in rows:
         cells = roster.overrides.get(row.member_id)
         overrides = build_override_ranges(roster.quarter_start, row, cells) if cells else []
         responses.append(build_row(row, published_day_codes.get(row.member_id), overrides))
@@ -82,9 +85,11 @@ def build_draft(roster: QuarterRoster) -> RosterDraftResponse:
     )
 
 
-def read_roster(access: SiteAccess, quarter_start: date) -> RosterResponse:
-    roster = load_quarter_roster(access, quarter_start)
-    published_version = roster.published_version
+def build_roster(
+    access: SiteAccess, roster: QuarterRoster, rows: list[MemberRow]
+) -> RosterResponse:
+    """Return only rows, with the headcounts and warnings of the whole roster."""
+    quarter_start, published_version = roster.quarter_start, roster.published_version
     day_count = count_quarter_days(quarter_start)
     present_rows = clear_absent_days(access.site, quarter_start, roster.rows)
     # A minimum counts the whole site, which a supervisor does not see.
@@ -95,11 +100,27 @@ def read_roster(access: SiteAccess, quarter_start: date) -> RosterResponse:
         draft=build_draft(roster) if roster.has_draft else None,
         published_version=build_version(access, published_version) if published_version else None,
         published_until_date=find_published_until_date(access.site.id),
-        rows=build_grid_rows(roster),
+        rows=build_grid_rows(roster, rows),
         headcounts=build_headcounts(present_rows, day_count),
         minimums=minimums,
         warnings=build_warnings(access, roster, minimums),
     )
+
+
+def read_roster(access: SiteAccess, quarter_start: date) -> RosterResponse:
+    roster = load_quarter_roster(access, quarter_start)
+    return build_roster(access, roster, roster.rows)
+
+
+def read_edited_roster(
+    access: SiteAccess, quarter_start: date, request: RosterEditRequest, change: RevisionChange
+) -> RosterEditResponse:
+    """Leave out the unedited rows if request is the only change since its base_revision."""
+    roster = load_quarter_roster(access, quarter_start)
+    has_all_rows = (request.base_revision, roster.revision) != change
+    edited_ids = {edit.member_id for edit in request.edits}
+    rows = [row for row in roster.rows if has_all_rows or row.member_id in edited_ids]
+    return RosterEditResponse(**dict(build_roster(access, roster, rows)), has_all_rows=has_all_rows)
 
 
 def read_version(access: SiteAccess, version: RosterVersion) -> RosterVersionDetailResponse:

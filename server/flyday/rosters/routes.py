@@ -18,7 +18,13 @@ from flyday.rosters.editing import (
 from flyday.rosters.headcounts import replace_minimums
 from flyday.rosters.presets import Preset
 from flyday.rosters.publishing import publish_version
-from flyday.rosters.reading import build_version, read_roster, read_version, read_version_list
+from flyday.rosters.reading import (
+    build_version,
+    read_edited_roster,
+    read_roster,
+    read_version,
+    read_version_list,
+)
 from flyday.rosters.rows import load_quarter_roster, read_published_rows
 from flyday.rosters.schemas import (
     QuarterStart,
@@ -26,6 +32,7 @@ from flyday.rosters.schemas import (
     RosterDiffQuery,
     RosterDiffResponse,
     RosterEditRequest,
+    RosterEditResponse,
     RosterMinimumsRequest,
     RosterPresetRequest,
     RosterPublishRequest,
@@ -61,14 +68,14 @@ def get_roster(site_id: UUID, quarter_start: str) -> RosterResponse:
 @blueprint.post("/rosters/<quarter_start>/edits")
 @blueprint.auth_required(token_auth)
 @blueprint.input(RosterEditRequest, arg_name="body")
-@blueprint.output(RosterResponse)
-def edit_roster(site_id: UUID, quarter_start: str, body: RosterEditRequest) -> RosterResponse:
+@blueprint.output(RosterEditResponse)
+def edit_roster(site_id: UUID, quarter_start: str, body: RosterEditRequest) -> RosterEditResponse:
     lock_site(site_id)
     access = require_supervisor(site_id)
     start_date = parse_quarter_start(quarter_start)
-    edit_draft(access, start_date, body.edits)
+    revision_change = edit_draft(access, start_date, body.edits)
     db.session.commit()
-    return read_roster(access, start_date)
+    return read_edited_roster(access, start_date, body, revision_change)
 
 
 @blueprint.post("/rosters/<quarter_start>/presets")

@@ -43,6 +43,11 @@ class RosterEdit(ApiModel):
 
 class RosterEditRequest(ApiModel):
     edits: list[RosterEdit] = Field(min_length=1, max_length=MAX_EDIT_COUNT)
+    base_revision: int | None = Field(
+        default=None,
+        description="The draft revision that the client holds. If no other change has followed "
+        "it, the response has only the edited members' rows.",
+    )
 
 
 class RosterPresetRequest(ApiModel):
@@ -140,6 +145,10 @@ class RosterResponse(ApiModel):
     headcounts: RosterHeadcountsResponse
     minimums: list[RosterMinimumResponse] = Field(description="Empty for a supervisor.")
     warnings: list[RosterWarningResponse]
+
+
+class RosterEditResponse(RosterResponse):
+    has_all_rows: bool
 
 
 class RosterVersionDetailResponse(ApiModel):

@@ -24,13 +24,15 @@ class RosterClient:
     def read_warning_messages(self):
         return [warning["message"] for warning in self.read_roster()["warnings"]]
 
-    def send_edits(self, *edits):
+    def send_edits(self, *edits, base_revision=None):
         """Each of edits is (member, start date, day codes)."""
         body = [
             {"memberId": str(member.id), "startDate": start_date, "dayCodes": day_codes}
             for member, start_date, day_codes in edits
         ]
-        return self.client.post(f"{self.roster_url}/edits", json={"edits": body})
+        return self.client.post(
+            f"{self.roster_url}/edits", json={"edits": body, "baseRevision": base_revision}
+        )
 
     def apply_preset(self, member, cycle_day_codes, anchor_date, start_date=None):
         body = {

@@ -147,3 +147,30 @@ def test_restore_rejects_version_of_another_site(roster):
     version = publish_roster(other_site, JANUARY_1, {create_crew_member(other_site): "D"})
 
     assert roster.restore_version(version).status_code == 404
+
+
+def test_edit_on_the_current_revision_returns_only_its_rows(roster, member, other_crew_member):
+    revision = roster.send_edits((other_crew_member, "2027-01-01", "D")).json["draft"]["revision"]
+
+    body = roster.send_edits((member, "2027-01-01", "D"), base_revision=revision).json
+
+    assert [row["name"] for row in body["rows"]] == ["Bree Walsh"]
+    assert body["hasAllRows"] is False
+
+
+def test_edit_on_the_current_revision_counts_every_member(roster, member, other_crew_member):
+    revision = roster.send_edits((other_crew_member, "2027-01-01", "D")).json["draft"]["revision"]
+
+    body = roster.send_edits((member, "2027-01-01", "D"), base_revision=revision).json
+
+    assert body["headcounts"]["day"][0] == 2
+
+
+def test_edit_after_another_editors_change_returns_every_row(roster, member, other_crew_member):
+    revision = roster.send_edits((member, "2027-01-01", "D")).json["draft"]["revision"]
+    roster.send_edits((other_crew_member, "2027-01-01", "N"))
+
+    body = roster.send_edits((member, "2027-01-02", "D"), base_revision=revision).json
+
+    assert [row["name"] for row in body["rows"]] == ["Bree Walsh", "Hana Lee"]
+    assert body["hasAllRows"] is True

@@ -17,7 +17,13 @@ def test_socket_receives_event_without_crew_data(client, connect_socket, site):
 
     [event] = socket.get_received()
     assert event["args"] == [
-        {"name": "crew:update", "siteId": str(site.id), "date": None, "quarterStart": None}
+        {
+            "name": "crew:update",
+            "siteId": str(site.id),
+            "date": None,
+            "quarterStart": None,
+            "revision": None,
+        }
     ]
 
 

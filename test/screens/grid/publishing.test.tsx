@@ -4,6 +4,7 @@ import { createErrorResponse, mockApi } from '@/test/support/apiMock';
 import { createSite } from '@/test/support/factories';
 import { mockRosterApi, openOption, renderGrid, ROSTER_URL, tapCell } from '@/test/support/grid';
 import {
+  createEditResponse,
   createRoster,
   createRow,
   createWarning,
@@ -75,7 +76,7 @@ describe('publishing', () => {
   test('a pending edit is saved first, and its revision is published', async () => {
     const requests = mockPublish();
     await renderGrid();
-    mockApi(`POST ${ROSTER_URL}/edits`, createRoster({ draft: MOVED_DRAFT }));
+    mockApi(`POST ${ROSTER_URL}/edits`, createEditResponse({ draft: MOVED_DRAFT }));
     await tapCell(['Bree', 0]);
     await pressButton('Set to Leave');
 

@@ -13,7 +13,7 @@ import {
   SAVE_DELAY_MS,
   tapCell,
 } from '@/test/support/grid';
-import { createRoster, createRow } from '@/test/support/gridFactories';
+import { createEditResponse, createRoster, createRow } from '@/test/support/gridFactories';
 import { pressButton, pressControl } from '@/test/support/interactions';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { acceptSocket, emitSiteEvent } from '@/test/support/socketMock';
@@ -97,7 +97,7 @@ describe('unsaved edits', () => {
     await setFirstDayToLeave();
     await advanceTime(SAVE_DELAY_MS);
 
-    await act(async () => sendResponse(createRoster({ rows: [createRow('Bree', 'L')] })));
+    await act(async () => sendResponse(createEditResponse({ rows: [createRow('Bree', 'L')] })));
 
     expect(screen.queryByText('Saving…')).not.toBeOnTheScreen();
     expect(describeRow('Bree')).toBe(FIRST_DAY_ON_LEAVE);
@@ -125,6 +125,7 @@ describe('saving', () => {
 
     expect(editRequests.map(({ body }) => body)).toEqual([
       {
+        baseRevision: 7,
         edits: [
           { memberId: 'bree', startDate: '2027-01-01', dayCodes: 'L' },
           { memberId: 'gus', startDate: '2027-03-30', dayCodes: 'DD' },
