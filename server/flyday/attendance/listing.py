@@ -20,7 +20,6 @@ from flyday.rosters.quarters import get_quarter_start
 from flyday.rosters.versions import find_published_version
 from flyday.schemas import ShiftType
 from flyday.sites.access import SiteAccess
-from flyday.sites.member_filter import match_members
 from flyday.sites.models import CrewMember
 
 GapLinks = dict[UUID, GapLinkResponse]
@@ -45,11 +44,13 @@ def read_requests(
         )
         .outerjoin(AttendanceRequest.message)
         .where(AttendanceRequest.site_id == site_id, AttendanceRequest.date == day)
-    ).all()
-    return (
-        {row.member_id: AttendanceRequestResponse.model_validate(row._asdict()) for row in rows},
-        {row.member_id: row.shift_type for row in rows},
-    )
+    ).mappings()
+    requests, shift_types = {}, {}
+    for row in rows.all():
+        values = dict(row)
+        requests[values["member_id"]] = AttendanceRequestResponse.model_validate(values)
+        shift_types[values["member_id"]] = values["shift_type"]
+    return requests, shift_types
 
 
 def read_gap_links(site_id: UUID, day: date, names: dict[UUID, str]) -> tuple[GapLinks, GapLinks]:
@@ -84,7 +85,7 @@ def list_attendance(access: SiteAccess, day: date) -> AttendanceResponse:
             CrewMember.crew_name,
             CrewMember.archived_at,
         )
-        .where(match_members(CrewMember.id, roster.keys()))
+        .filter_by(site_id=site_id)
         .order_by(func.lower(CrewMember.name), CrewMember.id)
     ).all()
     requests, request_shift_types = read_requests(site_id, day)
@@ -94,7 +95,8 @@ def list_attendance(access: SiteAccess, day: date) -> AttendanceResponse:
         for member_id, day_code in roster.items()
         if day_code in SHIFT_TYPES_BY_DAY_CODE
     }
-    own_gaps, covered_gaps = read_gap_links(site_id, day, {row.id: row.name for row in members})
+    names = {member_id: name for member_id, name, *_ in members if member_id in roster}
+    own_gaps, covered_gaps = read_gap_links(site_id, day, names)
     return AttendanceResponse(
         date=day,
         is_published=find_published_version(site_id, get_quarter_start(day)) is not None,
@@ -113,6 +115,6 @@ def list_attendance(access: SiteAccess, day: date) -> AttendanceResponse:
                 covered_gap=covered_gaps.get(member_id),
             )
             for member_id, name, phone, role, crew_name, archived_at in members
-            if member_id in shift_types
+            if member_id in shift_types and member_id in roster
         ],
     )

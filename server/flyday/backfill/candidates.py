@@ -21,8 +21,9 @@ from flyday.database import db
 from flyday.rosters.effective_roster import get_draft_day_codes, get_effective_day_codes
 from flyday.rosters.overrides import read_overrides
 from flyday.sites.member_filter import match_members
-from flyday.sites.member_tickets import get_member_tickets
+from flyday.sites.member_tickets import MemberTickets, get_expiry_dates
 from flyday.sites.models import CrewMember
+from flyday.sites.required_tickets import get_required_ticket_names
 
 
 @dataclass(frozen=True)
@@ -59,7 +60,8 @@ def assess_candidates(gap: Gap, member_ids: Collection[UUID] | None = None) -> C
         .order_by(func.lower(CrewMember.name))
     ).all()
     draft_day_codes = get_draft_day_codes(site.id, start_date, end_date, off_member_ids)
-    tickets = get_member_tickets(site.id, {gap.member_id, *off_member_ids})
+    ticket_names = get_required_ticket_names(site.id, [gap.member_id]).get(gap.member_id, [])
+    expiry_dates = get_expiry_dates(site.id, off_member_ids)
     # Cover would make the day an on day, so an override on an off day is leave or sickness.
     away_member_ids = read_overrides(site.id, gap.date, gap.date).keys()
     requirement = CoverRequirement(
@@ -68,7 +70,7 @@ def assess_candidates(gap: Gap, member_ids: Collection[UUID] | None = None) -> C
         shift_type=gap.shift_type,
         role=gap.member.role,
         same_role_only=site.same_role_only,
-        ticket_names=tickets[gap.member_id].required_names,
+        ticket_names=ticket_names,
         fatigue_limit_days=site.fatigue_limit_days,
     )
 
@@ -82,7 +84,7 @@ def assess_candidates(gap: Gap, member_ids: Collection[UUID] | None = None) -> C
             crew_name=crew_name,
             effective_days=split_day_codes(effective_day_codes[member_id]),
             draft_days=split_day_codes(draft_day_codes[member_id]),
-            tickets=tickets[member_id],
+            tickets=MemberTickets(ticket_names, expiry_dates.get(member_id, {})),
             is_away=member_id in away_member_ids,
         )
         if exclusion := find_exclusion(requirement, candidate):

@@ -66,26 +66,30 @@ def get_shared_last_valid_dates(
     return last_valid_dates
 
 
-def get_member_tickets(site_id: UUID, member_ids: MemberIds = None) -> dict[UUID, MemberTickets]:
-    """Return an entry for each of member_ids, by default every member, archived ones included.
+def get_expiry_dates(site_id: UUID, member_ids: MemberIds = None) -> dict[UUID, ExpiryDates]:
+    """Return the held tickets by member id. A member with none has no entry.
 
     Of a site record and the shared wallet tickets with a matching name, the latest expiry counts.
     """
-    required_names = get_required_ticket_names(site_id, member_ids)
     expiry_dates = get_recorded_expiry_dates(site_id, member_ids)
-    shared_dates = get_shared_last_valid_dates(site_id, member_ids)
+    for member_id, shared_dates in get_shared_last_valid_dates(site_id, member_ids).items():
+        dates = expiry_dates.setdefault(member_id, {})
+        for name, last_date in shared_dates.items():
+            if last_date > (dates.get(name, date.min) or date.max):
+                dates[name] = None if last_date == date.max else last_date
+    return expiry_dates
+
+
+def get_member_tickets(site_id: UUID, member_ids: MemberIds = None) -> dict[UUID, MemberTickets]:
+    """Return an entry for each of member_ids, by default every member, archived ones included."""
+    required_names = get_required_ticket_names(site_id, member_ids)
+    expiry_dates = get_expiry_dates(site_id, member_ids)
     if member_ids is None:
         member_ids = db.session.scalars(select(CrewMember.id).filter_by(site_id=site_id)).all()
-    tickets_by_member_id = {
+    return {
         member_id: MemberTickets(required_names.get(member_id, []), expiry_dates.get(member_id, {}))
         for member_id in member_ids
     }
-    for member_id, dates in shared_dates.items():
-        tickets = tickets_by_member_id[member_id]
-        for name, last_date in dates.items():
-            if not tickets.is_valid_on(name, last_date):
-                tickets.expiry_dates[name] = None if last_date == date.max else last_date
-    return tickets_by_member_id
 
 
 def list_lapsing_tickets(site_id: UUID, end_date: date) -> list[tuple[UUID, str, date]]:
