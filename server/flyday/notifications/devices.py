@@ -51,12 +51,15 @@ def list_devices(user_id: UUID) -> list[PushDevice]:
 
 
 def has_scheduled_reminders(device: PushDevice) -> bool:
-    """Return False if device has not been used since the user's tickets last changed."""
+    """Return False if device has not been used since the user's tickets or settings changed."""
     if not device.schedules_local_reminders:
         return False
     session = db.session.get_one(UserSession, device.session_id)
     latest_possible_use_time = session.expires_at - SESSION_LIFETIME + RENEWAL_INTERVAL
     last_change_time = db.session.scalar(
-        select(func.max(PlannerRecord.updated_at)).filter_by(user_id=session.user_id, kind="ticket")
+        select(func.max(PlannerRecord.updated_at)).where(
+            PlannerRecord.user_id == session.user_id,
+            PlannerRecord.kind.in_(["ticket", "preferences"]),
+        )
     )
     return last_change_time is None or last_change_time <= latest_possible_use_time

@@ -207,12 +207,13 @@ def test_ticket_reminder_is_emailed_to_a_user_without_a_phone(user, fakes):
 
 
 @pytest.mark.usefixtures("without_push_sender")
-def test_ticket_reminder_is_emailed_if_the_phone_has_not_synced_the_ticket(
-    client, user, fakes, time_machine
+@pytest.mark.parametrize("record_kind", ["ticket", "preferences"])
+def test_ticket_reminder_is_emailed_if_the_phone_has_not_synced_a_change(
+    client, user, fakes, time_machine, record_kind
 ):
     register_device(client)
     time_machine.move_to(timedelta(hours=2))
-    create_planner_record(user, "ticket")
+    create_planner_record(user, record_kind)
     create_notification(user, "ticket")
 
     deliver_due_notifications()
