@@ -28,6 +28,12 @@ export function cacheRoster(rosterKey: RosterKey, roster: Roster): void {
   void queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' });
 }
 
+/** Leave and crew changes invalidate the cached rows without changing the revision. */
+function getBaseRevision(rosterKey: RosterKey): number | undefined {
+  const state = queryClient.getQueryState<Roster>(getRosterQueryKey(rosterKey));
+  return state?.isInvalidated ? undefined : state?.data?.draft?.revision;
+}
+
 /** Returns null if response has only the edited rows and the cache is no longer at baseRevision. */
 function mergeEditResponse(
   rosterKey: RosterKey,
@@ -36,14 +42,14 @@ function mergeEditResponse(
 ): Roster | null {
   if (hasAllRows) return roster;
   const cachedRoster = getCachedRoster(rosterKey);
-  if (!cachedRoster || cachedRoster.draft?.revision !== baseRevision) return null;
+  if (!cachedRoster || getBaseRevision(rosterKey) !== baseRevision) return null;
   const editedRows = new Map(roster.rows.map((row) => [row.memberId, row]));
   return { ...roster, rows: cachedRoster.rows.map((row) => editedRows.get(row.memberId) ?? row) };
 }
 
 async function postRosterEdits(rosterKey: RosterKey, edits: RosterEdit[]): Promise<void> {
   const params = { path: rosterKey };
-  const baseRevision = getCachedRoster(rosterKey)?.draft?.revision;
+  const baseRevision = getBaseRevision(rosterKey);
   const response = await getResponseData(
     apiClient.POST(`${ROSTER_PATH}/edits`, { params, body: { edits, baseRevision } }),
   );

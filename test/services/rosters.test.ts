@@ -1,4 +1,4 @@
-import { queryClient } from '@/services/api/queryClient';
+import { invalidateSiteQueries, queryClient } from '@/services/api/queryClient';
 import { cacheRoster, isEventCached, sendRosterEdits } from '@/services/api/rosters';
 import { mockApi } from '@/test/support/apiMock';
 import {
@@ -46,6 +46,15 @@ test('a response with only the edited row keeps the other rows', async () => {
   await sendRosterEdits(ROSTER_KEY, [EDIT]);
 
   expect(listFirstDayCodes()).toEqual(['L', 'D']);
+});
+
+test('an edit asks for every row while the cached roster is invalidated', async () => {
+  const requests = mockApi(`POST ${ROSTER_URL}/edits`, createEditResponse());
+  await invalidateSiteQueries();
+
+  await sendRosterEdits(ROSTER_KEY, [EDIT]);
+
+  expect(requests[0].body).not.toHaveProperty('baseRevision');
 });
 
 test('the roster is read again if the cache changed during the edit', async () => {
