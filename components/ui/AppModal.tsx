@@ -1,16 +1,19 @@
 import { useIsFocused } from 'expo-router';
-import { createContext, type ReactNode, use, useLayoutEffect } from 'react';
+import { createContext, type ReactNode, use, useEffect, useLayoutEffect, useState } from 'react';
 import { Keyboard, Modal, type ModalProps, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
-const IsInModalContext = createContext(false);
+type AppModalProps = Omit<ModalProps, 'visible' | 'onShow'>;
+
+const ParentModalContext = createContext<'none' | 'opening' | 'shown'>('none');
 
 /**
  * Replaces a nested Modal on iOS. When two view controllers unmount together, UIKit dismisses only
  * the upper one, and the lower one blocks every touch. An overlay is a plain view, so it can unmount
  * at any time, but it also covers the camera and the share sheet.
  */
-function NestedModal({ children }: { children: ReactNode }): ReactNode {
+function NestedModal({ onShow, children }: { onShow: () => void; children: ReactNode }): ReactNode {
+  useEffect(() => onShow(), [onShow]);
   return (
     <FullWindowOverlay>
       {/* Like a Modal, it keeps touches from reaching the components that render it. */}
@@ -21,9 +24,34 @@ function NestedModal({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+function OpenModal({ children, ...modalProps }: AppModalProps): ReactNode {
+  const isNested = use(ParentModalContext) !== 'none';
+  const [status, setStatus] = useState<'opening' | 'shown'>('opening');
+  const content = <ParentModalContext value={status}>{children}</ParentModalContext>;
+
+  function handleShow(): void {
+    setStatus('shown');
+  }
+
+  if (isNested && Platform.OS === 'ios') {
+    return <NestedModal onShow={handleShow}>{content}</NestedModal>;
+  }
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      {...modalProps}
+      onShow={handleShow}
+    >
+      {content}
+    </Modal>
+  );
+}
+
 /** An edge-to-edge native modal. It is open while it is mounted and its screen is focused. */
-export function AppModal({ children, ...modalProps }: Omit<ModalProps, 'visible'>): ReactNode {
-  const isNested = use(IsInModalContext);
+export function AppModal(props: AppModalProps): ReactNode {
+  const parentStatus = use(ParentModalContext);
   const isScreenFocused = useIsFocused();
 
   // A KeyboardAvoidingView ignores a keyboard that was open before it mounted.
@@ -34,15 +62,7 @@ export function AppModal({ children, ...modalProps }: Omit<ModalProps, 'visible'
   // A link or a notification can cover the screen. Android would then close the modal for good
   // without telling React, and iOS would leave it over the new screen.
   if (!isScreenFocused) return null;
-  if (isNested && Platform.OS === 'ios') return <NestedModal>{children}</NestedModal>;
-  return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      {...modalProps}
-    >
-      <IsInModalContext value>{children}</IsInModalContext>
-    </Modal>
-  );
+  // A modal that mounts in the same commit as its parent is stacked under the parent.
+  if (parentStatus === 'opening') return null;
+  return <OpenModal {...props} />;
 }

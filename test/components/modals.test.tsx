@@ -1,9 +1,10 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Keyboard, Modal } from 'react-native';
 
+import { ModalFrame } from '@/components/ui/ModalFrame';
 import { Sheet } from '@/components/ui/Sheet';
-import { requestConfirmation } from '@/store/useOverlayStore';
+import { requestConfirmation, showToast } from '@/store/useOverlayStore';
 import { modalViolations } from '@/test/support/fakeModal';
 import { pressButton } from '@/test/support/interactions';
 import { renderComponent } from '@/test/support/renderComponent';
@@ -37,6 +38,23 @@ test('two stacked sheets can unmount together', async () => {
   await screen.rerenderAsync(<></>);
 
   expect(modalViolations).toEqual([]);
+});
+
+test('of three sheets that mount together, the innermost shows a toast', async () => {
+  await renderComponent(
+    <Sheet title="Options" onClose={jest.fn()}>
+      <Sheet title="Member" onClose={jest.fn()}>
+        <EditSheet />
+      </Sheet>
+    </Sheet>,
+  );
+
+  await act(async () => showToast({ message: 'Saved' }));
+
+  const editFrame = screen
+    .UNSAFE_getAllByType(ModalFrame)
+    .find(({ props }) => props.label === 'Edit')!;
+  expect(within(editFrame).getByText('Saved')).toBeOnTheScreen();
 });
 
 test('a confirmation opens straight after another is answered', async () => {

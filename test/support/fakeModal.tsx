@@ -1,8 +1,8 @@
 /** Replaces Modal, and records the two sequences that leave an iOS app unresponsive. */
 import { setImmediate } from 'node:timers';
 
-import { createContext, type ElementType, use, useEffect, useState } from 'react';
-import type { ModalProps } from 'react-native';
+import { createContext, type ElementType, use, useEffect, useEffectEvent, useState } from 'react';
+import type { ModalProps, NativeSyntheticEvent } from 'react-native';
 
 export const modalViolations: string[] = [];
 
@@ -38,9 +38,11 @@ export default function FakeModal(modalProps: ModalProps) {
   const parentController = use(ParentControllerContext);
   const [controller] = useState(() => new ViewController());
   const [label] = useState(modalProps['aria-label'] ?? 'Modal');
+  const emitShow = useEffectEvent(() => modalProps.onShow?.({} as NativeSyntheticEvent<null>));
 
   useEffect(() => {
     parentController.presentModal(label);
+    emitShow();
     return () => parentController.startDismissal(controller);
   }, [label, parentController, controller]);
 
