@@ -23,6 +23,8 @@ export interface RosterEditState {
   pendingEdits: RowEdit[];
   history: EditHistory;
   hasSaveFailed: boolean;
+  /** Whether a write to the device has failed since the queue was last empty. */
+  hasStorageFailed: boolean;
   /** How many times the server has accepted edits. */
   saveCount: number;
 }
@@ -39,8 +41,18 @@ export const INITIAL_EDIT_STATE: RosterEditState = {
   pendingEdits: [],
   history: EMPTY_EDIT_HISTORY,
   hasSaveFailed: false,
+  hasStorageFailed: false,
   saveCount: 0,
 };
+
+/** Returns the oldest steps that fit in one request, or the oldest alone if it needs several. */
+function getNextBatch(steps: QueuedStep[]): QueuedStep[] {
+  let editCount = 0;
+  return steps.filter((step, index) => {
+    editCount += step.edits.length;
+    return index === 0 || editCount <= MAX_BATCH_EDIT_COUNT;
+  });
+}
 
 function createEditState(
   userId: string,
@@ -71,13 +83,15 @@ function createEditState(
       scheduleSave(RETRY_DELAY_MS);
     }
 
-    /** Returns false if the user signed out before the last batch. */
+    /** Returns false if the user signed out before the last request. */
     async function sendSteps(steps: QueuedStep[]): Promise<boolean> {
       const edits = steps.flatMap((step) => step.edits);
       for (let startIndex = 0; startIndex < edits.length; startIndex += MAX_BATCH_EDIT_COUNT) {
         if (!isUserSignedIn(userId)) return false;
-        const batch = edits.slice(startIndex, startIndex + MAX_BATCH_EDIT_COUNT);
-        await sendRosterEdits(rosterKey, batch);
+        await sendRosterEdits(
+          rosterKey,
+          edits.slice(startIndex, startIndex + MAX_BATCH_EDIT_COUNT),
+        );
       }
       return true;
     }
@@ -85,7 +99,7 @@ function createEditState(
     async function sendQueue(): Promise<boolean> {
       while (true) {
         // Resending a step that another tab has sent could overwrite that tab's later edit.
-        const steps = await queue.readSteps();
+        const steps = getNextBatch(await queue.readSteps());
         set({ pendingEdits: queue.listEdits() });
         if (steps.length === 0) break;
         try {
@@ -98,19 +112,19 @@ function createEditState(
         const saveCount = get().saveCount + 1;
         set({ pendingEdits: queue.listEdits(), hasSaveFailed: false, saveCount });
       }
-      set({ hasSaveFailed: false });
+      set({ hasSaveFailed: false, hasStorageFailed: false });
       return true;
     }
 
     return {
       ...INITIAL_EDIT_STATE,
       queueEdits: (edits, history) => {
-        if (edits.length > 0) queue.addStep(edits);
+        if (edits.length > 0) queue.addStep(edits).catch(() => set({ hasStorageFailed: true }));
         set({ pendingEdits: queue.listEdits(), history });
         scheduleSave(SAVE_DELAY_MS);
       },
       saveEdits: () => {
-        activeSave ??= sendQueue().finally(() => {
+        activeSave ??= queue.runWithLock(sendQueue).finally(() => {
           activeSave = null;
         });
         return activeSave;
@@ -143,6 +157,8 @@ export async function resumeRosterEdits(userId: string): Promise<void> {
   for (const rosterKey of await listQueuedRosterKeys(userId)) getRosterEditStore(userId, rosterKey);
 }
 
-export function hasPendingRosterEdits(): boolean {
+/** Storage has the edits of other tabs, and memory has those that could not be stored. */
+export async function hasPendingRosterEdits(userId: string): Promise<boolean> {
+  if ((await listQueuedRosterKeys(userId)).length > 0) return true;
   return [...storesById.values()].some((store) => store.getState().pendingEdits.length > 0);
 }

@@ -19,7 +19,11 @@ import { Banner } from '@/components/ui/Banner';
 import { isRowEmpty } from '@/domain/grid/rows';
 import { describeMinimums } from '@/domain/grid/summaries';
 import { formatQuarter, formatQuarterMonths } from '@/domain/quarter';
-import { PendingEditContext, useSaveStatus } from '@/hooks/grid/usePendingEdits';
+import {
+  PendingEditContext,
+  useHasStorageFailed,
+  useSaveStatus,
+} from '@/hooks/grid/usePendingEdits';
 import { type RosterWorkspace, useRosterWorkspace } from '@/hooks/grid/useRosterWorkspace';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 import type { CalendarDate } from '@/types/calendar';
@@ -28,12 +32,15 @@ import type { CalendarDate } from '@/types/calendar';
 const SINGLE_ROW_HEADER_MIN_WIDTH = 1420;
 
 function SaveFailureBanner({ onRetry }: { onRetry: () => void }): ReactNode {
+  const message = useHasStorageFailed()
+    ? 'This device is out of space. Keep Flyday open until your last edits save.'
+    : 'Your last edits are kept on this device until they save.';
   if (useSaveStatus() !== 'failed') return null;
   return (
     <Banner
       tone="danger"
       icon="cloud-alert-outline"
-      message="Your last edits are kept on this device until they save."
+      message={message}
       action={{ label: 'Retry', onPress: onRetry }}
     />
   );

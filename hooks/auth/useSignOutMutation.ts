@@ -11,7 +11,10 @@ import { usePlannerStore } from '@/store/usePlannerStore';
 import type { ApiMutation } from '@/types/schemas';
 import { formatCount } from '@/utils/formatCount';
 
-function getSignOutWarning(hasUnfinishedPhotoTransfer: boolean): string | null {
+async function getSignOutWarning(
+  userId: string,
+  hasUnfinishedPhotoTransfer: boolean,
+): Promise<string | null> {
   const { pendingCount } = usePlannerStore.getState();
   if (pendingCount > 0) {
     return `You'll lose ${formatCount(pendingCount, 'edit')} still waiting to sync.`;
@@ -19,7 +22,9 @@ function getSignOutWarning(hasUnfinishedPhotoTransfer: boolean): string | null {
   if (useMembershipStore.getState().queuedAbsences.length > 0) {
     return "You'll lose the leave request or sick report that hasn't been sent.";
   }
-  if (hasPendingRosterEdits()) return "You'll lose the roster edits that haven't saved yet.";
+  if (await hasPendingRosterEdits(userId)) {
+    return "You'll lose the roster edits that haven't saved yet.";
+  }
   if (hasUnfinishedPhotoTransfer) return "You'll lose any ticket photo that hasn't uploaded yet.";
   return onlineManager.isOnline() ? null : "You'll need signal to sign back in.";
 }
@@ -32,7 +37,7 @@ export function useSignOutMutation(): ApiMutation<void> {
   async function signOut(): Promise<void> {
     const isTransferPending = photoTransfer.isEnabled && !photoTransfer.isSuccess;
     const hasRefusedPhoto = Object.keys(photoTransfer.data?.refusalsByPhotoId ?? {}).length > 0;
-    const message = getSignOutWarning(isTransferPending || hasRefusedPhoto);
+    const message = await getSignOutWarning(userId, isTransferPending || hasRefusedPhoto);
     const isConfirmed =
       message === null ||
       (await requestConfirmation({

@@ -56,6 +56,10 @@ export function useSaveStatus(): SaveStatus {
   });
 }
 
+export function useHasStorageFailed(): boolean {
+  return useStore(use(PendingEditContext).store, (state) => state.hasStorageFailed);
+}
+
 export function useCanRevert(direction: HistoryDirection): boolean {
   return useStore(use(PendingEditContext).store, ({ history }) => history[direction].length > 0);
 }

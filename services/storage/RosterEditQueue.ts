@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
+import { runWithTabLock } from '@/services/storage/runWithTabLock';
 import { getUserStorageKey, listUserKeySuffixes } from '@/services/storage/userStorage';
 import { writeWithEviction } from '@/services/storage/writeWithEviction';
 import type { RosterKey, RowEdit } from '@/types/grid';
@@ -12,14 +13,6 @@ export interface QueuedStep {
   /** ":<timeMs>:<uuid>", the end of the step's storage key, which sorts steps by time. */
   keySuffix: string;
   edits: RowEdit[];
-}
-
-/** An earlier format holds the whole queue in one value, under an empty keySuffix. */
-type StoredEdits = RowEdit[] | { state: { pendingEdits: RowEdit[] } };
-
-function parseEdits(value: string): RowEdit[] {
-  const storedEdits: StoredEdits = JSON.parse(value);
-  return Array.isArray(storedEdits) ? storedEdits : storedEdits.state.pendingEdits;
 }
 
 /**
@@ -44,16 +37,17 @@ export class RosterEditQueue {
     return this.steps.flatMap((step) => step.edits);
   }
 
-  /** If storage is full, the step stays in memory and is still sent. */
-  addStep(edits: RowEdit[]): void {
+  /** Rejects if storage is full. The step then stays in memory and is still sent. */
+  async addStep(edits: RowEdit[]): Promise<void> {
     // Keeps the order of steps within one millisecond, or after the clock is set back.
     const lastTimeMs = Number(this.steps.at(-1)?.keySuffix.split(':')[1] ?? 0);
     const step = { keySuffix: `:${Math.max(Date.now(), lastTimeMs + 1)}:${randomUUID()}`, edits };
     this.steps = [...this.steps, step];
     this.unstoredSteps.add(step);
-    writeWithEviction(this.userId, [[this.getStorageKey(step.keySuffix), JSON.stringify(edits)]])
-      .then(() => this.unstoredSteps.delete(step))
-      .catch(() => {});
+    await writeWithEviction(this.userId, [
+      [this.getStorageKey(step.keySuffix), JSON.stringify(edits)],
+    ]);
+    this.unstoredSteps.delete(step);
   }
 
   /** Adds the steps that other tabs have queued, and drops those that they have sent. */
@@ -76,9 +70,14 @@ export class RosterEditQueue {
     for (const step of steps) this.unstoredSteps.delete(step);
   }
 
+  /** Runs task while no other tab runs one on this queue. */
+  runWithLock<Result>(task: () => Promise<Result>): Promise<Result> {
+    return runWithTabLock(getUserStorageKey(this.userId, this.name), task);
+  }
+
   private async readStep(keySuffix: string): Promise<QueuedStep> {
     const value = await AsyncStorage.getItem(this.getStorageKey(keySuffix));
-    return { keySuffix, edits: value === null ? [] : parseEdits(value) };
+    return { keySuffix, edits: value === null ? [] : JSON.parse(value) };
   }
 
   private getStorageKey(keySuffix: string): string {

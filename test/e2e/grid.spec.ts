@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { callApi, openApp } from '@/test/e2e/support/accounts';
 import { expect, test } from '@/test/e2e/support/fixtures';
@@ -154,6 +154,27 @@ test("two tabs keep each other's unsent edits", async ({ page, context }) => {
   await context.unroute('**/edits');
 
   await expect.poll(readSavedCodes).toEqual(['LDN', 'N']);
+});
+
+test("a tab's newer edit waits for another tab's stalled request", async ({ page, context }) => {
+  const { readSavedCodes } = await openDraft(page);
+  const otherTab = await context.newPage();
+  await otherTab.goto(GRID_PATH);
+  await clickCell(otherTab, ['Bree Walsh', '2050-07-01']);
+  const stalledRoute = new Promise<Route>((resolve) =>
+    page.route('**/edits', resolve, { times: 1 }),
+  );
+  await clickCell(page, ['Bree Walsh', '2050-07-01']);
+  await page.keyboard.press('l');
+  const route = await stalledRoute;
+
+  await otherTab.keyboard.press('n');
+  await expect
+    .poll(() => otherTab.evaluate(async () => (await navigator.locks.query()).pending))
+    .toHaveLength(1);
+  await route.continue();
+
+  await expect.poll(readSavedCodes).toEqual(['DDN', 'N']);
 });
 
 test("another editor's change arrives live", async ({ page, openDevice }) => {

@@ -49,11 +49,11 @@ beforeEach(() => {
 test('edits are pending until the server accepts them', async () => {
   mockApi(EDITS_ROUTE, createEditResponse());
   const { saveEdits } = await queueEdits(1);
-  expect(hasPendingRosterEdits()).toBe(true);
+  expect(await hasPendingRosterEdits('user-1')).toBe(true);
 
   await saveEdits();
 
-  expect(hasPendingRosterEdits()).toBe(false);
+  expect(await hasPendingRosterEdits('user-1')).toBe(false);
 });
 
 test('more than 5,000 edits are sent in several batches', async () => {
@@ -65,6 +65,18 @@ test('more than 5,000 edits are sent in several batches', async () => {
   expect(requests.map(({ body }) => (body as { edits: unknown[] }).edits.length)).toEqual([
     5000, 1,
   ]);
+});
+
+test('the batch after a refused one is still sent', async () => {
+  mockApi(EDITS_ROUTE, createErrorResponse(422, 'That day is locked.'));
+  const store = await queueEdits(5000);
+  store.queueEdits([{ ...EDIT, dayCodes: 'N' }], EMPTY_EDIT_HISTORY);
+  await store.saveEdits();
+  const requests = mockApi(EDITS_ROUTE, createEditResponse());
+
+  await store.saveEdits();
+
+  expect(listSentDayCodes(requests)).toEqual(['N']);
 });
 
 test('two saves at once send one request', async () => {
@@ -112,19 +124,16 @@ test('an edit is sent when storage is full', async () => {
   expect(listSentDayCodes(requests)).toEqual(['L']);
 });
 
-test('a queue that is stored as one value is sent', async () => {
-  const requests = mockApi(EDITS_ROUTE, createEditResponse());
-  await AsyncStorage.setItem(
-    `flyday:v1:user-1:roster-edits:site-1:${QUARTER_START}`,
-    JSON.stringify({ state: { pendingEdits: [EDIT] }, version: 0 }),
-  );
-
-  await openTab();
-
-  expect(listSentDayCodes(requests)).toEqual(['L']);
-});
-
 describe('two browser tabs', () => {
+  test("one tab's unsent edit is pending in the other", async () => {
+    const firstTab = await openTab();
+    await openTab();
+
+    await firstTab.queueDayCode('D');
+
+    expect(await hasPendingRosterEdits('user-1')).toBe(true);
+  });
+
   test('the unsent edits of both are sent in order after a restart', async () => {
     const requests = mockApi(EDITS_ROUTE, createEditResponse());
     const firstTab = await openTab();

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
 import { queryClient } from '@/services/api/queryClient';
@@ -154,6 +155,20 @@ describe('saving', () => {
 
     expect(screen.getByText('Not saved yet')).toBeOnTheScreen();
     expect(describeRow('Bree')).toBe(FIRST_DAY_ON_LEAVE);
+  });
+
+  test('a server failure with full storage says to keep the app open', async () => {
+    await renderGrid();
+    mockApi(`POST ${ROSTER_URL}/edits`, createErrorResponse(503, 'Flyday is busy.'));
+    const multiSet = jest.mocked(AsyncStorage.multiSet);
+
+    await multiSet.withImplementation(
+      () => Promise.reject(new Error('QuotaExceededError')),
+      setFirstDayToLeave,
+    );
+    await advanceTime(SAVE_DELAY_MS);
+
+    expect(screen.getByText(/Keep Flyday open until your last edits save/)).toBeOnTheScreen();
   });
 
   test('an edit made just before signal drops saves when it returns', async () => {
