@@ -62,10 +62,10 @@ export default function CreateSiteRoute(): ReactNode {
       />
       {/* Both stay mounted, so that each keeps its text. */}
       <View className="gap-3" style={{ display: mode === 'create' ? 'flex' : 'none' }}>
-        <CreateSiteForm />
+        <CreateSiteForm isVisible={mode === 'create'} />
       </View>
       <View className="gap-3" style={{ display: mode === 'join' ? 'flex' : 'none' }}>
-        <JoinSiteForm />
+        <JoinSiteForm isVisible={mode === 'join'} />
       </View>
     </SideScreen>
   );

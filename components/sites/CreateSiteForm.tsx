@@ -17,7 +17,7 @@ import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
-export function CreateSiteForm(): ReactNode {
+export function CreateSiteForm({ isVisible }: { isVisible: boolean }): ReactNode {
   const isOnline = useIsOnline();
   const paywall = usePaywall();
   const createSiteMutation = useCreateSiteMutation();
@@ -33,7 +33,7 @@ export function CreateSiteForm(): ReactNode {
     form.reset({ ...values, location });
     router.dismissTo('/roster/crew');
   });
-  useDiscardGuard(form.formState.isDirty);
+  useDiscardGuard(form.formState.isDirty && isVisible);
 
   return (
     <>

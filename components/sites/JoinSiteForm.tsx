@@ -11,7 +11,7 @@ import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 // Unanchored, because a user may paste the whole invitation message.
 const INVITATION_LINK_PATTERN = /\/join\/(\w+)/;
 
-export function JoinSiteForm(): ReactNode {
+export function JoinSiteForm({ isVisible = true }: { isVisible?: boolean }): ReactNode {
   const form = useForm({ defaultValues: { link: '' } });
   const { submitForm } = useFormSubmit(form, async ({ link }) => {
     const token = INVITATION_LINK_PATTERN.exec(link)?.[1];
@@ -20,7 +20,7 @@ export function JoinSiteForm(): ReactNode {
     form.reset();
     router.push(`/join/${token}`);
   });
-  useDiscardGuard(form.formState.isDirty);
+  useDiscardGuard(form.formState.isDirty && isVisible);
 
   return (
     <>

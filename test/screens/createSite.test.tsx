@@ -70,6 +70,20 @@ describe('a user with no site', () => {
     expect(await screen.findByText('Discard your changes?')).toBeVisible();
   });
 
+  test('is not asked about a hidden invitation link after creating a site', async () => {
+    mockApi('POST /sites', () => {
+      mockCrew([]);
+      return createSite();
+    });
+    await renderApp('/create-site?mode=join');
+    await fillField('Invitation link', 'https://flyday');
+    await pressControl('tab', 'Create a site');
+
+    await submitSiteForm();
+
+    expect(await screen.findByText('No crew yet')).toBeVisible();
+  });
+
   test('can still reach Settings', async () => {
     const app = await renderApp('/create-site');
 
