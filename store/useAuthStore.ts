@@ -3,7 +3,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { setSessionCallbacks } from '@/services/api/client';
 import { queryClient } from '@/services/api/queryClient';
-import { saveRevokedToken } from '@/services/storage/revokedTokenStorage';
+import { deleteRevokedToken, saveRevokedToken } from '@/services/storage/revokedTokenStorage';
 import { secureStorage, subscribeToExternalWrites } from '@/services/storage/secureStorage';
 import { dismissOverlays } from '@/store/useOverlayStore';
 import type { Session, User } from '@/types/auth';
@@ -28,6 +28,7 @@ export function isUserSignedIn(userId: string): boolean {
 
 export function startSession(session: Session): void {
   useAuthStore.setState({ session });
+  void Promise.allSettled([deleteRevokedToken(session.user.id)]);
 }
 
 export function setSessionUser(user: User): void {

@@ -1,18 +1,32 @@
-/** A token that got a 401 opens nothing, but it lets this device ask if its account was deleted. */
-import AsyncStorage from '@react-native-async-storage/async-storage';
+/**
+ * A token that got a 401 lets this device ask if its account was deleted. It is stored as a secret,
+ * because a database restore can make it valid again.
+ */
+import { secureStorage } from '@/services/storage/secureStorage';
 
-import { getUserStorageKey, listUserIdsWithKey } from '@/services/storage/userStorage';
+// One value for all users, because secureStorage cannot list its keys.
+const STORAGE_KEY = 'flyday.revokedTokens';
 
-const KEY_NAME = 'revokedToken';
-
-export function saveRevokedToken(userId: string, token: string): Promise<void> {
-  return AsyncStorage.setItem(getUserStorageKey(userId, KEY_NAME), token);
+interface RevokedToken {
+  userId: string;
+  token: string;
 }
 
-export async function listRevokedTokens(): Promise<{ userId: string; token: string }[]> {
-  const userIds = await listUserIdsWithKey(KEY_NAME);
-  const tokens = await Promise.all(
-    userIds.map((userId) => AsyncStorage.getItem(getUserStorageKey(userId, KEY_NAME))),
-  );
-  return tokens.flatMap((token, index) => (token ? { userId: userIds[index], token } : []));
+export async function listRevokedTokens(): Promise<RevokedToken[]> {
+  return JSON.parse((await secureStorage.getItem(STORAGE_KEY)) ?? '[]');
+}
+
+async function listOtherUsersTokens(userId: string): Promise<RevokedToken[]> {
+  return (await listRevokedTokens()).filter((entry) => entry.userId !== userId);
+}
+
+export async function saveRevokedToken(userId: string, token: string): Promise<void> {
+  const tokens = [...(await listOtherUsersTokens(userId)), { userId, token }];
+  await secureStorage.setItem(STORAGE_KEY, JSON.stringify(tokens));
+}
+
+export async function deleteRevokedToken(userId: string): Promise<void> {
+  const tokens = await listOtherUsersTokens(userId);
+  if (tokens.length === 0) await secureStorage.removeItem(STORAGE_KEY);
+  else await secureStorage.setItem(STORAGE_KEY, JSON.stringify(tokens));
 }

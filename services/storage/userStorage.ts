@@ -14,15 +14,6 @@ export async function listUserKeySuffixes(userId: string, namePrefix: string): P
   return keys.filter((key) => key.startsWith(keyPrefix)).map((key) => key.slice(keyPrefix.length));
 }
 
-/** Returns the id of each user who has a value stored under name. */
-export async function listUserIdsWithKey(name: string): Promise<string[]> {
-  const keys = await AsyncStorage.getAllKeys();
-  return keys.flatMap((key) => {
-    const [, , userId] = key.split(':');
-    return key === getUserStorageKey(userId, name) ? userId : [];
-  });
-}
-
 export async function clearUserStorage(userId: string): Promise<void> {
   const names = await listUserKeySuffixes(userId, '');
   await AsyncStorage.multiRemove(names.map((name) => getUserStorageKey(userId, name)));

@@ -1,6 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
 import { listStoredPhotoIds, writeStoredPhoto } from '@/services/photos/photoStorage';
+import { listRevokedTokens } from '@/services/storage/revokedTokenStorage';
 import { listUserKeySuffixes } from '@/services/storage/userStorage';
 import { savePlannerRecords } from '@/store/plannerWrites';
 import { startSession } from '@/store/useAuthStore';
@@ -56,6 +58,34 @@ test('an ordinary 401 keeps the pending mutations', async () => {
   await receiveUnauthorizedResponse();
 
   expect(await listUserKeySuffixes('user-1', 'planner:local:ticket:ticket-2')).toHaveLength(1);
+});
+
+describe('a revoked token', () => {
+  beforeEach(async () => {
+    mockApi('POST /auth/deletion-status', { isDeleted: false });
+    await receiveUnauthorizedResponse();
+    mockSyncApi();
+  });
+
+  test('is not in AsyncStorage', async () => {
+    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+
+    expect(JSON.stringify(entries)).not.toContain('token-1');
+  });
+
+  test('is deleted when its user signs in again', async () => {
+    await act(async () => startSession({ ...createSession(), token: 'token-2' }));
+
+    expect(await listRevokedTokens()).toEqual([]);
+  });
+
+  test('is deleted with its account', async () => {
+    mockApi('POST /auth/deletion-status', { isDeleted: true });
+
+    await reconnect();
+
+    expect(await listRevokedTokens()).toEqual([]);
+  });
 });
 
 describe('an account that is deleted after its session ended', () => {

@@ -2,7 +2,9 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { saveFile } from '@/services/files/saveFile';
-import { removeUserFromDevice } from '@/store/removeUserFromDevice';
+import { deleteUserData, removeUserFromDevice } from '@/store/removeUserFromDevice';
+import { startSession } from '@/store/useAuthStore';
+import { createSession } from '@/test/support/factories';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -13,4 +15,14 @@ test("the app's copy of a data export is deleted", async () => {
   await removeUserFromDevice('user-1');
 
   expect(new File(sharedUri).exists).toBe(false);
+});
+
+test("deleting one user's data keeps the signed-in user's export", async () => {
+  startSession(createSession({ id: 'user-2' }));
+  await saveFile({ baseName: 'Flyday data', extension: 'zip', content: 'pay and notes' });
+  const [sharedUri] = jest.mocked(shareAsync).mock.lastCall!;
+
+  await deleteUserData('user-1');
+
+  expect(new File(sharedUri).exists).toBe(true);
 });

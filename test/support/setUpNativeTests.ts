@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
 import { queryClient } from '@/services/api/queryClient';
+import { secureStorage } from '@/services/storage/secureStorage';
 import { useAuthStore } from '@/store/useAuthStore';
 import { useDeviceStore } from '@/store/useDeviceStore';
 import { useNotificationPermissionStore } from '@/store/useNotificationPermissionStore';
@@ -71,6 +72,7 @@ beforeEach(async () => {
   useDeviceStore.setState(useDeviceStore.getInitialState());
   useOverlayStore.setState(useOverlayStore.getInitialState());
   await AsyncStorage.clear();
+  await secureStorage.removeItem('flyday.revokedTokens');
   await seedPlannerRecords([]);
 });
 
