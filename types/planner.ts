@@ -57,7 +57,7 @@ export type PlannerWrite<Kind extends RecordKind = RecordKind> = {
 export interface RecordVersion extends Omit<SyncRecord, 'updatedAt'> {
   updatedAtMs: number;
   /** In a pending preferences mutation, the value that each edited setting had before. */
-  replacedSettings?: Partial<Settings & Preferences>;
+  replacedSettings?: Partial<Settings>;
 }
 
 export interface RejectedMutation extends RecordVersion {

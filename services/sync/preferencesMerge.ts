@@ -17,12 +17,6 @@ function buildPreferences({ ticket, roster, leave, gap, ...settings }: Settings)
   return { ...settings, notifications: { ticket, roster, leave, gap } };
 }
 
-/** A mutation that an earlier app version stored has the switches nested in notifications. */
-function getReplacedSettings(version: RecordVersion | undefined): Partial<Settings> {
-  const { notifications, ...settings } = version?.replacedSettings ?? {};
-  return { ...settings, ...notifications };
-}
-
 function pickSettings(settings: Settings, names: (keyof Settings)[]): Partial<Settings> {
   return Object.fromEntries(names.map((name) => [name, settings[name]]));
 }
@@ -40,7 +34,7 @@ export function addReplacedSettings(
     ...mutation,
     replacedSettings: {
       ...pickSettings(previousSettings, editedNames),
-      ...getReplacedSettings(previous),
+      ...previous?.replacedSettings,
     },
   };
 }
@@ -53,7 +47,7 @@ export function mergePreferences(
   pending: RecordVersion,
   synced: RecordVersion,
 ): RecordVersion | null {
-  const replacedSettings = getReplacedSettings(pending);
+  const replacedSettings = pending.replacedSettings ?? {};
   const syncedSettings = getSettings(synced);
   const isPendingNewer = isNewerVersion(pending, synced);
   const appliedNames = SETTING_NAMES.filter((name) => name in replacedSettings).filter(
