@@ -39,9 +39,12 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 
 
 @event.listens_for(Engine, "connect")
-def disable_jit(connection: DBAPIConnection, _: object) -> None:
-    """PostgreSQL compiles a roster query for longer than it then runs."""
-    connection.cursor().execute("SET jit = off")
+def configure_query_planner(connection: DBAPIConnection, _: object) -> None:
+    cursor = connection.cursor()
+    # PostgreSQL compiles a roster query for longer than it then runs.
+    cursor.execute("SET jit = off")
+    # The default assumes spinning disks, and scans a small table for each foreign key check.
+    cursor.execute("SET random_page_cost = 1.1")
     connection.commit()
 
 
