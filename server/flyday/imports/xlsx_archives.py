@@ -7,7 +7,12 @@ from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile, ZipInfo
 from flyday.cooperation import CooperativeBuffer, iterate_cooperatively
 from flyday.imports.errors import FileLimitError
 from flyday.imports.limits import MAX_UNZIPPED_BYTES
-from flyday.imports.xlsx_limits import SIZE_FIX, is_part_small, validate_large_part
+from flyday.imports.xlsx_limits import (
+    SIZE_FIX,
+    is_part_small,
+    validate_large_part,
+    validate_small_part,
+)
 from flyday.request_guards import MEGABYTE
 
 # These can be large, and reading cell values does not need them.
@@ -23,6 +28,7 @@ def read_part(archive: ZipFile, entry: ZipInfo) -> bytes:
     with archive.open(entry) as part_file:
         part = part_file.read(entry.file_size)
     if is_part_small(part):
+        validate_small_part(part)
         return INLINE_STRING_PATTERN.sub(lambda match: b't="str"><v>%b</v>' % match[1], part)
     validate_large_part(entry.filename, part)
     return part

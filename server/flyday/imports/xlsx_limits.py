@@ -1,7 +1,8 @@
 """Bounds the time and memory that openpyxl can spend on one XML part of a workbook."""
 
 from collections.abc import Container
-from xml.parsers.expat import ExpatError, ParserCreate
+from contextlib import suppress
+from xml.parsers.expat import ExpatError, ParserCreate, XMLParserType
 
 from flyday.cooperation import CooperativeBuffer
 from flyday.imports.errors import FileLimitError
@@ -75,7 +76,14 @@ class ElementCounter:
 
 
 def refuse_doctype(*_: object) -> None:
-    raise ExpatError("An xlsx part must not have a DOCTYPE, which can declare entities")
+    raise ValueError("An xlsx part must not have a DOCTYPE, which can declare entities")
+
+
+def create_parser() -> XMLParserType:
+    """defusedxml would also refuse entities, but it makes openpyxl parse in Python."""
+    parser = ParserCreate()
+    parser.StartDoctypeDeclHandler = refuse_doctype
+    return parser
 
 
 def is_part_small(part: bytes) -> bool:
@@ -86,10 +94,15 @@ def is_part_small(part: bytes) -> bool:
     )
 
 
+def validate_small_part(part: bytes) -> None:
+    # A part need not be XML. If openpyxl reads a malformed one, it stops at the same error.
+    with suppress(ExpatError):
+        create_parser().Parse(part)
+
+
 def validate_large_part(part_name: str, part: bytes) -> None:
     counter = ElementCounter(FREED_TAGS if part_name.startswith(STREAMED_PART_PREFIXES) else ())
-    parser, buffer = ParserCreate(), CooperativeBuffer(part)
-    parser.StartDoctypeDeclHandler = refuse_doctype
+    parser, buffer = create_parser(), CooperativeBuffer(part)
     parser.StartElementHandler = counter.handle_start_tag
     parser.EndElementHandler = counter.handle_end_tag
     while chunk := buffer.read(CHUNK_BYTES):

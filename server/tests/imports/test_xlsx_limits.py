@@ -2,7 +2,7 @@ import pytest
 
 from flyday.imports.errors import FileLimitError, UnreadableFileError
 from flyday.imports.tables import read_table
-from flyday.imports.xlsx_limits import validate_large_part
+from flyday.imports.xlsx_limits import validate_large_part, validate_small_part
 from tests.imports.factories import AMY_CELLS, HEADER_CELLS, create_xlsx, replace_sheet_xml
 
 AMY_XLSX = create_xlsx(Crew=[HEADER_CELLS, AMY_CELLS])
@@ -56,6 +56,13 @@ def test_xml_entity_is_refused(row_count):
 
     with pytest.raises(UnreadableFileError):
         read_table(content)
+
+
+def test_xml_entity_is_refused_in_utf_16():
+    part = '<!DOCTYPE a [<!ENTITY b "c">]><a/>'.encode("utf-16")
+
+    with pytest.raises(ValueError, match="DOCTYPE"):
+        validate_small_part(part)
 
 
 def test_inline_string_keeps_markup_characters():
