@@ -91,7 +91,7 @@ test('leave as a supervisor, offline', async ({ page, context }) => {
   await openApp(page, await signInSeedUser('supervisor'), '/roster/leave');
   await page.getByRole('button', { name: /Dev Patel/ }).click();
   await context.setOffline(true);
-  await expect(page.getByRole('button', { name: 'Recommend' })).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Recommend', exact: true })).toBeDisabled();
   await captureScreen(page, 'crew-leave-supervisor');
 });
 
