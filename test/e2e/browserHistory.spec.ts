@@ -78,7 +78,10 @@ test.describe('unsaved changes', () => {
 
     await page.close({ runBeforeUnload: true });
 
-    expect((await dialogEvent).type()).toBe('beforeunload');
+    const dialog = await dialogEvent;
+    expect(dialog.type()).toBe('beforeunload');
+    // An open dialog can fail the closing of the browser context.
+    await dialog.dismiss();
   });
 });
 
