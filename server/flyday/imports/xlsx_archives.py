@@ -44,6 +44,7 @@ def decompress_archive(content: bytes) -> CooperativeBuffer:
                 f"which is the limit. {SIZE_FIX}"
             )
         for entry in iterate_cooperatively(archive.infolist()):
-            if not entry.filename.startswith(UNUSED_PART_PREFIXES):
-                output_archive.writestr(entry.filename, read_part(archive, entry))
+            # openpyxl skips an empty picture on a chart sheet, but fails on a missing one.
+            is_unused = entry.filename.startswith(UNUSED_PART_PREFIXES)
+            output_archive.writestr(entry.filename, b"" if is_unused else read_part(archive, entry))
     return output
